@@ -1,0 +1,62 @@
+import { TZDate } from '@date-fns/tz';
+
+/** A calendar date, `YYYY-MM-DD`. Days sort as text. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+/** A day in one zone, from `start` up to but not including `end`, in epoch milliseconds. */
+export type DaySpan = { day: Day; start: number; end: number };
+
+export const DAY_MS = 86_400_000;
+
+export function addDays(day: Day, count: number): Day {
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(earlier: Day, later: Day): number {
+  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+}
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function addMonths(month: Month, count: number): Month {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + count);
+  return monthOf(first.toISOString());
+}
+
+export function daysOfMonth(month: Month): Day[] {
+  const first = `${month}-01`;
+  const length = daysBetween(first, `${addMonths(month, 1)}-01`);
+  return Array.from({ length }, (_, index) => addDays(first, index));
+}
+
+function wallDay(instant: number, timeZone: string): Day {
+  const local = new TZDate(instant, timeZone);
+  return new Date(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate())).toISOString().slice(0, 10);
+}
+
+/** The day's first instant, also where a clock change skips or repeats midnight. */
+export function startOfDay(day: Day, timeZone: string): number {
+  const date = new Date(day);
+  const midnight = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone).getTime();
+  return wallDay(midnight - 1, timeZone) === day ? midnight - 3_600_000 : midnight;
+}
+
+// Zone arithmetic is slow, and nearly every question is about the same day as the last one.
+const latestSpans = new Map<string, DaySpan>();
+
+export function daySpanAt(instant: number, timeZone: string): DaySpan {
+  const latest = latestSpans.get(timeZone);
+  if (latest && latest.start <= instant && instant < latest.end) return latest;
+  const day = wallDay(instant, timeZone);
+  const span = { day, start: startOfDay(day, timeZone), end: startOfDay(addDays(day, 1), timeZone) };
+  latestSpans.set(timeZone, span);
+  return span;
+}
+
+export function dayOf(instant: number, timeZone: string): Day {
+  return daySpanAt(instant, timeZone).day;
+}

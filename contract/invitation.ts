@@ -1,0 +1,30 @@
+import * as z from 'zod';
+
+import { PAIRING_CODE_LENGTH } from './limits';
+import { bareCode } from './text';
+
+export const PAIRING_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
+
+const CODE = new RegExp(`^[${PAIRING_ALPHABET}]{${PAIRING_CODE_LENGTH}}$`);
+const CODE_IN_LINK = new RegExp(`/join/?#([a-z0-9]{${PAIRING_CODE_LENGTH}})\\b`, 'i');
+const CODE_IN_SENTENCE = new RegExp(`\\b[A-Z0-9]{${PAIRING_CODE_LENGTH}}\\b`, 'g');
+const CODE_HINT = `A code has ${PAIRING_CODE_LENGTH} characters: Latin letters A to Z and digits 2 to 9`;
+
+/** The code rides in the fragment, which browsers never send, so no proxy logs it. */
+export function invitationLink(serverUrl: string, code: string): string {
+  return `${serverUrl}/join#${code}`;
+}
+
+function findCode(text: string): string {
+  const linked = CODE_IN_LINK.exec(text)?.[1];
+  if (linked) return linked;
+  const candidates = [...new Set(text.match(CODE_IN_SENTENCE))];
+  return candidates.length === 1 && candidates[0] ? candidates[0] : bareCode(text);
+}
+
+/** Takes a code as typed, a link or a whole invitation. No code has 0 or 1, so they can only mean O and I. */
+export const pairingCodeSchema = z
+  .string(CODE_HINT)
+  .max(2000, { error: CODE_HINT, abort: true })
+  .overwrite((text) => findCode(text).toUpperCase().replace(/0/g, 'O').replace(/1/g, 'I'))
+  .regex(CODE, CODE_HINT);

@@ -1,0 +1,130 @@
+import * as z from 'zod';
+
+import { PACK_IDS } from './packs';
+
+export const TAP_KINDS = ['thinking', 'hug', 'miss', 'goodnight'] as const;
+export const EVENT_TYPES = ['tap', 'message', 'status', 'memory', 'milestone'] as const;
+export const MILESTONE_KINDS = ['week', 'month', 'year', 'streak'] as const;
+
+const instant = z.iso.datetime();
+const day = z.iso.date();
+const count = z.int().nonnegative();
+
+export const streakSchema = z.object({
+  current: count,
+  best: count,
+  /** A day was missed, and `current` drops at the next action. */
+  lapsed: z.boolean(),
+  youToday: z.boolean(),
+  partnerToday: z.boolean(),
+  dayEndsAt: instant,
+});
+
+export const tapSchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  senderId: z.string(),
+  kind: z.enum(TAP_KINDS),
+  sentAt: instant,
+  deliveredAt: instant.nullable(),
+  seenAt: instant.nullable(),
+});
+
+export const statusSchema = z.object({ emoji: z.string(), message: z.string(), updatedAt: instant });
+
+export const savedStatusSchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  emoji: z.string(),
+  message: z.string(),
+});
+
+export const messageSchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  senderId: z.string(),
+  text: z.string(),
+  sentAt: instant,
+});
+
+export const memorySchema = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  authorId: z.string(),
+  title: z.string(),
+  note: z.string(),
+  date: day,
+  photoId: z.string().nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export const milestoneSchema = z.object({ kind: z.enum(MILESTONE_KINDS), value: count, reachedAt: instant });
+
+const eventBase = z.object({ id: z.string(), actorId: z.string().nullable(), at: instant });
+
+export const timelineEventSchema = z.discriminatedUnion('type', [
+  eventBase.extend({ type: z.literal('tap'), tap: tapSchema }),
+  eventBase.extend({ type: z.literal('message'), message: messageSchema }),
+  eventBase.extend({ type: z.literal('status'), status: statusSchema }),
+  eventBase.extend({ type: z.literal('memory'), memory: memorySchema }),
+  eventBase.extend({ type: z.literal('milestone'), milestone: milestoneSchema }),
+]);
+
+const partnerSchema = z.object({
+  id: z.string(),
+  displayName: z.string().nullable(),
+  avatarEmoji: z.string().nullable(),
+  timeZone: z.string(),
+  status: statusSchema.nullable(),
+});
+
+const userSchema = partnerSchema.extend({
+  email: z.string(),
+  premiumUntil: instant.nullable(),
+  /** By the server's clock. */
+  isPremium: z.boolean(),
+  /** The pack in force: Default while a premium one is chosen but not paid for. */
+  packId: z.enum(PACK_IDS),
+  notificationsOn: z.boolean(),
+  pushToken: z.string().nullable(),
+  hasPassword: z.boolean(),
+  createdAt: instant,
+});
+
+const coupleSchema = z.object({
+  id: z.string(),
+  pairedAt: instant,
+  timeZone: z.string(),
+  partner: partnerSchema,
+  streak: streakSchema,
+  /** The user's own latest tap, for its tick. */
+  lastTap: tapSchema.nullable(),
+});
+
+const pastCoupleSchema = z.object({ id: z.string(), partnerName: z.string().nullable(), deleteAt: instant });
+
+export const meSchema = z.object({
+  user: userSchema,
+  couple: coupleSchema.nullable(),
+  pastCouples: z.array(pastCoupleSchema),
+  /** Countdowns and midnight run on this clock, not the phone's. */
+  serverTime: instant,
+});
+
+export type TapKind = (typeof TAP_KINDS)[number];
+export type EventType = (typeof EVENT_TYPES)[number];
+export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
+export type Streak = z.infer<typeof streakSchema>;
+export type Tap = z.infer<typeof tapSchema>;
+export type Status = z.infer<typeof statusSchema>;
+export type SavedStatus = z.infer<typeof savedStatusSchema>;
+export type Message = z.infer<typeof messageSchema>;
+export type Memory = z.infer<typeof memorySchema>;
+export type Milestone = z.infer<typeof milestoneSchema>;
+export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+export type Partner = z.infer<typeof partnerSchema>;
+export type User = z.infer<typeof userSchema>;
+export type Couple = z.infer<typeof coupleSchema>;
+export type PastCouple = z.infer<typeof pastCoupleSchema>;
+export type Me = z.infer<typeof meSchema>;

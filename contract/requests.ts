@@ -1,0 +1,120 @@
+import * as z from 'zod';
+
+import { pairingCodeSchema } from './invitation';
+import { MAX_LENGTH, MAX_TIMELINE_PAGE } from './limits';
+import { PACK_IDS } from './packs';
+import { EVENT_TYPES } from './records';
+import { PLAN_IDS } from './replies';
+import { emailSchema, emojiSchema, newPasswordSchema, passwordSchema, signInCodeSchema, typedText } from './text';
+
+export const clientIdSchema = z.guid('clientId must be a UUID');
+export const recordIdSchema = z.string('An id must be text').min(1).max(80);
+
+const daySchema = z.iso
+  .date('Enter a date as YYYY-MM-DD')
+  .refine((day) => day >= '1900' && day < '3000', 'Enter a date between 1900 and 2999');
+const monthSchema = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'Enter a month as YYYY-MM');
+
+function knownTimeZone(name: string, context: z.RefinementCtx): string {
+  try {
+    const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+    // Intl may answer with an older name, such as Calcutta for Kolkata: take only its spelling.
+    return known.toLowerCase() === name.toLowerCase() ? known : name;
+  } catch {
+    context.addIssue('Choose a time zone from the list, such as Europe/Lisbon');
+    return z.NEVER;
+  }
+}
+
+/** What Settings calls this device, such as "iPhone". */
+const deviceSchema = typedText({ label: 'A device name', max: 60 }).optional();
+
+export const requestCodeSchema = z.object({ email: emailSchema });
+
+export const verifyCodeSchema = z.object({
+  email: emailSchema,
+  code: signInCodeSchema,
+  password: newPasswordSchema.optional(),
+  device: deviceSchema,
+});
+
+export const passwordSignInSchema = z.object({ email: emailSchema, password: passwordSchema, device: deviceSchema });
+
+export const profileSchema = z.object({
+  displayName: typedText({ label: 'Your name', max: MAX_LENGTH.displayName, required: true }),
+  avatarEmoji: emojiSchema.nullable(),
+  timeZone: z
+    .string('Choose a time zone')
+    .max(64, 'Choose a time zone from the list')
+    .transform((name, context) => knownTimeZone(name.trim().replace(/ /g, '_'), context)),
+});
+
+export const updateMeSchema = profileSchema
+  .extend({
+    packId: z.enum(PACK_IDS, 'There is no such pack'),
+    notificationsOn: z.boolean(),
+    pushToken: z.string().max(512).nullable(),
+  })
+  .partial();
+
+export const deleteConfirmationSchema = z
+  .string('Type DELETE to confirm')
+  .refine((text) => text.normalize('NFKC').trim().toUpperCase() === 'DELETE', 'Type DELETE to confirm');
+
+export const joinSchema = z.object({ code: pairingCodeSchema });
+
+export const statusInputSchema = z.object({
+  emoji: emojiSchema,
+  message: typedText({ label: 'A status', max: MAX_LENGTH.statusMessage }),
+});
+
+export const saveStatusSchema = statusInputSchema.extend({ clientId: clientIdSchema });
+
+export const messageInputSchema = z.object({
+  text: typedText({ label: 'A message', max: MAX_LENGTH.message, required: true, multiline: true }),
+});
+
+const coupleWrite = { clientId: clientIdSchema, coupleId: recordIdSchema };
+
+export const sendMessageSchema = messageInputSchema.extend(coupleWrite);
+
+export const memoryInputSchema = z.object({
+  title: typedText({ label: 'A title', max: MAX_LENGTH.memoryTitle, required: true }),
+  note: typedText({ label: 'A note', max: MAX_LENGTH.memoryNote, multiline: true }).nullish(),
+  date: daySchema,
+  photoId: recordIdSchema.nullish(),
+});
+
+export const addMemorySchema = memoryInputSchema.extend(coupleWrite);
+export const editMemorySchema = memoryInputSchema.partial();
+
+const timelineScope = z.object({ type: z.enum(EVENT_TYPES).optional(), coupleId: recordIdSchema.optional() });
+
+export const timelineQuerySchema = timelineScope.extend({
+  from: daySchema.optional(),
+  to: daySchema.optional(),
+  cursor: z
+    .string()
+    .regex(/^-?\d{1,14}~[\w.-]{1,80}$/, 'Use the nextCursor of the previous page')
+    .optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_TIMELINE_PAGE).optional(),
+});
+
+export const calendarQuerySchema = timelineScope.extend({ month: monthSchema });
+export const advancedStatsQuerySchema = z.object({ month: monthSchema.optional() });
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+export const purchaseSchema = z.object({ planId: z.enum(PLAN_IDS, 'There is no such plan') });
+
+export type VerifyCode = z.infer<typeof verifyCodeSchema>;
+export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type UpdateMe = z.infer<typeof updateMeSchema>;
+export type StatusInput = z.infer<typeof statusInputSchema>;
+export type SaveStatus = z.infer<typeof saveStatusSchema>;
+export type SendMessage = z.infer<typeof sendMessageSchema>;
+export type MemoryInput = z.infer<typeof memoryInputSchema>;
+export type AddMemory = z.infer<typeof addMemorySchema>;
+export type EditMemory = z.infer<typeof editMemorySchema>;
+export type TimelineQuery = z.infer<typeof timelineQuerySchema>;
+export type CalendarQuery = z.infer<typeof calendarQuerySchema>;
+export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -1,0 +1,64 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+/** Each layer imports only from those after it. */
+const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'constants', 'contract'];
+const SERVER_LAYERS = [['routes', 'socket'], ['middleware'], ['lib']].map((folders) =>
+  folders.map((folder) => `server/src/${folder}`),
+);
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**', 'e2e/**'];
+const appSource = APP_LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`);
+
+function downwardOnly(layers) {
+  return layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
+}
+
+const missingInHermes = (property, object) => ({ object, property, message: 'Hermes lacks it.' });
+
+module.exports = defineConfig([
+  globalIgnores(['dist', 'server/src/generated', 'android', 'ios', 'test-results', '.*/']),
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            ...downwardOnly(APP_LAYERS),
+            ...downwardOnly(SERVER_LAYERS),
+            { target: APP_LAYERS, from: 'server' },
+            { target: 'server/src', from: APP_LAYERS.filter((layer) => layer !== 'contract') },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: appSource,
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat', 'supportedValuesOf'].map((name) =>
+          missingInHermes(name, 'Intl'),
+        ),
+        missingInHermes('randomUUID', 'crypto'),
+        missingInHermes('toSorted'),
+        missingInHermes('groupBy'),
+      ],
+    },
+  },
+  {
+    files: ['services/**/*.ts'],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', 'react', 'react-redux', '@reduxjs/toolkit'] },
+  },
+]);
