@@ -1,0 +1,41 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Memory } from '@/contract/records';
+
+export type TabParams = {
+  Home: undefined;
+  Timeline: undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  ServerAddress: undefined;
+  SignIn: undefined;
+  Reconnecting: undefined;
+  ProfileSetup: undefined;
+  Pairing: undefined;
+  UnpairedSettings: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PastSpace: { coupleId: string };
+  StatusEditor: undefined;
+  MessageComposer: undefined;
+  MemoryEditor: { memory?: Memory } | undefined;
+  Profile: undefined;
+  Password: undefined;
+  Packs: undefined;
+  Premium: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation() everywhere
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { Button } from './button';
+import { IconDisc } from './icon';
+import { Text } from './text';
+
+type OverlayProps = { label: string; onDismiss: () => void; placement?: 'center' | 'flex-end'; children: ReactNode };
+
+/** A card over the dimmed screen, shown for as long as it is rendered. Back, Escape or a touch outside dismisses it. */
+export function Overlay({ label, onDismiss, placement = 'center', children }: OverlayProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onDismiss}
+    >
+      <View style={[styles.scrim, { justifyContent: placement, paddingTop: top, paddingBottom: bottom }]}>
+        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
+        <View style={styles.card} onAccessibilityEscape={onDismiss}>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+type DialogProps = {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  confirm?: { label: string; onPress: () => void; busy?: boolean };
+  cancelLabel?: string;
+  onCancel: () => void;
+  children?: ReactNode;
+};
+
+export function Dialog({
+  icon,
+  tone = 'blue',
+  title,
+  message,
+  confirm,
+  cancelLabel,
+  onCancel,
+  children,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay label={title} onDismiss={onCancel}>
+      <View style={styles.heading}>
+        <IconDisc name={icon} tone={tone} />
+        <Text role="heading" variant="title" centered>
+          {title}
+        </Text>
+        {message && (
+          <Text tone="quiet" centered>
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+      <View style={styles.actions}>
+        <Button
+          variant="soft"
+          tone="ink"
+          label={cancelLabel ?? t('common.cancel')}
+          onPress={onCancel}
+          style={styles.action}
+        />
+        {confirm && <Button {...confirm} tone={tone} style={styles.action} />}
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, alignItems: 'center', paddingHorizontal: SPACE.lg, backgroundColor: colors.scrim },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZE.panel,
+    marginVertical: SPACE.lg,
+    overflow: 'hidden',
+    borderRadius: RADIUS.dialog,
+    backgroundColor: colors.card,
+  },
+  content: { gap: SPACE.lg, padding: SPACE.xl },
+  heading: { alignItems: 'center', gap: SPACE.md },
+  // Side by side where both fit; stacked, the confirming one is on top.
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm },
+  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+}));

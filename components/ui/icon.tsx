@@ -1,0 +1,46 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SIZE, tint, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/use-theme';
+
+type IconProps = { name: IconName; size?: number; tone?: Tone | 'onFill'; color?: string };
+
+/** Always decoration: the text or control beside it carries the meaning. */
+export function Icon({ name, size = 20, tone = 'ink', color }: IconProps): ReactElement {
+  const colors = useColors();
+  // The box keeps the glyph's room while its font loads.
+  return (
+    <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
+      <Ionicons name={name} size={size} color={color ?? colors[tone]} selectable={false} />
+    </View>
+  );
+}
+
+type TintedProps = { name: IconName; tone?: Tone; size?: number };
+
+function TintedIcon({
+  name,
+  tone = 'blue',
+  size,
+  radius,
+}: TintedProps & { size: number; radius: number }): ReactElement {
+  const backgroundColor = tint(useColors()[tone]);
+  return (
+    <View style={[styles.centre, { width: size, height: size, borderRadius: radius, backgroundColor }]}>
+      <Icon name={name} tone={tone} size={Math.round(size / 2)} />
+    </View>
+  );
+}
+
+export function IconTile({ size = SIZE.tile, ...props }: TintedProps): ReactElement {
+  return <TintedIcon {...props} size={size} radius={RADIUS.tile} />;
+}
+
+export function IconDisc({ size = SIZE.disc, ...props }: TintedProps): ReactElement {
+  return <TintedIcon {...props} size={size} radius={RADIUS.pill} />;
+}
+
+const styles = StyleSheet.create({ centre: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,30 @@
+import { use as withPlugin } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { common } from './common';
+import { editors } from './editors';
+import { premium } from './premium';
+import { stats } from './stats';
+import { timeline } from './timeline';
+
+const english = { common, editors, premium, stats, timeline };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
+
+// i18next fills placeholders one after another, so a name of "{{count}}" would be filled in turn.
+// Values get a character that typed text never holds after each `{` and `$`, and lose it again at the end.
+const SHIELD = '\u0000';
+
+void withPlugin(initReactI18next)
+  .use({ type: 'postProcessor', name: 'unshield', process: (text: string) => text.replaceAll(SHIELD, '') })
+  .init({
+    lng: 'en',
+    resources: { en: { translation: english } },
+    initAsync: false,
+    interpolation: { escape: (value) => String(value).replace(/[{$]/g, `$&${SHIELD}`) },
+    postProcess: 'unshield',
+  });
