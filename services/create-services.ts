@@ -1,0 +1,33 @@
+import type { Me } from '@/contract/records';
+
+import { Http, type HttpSession } from './http';
+import { Clock } from './link/clock';
+import { Link, type LinkEvents } from './link/link';
+import { LocalPushService } from './push-service';
+import { DeviceStorage } from './storage/device-storage';
+import { openDatabase } from './storage/open-database';
+import type { TabGroup } from './tab-group';
+import { joinTabs } from './tabs';
+
+export type Services = {
+  clock: Clock;
+  http: Http;
+  link: Link;
+  push: LocalPushService;
+  storage: DeviceStorage;
+  tabs: TabGroup;
+};
+
+/** What the services need from whoever holds the app's state. */
+export type Host = HttpSession & Omit<LinkEvents, 'onStored'> & { me(): Me | null };
+
+/** Nothing is opened or sent until it is first used. */
+export function createServices(host: Host): Services {
+  const clock = new Clock();
+  const http = new Http(host);
+  const storage = new DeviceStorage(openDatabase());
+  const tabs = joinTabs();
+  const push = new LocalPushService({ http, storage, tabs, me: host.me });
+  const events = { ...host, onStored: () => tabs.tell({ about: 'outbox' }) };
+  return { clock, http, link: new Link({ storage, clock, audience: push, events }), push, storage, tabs };
+}

@@ -1,0 +1,44 @@
+import { TAP_LIMIT } from '@/contract/limits';
+
+import type { AppStore, RootState } from '.';
+import { outdated } from './refetch';
+import { selectClockOffset, selectStreak, selectUser, timePassed } from './session';
+import { restChanged, selectRestUntil } from './taps';
+import { type Stop, after, watch } from './watch';
+
+/** Timers stand still while a device sleeps, so a long wait is taken in steps. */
+const STEP_MS = 30_000;
+
+/** The couple's midnight or the end of premium, whichever is first, by the phone's clock. */
+function selectNextDeadline(state: RootState): number {
+  const user = selectUser(state);
+  const instants = [selectStreak(state)?.dayEndsAt, user?.isPremium && user.premiumUntil];
+  return Math.min(...instants.map((instant) => (instant ? Date.parse(instant) : Infinity))) - selectClockOffset(state);
+}
+
+export function checkDeadlines({ dispatch, getState }: AppStore): void {
+  if (Date.now() < selectNextDeadline(getState())) return;
+  dispatch(timePassed(Date.now() + selectClockOffset(getState())));
+  dispatch(outdated(['Stats']));
+}
+
+function waitFor(deadline: number, store: AppStore): Stop {
+  let cancel: Stop;
+  const step = (): void => {
+    cancel = after(Math.min(deadline - Date.now(), STEP_MS), () =>
+      Date.now() < deadline ? step() : checkDeadlines(store),
+    );
+  };
+  step();
+  return () => cancel();
+}
+
+/** What changes with time alone. */
+export function watchDeadlines(store: AppStore): Stop[] {
+  return [
+    watch(store, selectNextDeadline, (deadline) => (deadline === Infinity ? undefined : waitFor(deadline, store))),
+    watch(store, selectRestUntil, (restUntil) =>
+      restUntil === null ? undefined : after(TAP_LIMIT.restMs, () => store.dispatch(restChanged(null))),
+    ),
+  ];
+}

@@ -1,0 +1,7 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+
+import type { Services } from '@/services/create-services';
+
+import type { SessionRoot } from './session';
+
+export type AppThunk<Result = void, State = SessionRoot> = ThunkAction<Result, State, Services, UnknownAction>;

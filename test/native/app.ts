@@ -1,0 +1,32 @@
+import { type AppStore, createStore } from '@/store';
+import { accountApi } from '@/store/account-api';
+import { openSession } from '@/store/account';
+import { selectOnline } from '@/store/connection';
+import { selectPhase } from '@/store/session';
+import { startApp } from '@/store/start';
+
+import { cleanUp } from './clean-up';
+import type { Me } from '../../contract/records';
+import { until } from '../simulation/until';
+
+export { until };
+
+export type App = { store: AppStore; stop: () => void };
+
+/** Starts the app on the test's phone, with whatever an earlier launch left there. It stops when the test ends. */
+export async function launchApp(serverUrl?: string): Promise<App> {
+  const store = createStore();
+  const stop = startApp(store);
+  cleanUp(stop);
+  await until(() => selectPhase(store.getState()) !== 'starting');
+  if (serverUrl) await store.dispatch(accountApi.endpoints.chooseServer.initiate(serverUrl)).unwrap();
+  return { store, stop };
+}
+
+/** Signed in with the person's own token, and online. */
+export async function launchSignedIn(server: { url: string }, person: { token: string; me(): Promise<Me> }) {
+  const app = await launchApp(server.url);
+  await app.store.dispatch(openSession(person.token, await person.me()));
+  await until(() => selectOnline(app.store.getState()));
+  return app;
+}

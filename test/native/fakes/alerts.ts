@@ -1,0 +1,45 @@
+import { Platform } from 'react-native';
+
+import { phone } from '../phone';
+
+export const haptics = {
+  ImpactFeedbackStyle: { Light: 'light', Medium: 'medium', Heavy: 'heavy' },
+  impactAsync: async (style: string) => void phone.haptics.push(style),
+};
+
+export const audio = {
+  setAudioModeAsync: async (mode: Record<string, unknown>) => void (phone.audioMode = mode),
+  createAudioPlayer: (file: string) => ({ seekTo: async () => undefined, play: () => void phone.sounds.push(file) }),
+};
+
+function permission() {
+  // Android 13 reports "denied" before anybody was asked.
+  const status = Platform.OS === 'android' && phone.permission === 'undetermined' ? 'denied' : phone.permission;
+  return { status, canAskAgain: phone.permission !== 'denied' };
+}
+
+export const notifications = {
+  AndroidImportance: { HIGH: 'high' },
+  AndroidNotificationVisibility: { PRIVATE: 'private' },
+  setNotificationHandler: () => undefined,
+  getPermissionsAsync: async () => permission(),
+  async requestPermissionsAsync() {
+    if (phone.permission === 'undetermined') phone.permission = phone.answer;
+    return permission();
+  },
+  async setNotificationChannelAsync(id: string, channel: Record<string, unknown>) {
+    // As on Android, a channel's sound and vibration never change.
+    if (!phone.channels.has(id)) phone.channels.set(id, channel);
+  },
+  async scheduleNotificationAsync(request: (typeof phone.notifications)[number]) {
+    phone.notifications.push(request);
+    phone.tray.add(request.identifier);
+  },
+  dismissAllNotificationsAsync: async () => phone.tray.clear(),
+};
+
+export const backgroundActions = {
+  isRunning: () => phone.foregroundService !== null,
+  start: async (_task: unknown, options: Record<string, unknown>) => void (phone.foregroundService = options),
+  stop: async () => void (phone.foregroundService = null),
+};

@@ -1,0 +1,66 @@
+import { EventEmitter } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+type AppStateName = 'active' | 'inactive' | 'background';
+type RaisedNotification = { identifier: string; content: { title: string; sound: string }; trigger: unknown };
+
+function freshPhone() {
+  return {
+    /** The app's own files, which a reinstall removes. */
+    folder: mkdtempSync(path.join(tmpdir(), 'couples-phone-')),
+    appState: 'active' as AppStateName,
+    /** Impact styles, and Android vibration patterns. */
+    haptics: [] as string[],
+    vibrations: [] as number[][],
+    /** File names, in the order played. */
+    sounds: [] as string[],
+    audioMode: {} as Record<string, unknown>,
+    keychain: new Map<string, { value: string; accessible: unknown }>(),
+    /** Keychain entries that throw when read. */
+    locked: new Set<string>(),
+    sql: [] as string[],
+    diskFull: false,
+    permission: 'undetermined' as 'undetermined' | 'granted' | 'denied',
+    /** What the user answers when asked for notifications. */
+    answer: 'granted' as 'granted' | 'denied',
+    /** Every notification raised, and those still in the tray. */
+    notifications: [] as RaisedNotification[],
+    tray: new Set<string>(),
+    channels: new Map<string, Record<string, unknown>>(),
+    foregroundService: null as Record<string, unknown> | null,
+    imageCacheWipes: 0,
+    removedFolders: [] as string[],
+  };
+}
+
+/** The hardware behind the fakes: what the app did to it, and the switches that a user or the system can throw. */
+export const phone = {
+  ...({} as ReturnType<typeof freshPhone>),
+  events: new EventEmitter().setMaxListeners(0),
+
+  setAppState(state: AppStateName) {
+    phone.appState = state;
+    phone.events.emit('appState', state);
+  },
+
+  setNetwork(isConnected: boolean) {
+    phone.events.emit('network', { type: isConnected ? 'WIFI' : 'NONE', isConnected });
+  },
+
+  /** The iOS keychain survives this. */
+  reinstall() {
+    phone.removeFiles();
+    phone.folder = mkdtempSync(path.join(tmpdir(), 'couples-phone-'));
+  },
+
+  removeFiles() {
+    if (phone.folder) rmSync(phone.folder, { recursive: true, force: true });
+  },
+
+  reset() {
+    phone.removeFiles();
+    Object.assign(phone, freshPhone());
+  },
+};

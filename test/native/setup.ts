@@ -1,0 +1,59 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { performance as nodePerformance } from 'node:perf_hooks';
+
+import { AppState, Vibration } from 'react-native';
+import WebSocket from 'ws';
+
+import '@/constants/text';
+
+import { runCleanUps } from './clean-up';
+import { phone } from './phone';
+
+const mockPhone = () => phone;
+const mockRandom = () => ({ randomUUID, getRandomBytes: randomBytes });
+
+function mockListen(event: string, listener: (...values: any[]) => void) {
+  phone.events.on(event, listener);
+  return { remove: () => void phone.events.off(event, listener) };
+}
+
+jest.mock('expo-sqlite', () => jest.requireActual('./fakes/storage').sqlite);
+jest.mock('expo-secure-store', () => jest.requireActual('./fakes/storage').secureStore);
+jest.mock('expo-haptics', () => jest.requireActual('./fakes/alerts').haptics);
+jest.mock('expo-audio', () => jest.requireActual('./fakes/alerts').audio);
+jest.mock('expo-notifications', () => jest.requireActual('./fakes/alerts').notifications);
+jest.mock('react-native-background-actions', () => jest.requireActual('./fakes/alerts').backgroundActions);
+jest.mock('expo-crypto', () => mockRandom());
+jest.mock('expo-network', () => ({
+  addNetworkStateListener: (listener: () => void) => mockListen('network', listener),
+}));
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('expo-image', () => {
+  const actual = jest.requireActual('expo-image');
+  actual.Image.clearMemoryCache = async () => true;
+  actual.Image.clearDiskCache = async () => ++mockPhone().imageCacheWipes > 0;
+  return actual;
+});
+
+jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
+  Directory: function Directory(_parent: unknown, name: string) {
+    return { exists: true, delete: () => mockPhone().removedFolders.push(name) };
+  },
+}));
+
+Object.assign(globalThis, { WebSocket });
+// The preset's stand-in follows the wall clock, which a phone's doesn't.
+globalThis.performance.now = () => nodePerformance.now();
+Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
+AppState.addEventListener = (type, listener) => mockListen(type === 'change' ? 'appState' : type, listener);
+Vibration.vibrate = (pattern) => void phone.vibrations.push([pattern ?? []].flat());
+
+beforeEach(() => phone.reset());
+afterEach(runCleanUps);
+afterAll(() => phone.removeFiles());
