@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/notice';
+import { Analytics } from '@/components/stats/analytics';
+import { Counts } from '@/components/stats/counts';
+import { LockedAnalytics } from '@/components/stats/locked-analytics';
+import { Screen } from '@/components/ui/screen';
+import { ErrorState, LoadingState } from '@/components/ui/states';
+import { useIsPremium } from '@/hooks/use-premium';
+import { selectOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
+import { useStatsQuery } from '@/store/stats-api';
+
+export function StatsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { currentData: stats, error, refetch } = useStatsQuery();
+  const offline = useAppSelector(selectOffline);
+  const isPremium = useIsPremium();
+  return (
+    <Screen title={t('stats.title')}>
+      {!stats && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {stats && (
+        <>
+          {(offline || error) && (
+            <Notice
+              icon="cloud-offline-outline"
+              message={t('stats.outOfDate')}
+              action={error && { label: t('common.retry'), onPress: refetch }}
+            />
+          )}
+          <Counts stats={stats} />
+          {isPremium ? <Analytics /> : <LockedAnalytics />}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef, useState } from 'react';
+
+import type { Memory } from '@/contract/records';
+import type { PhotoOrigin } from '@/services/photos';
+import { useAddMemoryMutation, useEditMemoryMutation, useUploadPhotoMutation } from '@/store/memory-api';
+
+import { useOpenedCoupleId } from './use-opened-couple-id';
+
+type MemoryDraft = Pick<Memory, 'title' | 'date'> & { note?: string | null; photo: PhotoOrigin | null };
+
+/** Saves a new memory, or the one with `id`. However often it is retried, there is one memory, as last written. */
+export function useSaveMemory(id: string | undefined): (draft: MemoryDraft) => Promise<void> {
+  const coupleId = useOpenedCoupleId();
+  const [clientId] = useState(randomUUID);
+  const uploaded = useRef<{ dataUri: string; id: string }>(undefined);
+  const [uploadPhoto] = useUploadPhotoMutation();
+  const [addMemory] = useAddMemoryMutation();
+  const [editMemory] = useEditMemoryMutation();
+
+  async function idOf(photo: PhotoOrigin): Promise<string> {
+    if ('id' in photo) return photo.id;
+    if (uploaded.current?.dataUri !== photo.dataUri) {
+      uploaded.current = { ...photo, ...(await uploadPhoto(photo.dataUri).unwrap()) };
+    }
+    return uploaded.current.id;
+  }
+
+  return async ({ title, note, date, photo }) => {
+    const fields = { title, note: note ?? '', date, photoId: photo && (await idOf(photo)) };
+    if (id) return void (await editMemory({ id, ...fields }).unwrap());
+    const saved = await addMemory({ clientId, coupleId, ...fields }).unwrap();
+    // After a lost reply the server answers with the first try, without what was changed since.
+    const edited = (['title', 'note', 'date', 'photoId'] as const).some((name) => saved[name] !== fields[name]);
+    if (edited) await editMemory({ id: saved.id, ...fields }).unwrap();
+  };
+}
