@@ -38,7 +38,7 @@ export function PremiumScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('premium.title')} leave="back">
+    <Screen title={t('premium.title')} leave="close">
       <Pitch
         icon="sparkles"
         title={t(until ? 'premium.active' : 'premium.pitch')}

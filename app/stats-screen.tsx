@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/notice';
 import { Analytics } from '@/components/stats/analytics';
 import { Counts } from '@/components/stats/counts';
 import { LockedAnalytics } from '@/components/stats/locked-analytics';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { useIsPremium } from '@/hooks/use-premium';
@@ -23,7 +23,7 @@ export function StatsScreen(): ReactElement {
       {stats && (
         <>
           {(offline || error) && (
-            <Notice
+            <Notice tone="blue"
               icon="cloud-offline-outline"
               message={t('stats.outOfDate')}
               action={error && { label: t('common.retry'), onPress: refetch }}

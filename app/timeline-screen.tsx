@@ -2,9 +2,9 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/notice';
 import { TimelineList } from '@/components/timeline/timeline-list';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useDates } from '@/hooks/use-dates';
@@ -58,7 +58,7 @@ function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
           pastCoupleId={coupleId}
           partnerName={partnerName}
           notice={
-            <Notice
+            <Notice tone="blue"
               icon="lock-closed-outline"
               message={t('timeline.past.readOnly', { date: dates.date(space.deleteAt) })}
             />

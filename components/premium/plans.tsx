@@ -8,9 +8,9 @@ import { useProblemText } from '@/hooks/use-problem';
 import { useToast } from '@/hooks/use-toast';
 import { usePlansQuery, usePurchaseMutation } from '@/store/billing-api';
 
-import { Notice } from '../notice';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
+import { Notice } from '../ui/notice';
 import { ErrorState, LoadingState } from '../ui/states';
 import { Text } from '../ui/text';
 import { Choice } from './choice';
@@ -26,7 +26,7 @@ export function Plans(): ReactElement {
 
   if (!plans) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   const chosen = plans.find(({ id }) => id === chosenId) ?? plans[0];
-  if (!chosen) return <Notice icon="information-circle-outline" message={t('premium.notOnSale')} />;
+  if (!chosen) return <Notice tone="blue" icon="information-circle-outline" message={t('premium.notOnSale')} />;
 
   // No Retry on the toast: a purchase is made only by confirming it.
   async function buy(planId: PlanId): Promise<void> {

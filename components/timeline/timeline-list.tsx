@@ -12,7 +12,7 @@ import { selectOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 
-import { Notice } from '../notice';
+import { Notice } from '../ui/notice';
 import { EmptyState, ErrorState, LoadingState } from '../ui/states';
 import { Calendar } from './calendar';
 import { DayHeading } from './day-heading';
@@ -89,14 +89,14 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
     <View style={styles.header}>
       {notice}
       {(offline || !!error) && events.length > 0 && (
-        <Notice icon="cloud-offline-outline" message={t('timeline.lastSeen')} action={retryAction} />
+        <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.lastSeen')} action={retryAction} />
       )}
       <View onLayout={({ nativeEvent: { layout } }) => (calendarEnd.current = layout.y + layout.height + SPACE.lg)}>
         <Calendar scope={scope} events={events} today={today} partnerName={partnerName} onChoose={chooseDay} />
       </View>
       <FilterChips value={type} onChange={setType} />
       {to && (
-        <Notice
+        <Notice tone="blue"
           icon="calendar-outline"
           message={t('timeline.upTo', { day: formatDay(to, 'date') })}
           action={{ label: t('timeline.showLatest'), onPress: () => setTo(undefined) }}
@@ -106,7 +106,7 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
   );
 
   const footer = error ? (
-    <Notice icon="cloud-offline-outline" message={t('timeline.moreFailed')} action={retryAction} />
+    <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.moreFailed')} action={retryAction} />
   ) : (
     <LoadingState />
   );
