@@ -14,7 +14,7 @@ export type StackParams = {
   Welcome: undefined;
   ServerAddress: undefined;
   SignIn: undefined;
-  Reconnecting: undefined;
+  StorageBlocked: undefined;
   ProfileSetup: undefined;
   Pairing: undefined;
   UnpairedSettings: undefined;

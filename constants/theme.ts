@@ -56,7 +56,14 @@ export const PALETTES = { light, dark } as const;
 export type Tone = 'ink' | 'quiet' | 'blue' | 'rose' | 'danger' | 'amber' | 'green' | 'violet';
 
 /** The heart of the tap button and the app icon, the same in light and dark. */
-export const HEART = { gradient: ['#F48FB1', '#D9527F', '#B03E66'], glyph: '#FFFFFF', glow: '#D9527F59' } as const;
+export const HEART = {
+  gradient: ['#F48FB1', '#D9527F', '#B03E66'],
+  glyph: '#FFFFFF',
+  glow: '#D9527F59',
+  halo: '#F48FB11F',
+} as const;
+
+export const FLAME = { body: '#F5803E', core: '#FFD58A' } as const;
 
 /** A 14% wash for glyphs to sit on. */
 export function tint(color: string): string {

@@ -9,8 +9,7 @@ import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
-import { IconDisc } from './icon';
-import { Text } from './text';
+import { Intro } from './panel';
 
 type OverlayProps = { label: string; onDismiss: () => void; placement?: 'center' | 'flex-end'; children: ReactNode };
 
@@ -62,17 +61,7 @@ export function Dialog({
   const styles = useStyles();
   return (
     <Overlay label={title} onDismiss={onCancel}>
-      <View style={styles.heading}>
-        <IconDisc name={icon} tone={tone} />
-        <Text role="heading" variant="title" centered>
-          {title}
-        </Text>
-        {message && (
-          <Text tone="quiet" centered>
-            {message}
-          </Text>
-        )}
-      </View>
+      <Intro icon={icon} tone={tone} title={title} message={message} />
       {children}
       <View style={styles.actions}>
         <Button
@@ -100,7 +89,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: SPACE.lg, padding: SPACE.xl },
-  heading: { alignItems: 'center', gap: SPACE.md },
   // Side by side where both fit; stacked, the confirming one is on top.
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm },
   action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },

@@ -10,6 +10,8 @@ import { themedStyles, useColors } from '@/hooks/use-theme';
 import { ErrorText } from './error-text';
 import { Text } from './text';
 
+export const CODE_INPUT_STYLE = { ...TYPE.title, letterSpacing: 4, textAlign: 'center' } as const;
+
 type TextFieldProps = Omit<TextInputProps, 'maxLength'> & {
   label: string;
   hint?: string;

@@ -30,7 +30,6 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
-/** Draws the current toast. It sits inside the focused screen, because a native modal covers the root view. */
 export function ToastOutlet(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,5 +1,4 @@
 export const common = {
-  appName: 'Couples Private Connection',
   back: 'Back',
   close: 'Close',
   cancel: 'Cancel',
@@ -7,7 +6,6 @@ export const common = {
   save: 'Save',
   retry: 'Retry',
   loading: 'Loading',
-  notNow: 'Not now',
   you: 'You',
   yourPartner: 'Your partner',
   formerPartner: 'Former partner',

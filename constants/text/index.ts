@@ -1,13 +1,18 @@
 import { use as withPlugin } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { account } from './account';
+import { alerts } from './alerts';
 import { common } from './common';
 import { editors } from './editors';
+import { home } from './home';
+import { pairing } from './pairing';
 import { premium } from './premium';
+import { settings } from './settings';
 import { stats } from './stats';
 import { timeline } from './timeline';
 
-const english = { common, editors, premium, stats, timeline };
+const english = { account, alerts, common, editors, home, pairing, premium, settings, stats, timeline };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AdSlot } from '@/components/ad-slot';
+import { OfflineNotice } from '@/components/home/offline-notice';
+import { PartnerCard } from '@/components/home/partner-card';
+import { StreakCard } from '@/components/home/streak-card';
+import { TapDock } from '@/components/home/tap-dock';
+import { NotificationNotice } from '@/components/notification-notice';
+import { Screen } from '@/components/ui/screen';
+import { SPACE } from '@/constants/theme';
+import { useIsShort } from '@/hooks/use-is-short';
+import { selectOffline } from '@/store/connection';
+import { useAppSelector } from '@/store/hooks';
+
+/** Only the cards scroll, so the tap button is under the thumb whatever the screen and text size. */
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const short = useIsShort();
+  const offline = useAppSelector(selectOffline);
+  return (
+    <Screen title={short ? undefined : t('home.title')} scroll={false}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        style={styles.cards}
+        contentContainerStyle={[styles.stack, short && styles.tight]}
+      >
+        {offline ? <OfflineNotice /> : <NotificationNotice />}
+        <PartnerCard short={short} />
+        <StreakCard short={short} />
+      </ScrollView>
+      <TapDock />
+      <View style={styles.ad}>
+        <AdSlot />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 0 },
+  stack: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.sm },
+  tight: { gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm, paddingBottom: 0 },
+  ad: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});

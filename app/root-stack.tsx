@@ -1,0 +1,92 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { ScreenOverlays } from '@/components/screen-overlays';
+import { useInvitedCode } from '@/hooks/use-invited-code';
+import { usePhaseToasts } from '@/hooks/use-phase-toasts';
+import { useAppSelector } from '@/store/hooks';
+import { selectCouple, selectPhase, selectSessionExpired } from '@/store/session';
+
+import { DeleteAccountScreen } from './delete-account-screen';
+import { DevicesScreen } from './devices-screen';
+import { MemoryEditorScreen } from './memory-editor-screen';
+import { MessageComposerScreen } from './message-composer-screen';
+import { PacksScreen } from './packs-screen';
+import { PairingScreen } from './pairing-screen';
+import { PasswordScreen } from './password-screen';
+import { PremiumScreen } from './premium-screen';
+import { ProfileScreen } from './profile-screen';
+import { ProfileSetupScreen } from './profile-setup-screen';
+import type { StackParams } from './routes';
+import { ServerAddressScreen } from './server-address-screen';
+import { SettingsScreen } from './settings-screen';
+import { SignInScreen } from './sign-in-screen';
+import { StatusEditorScreen } from './status-editor-screen';
+import { StorageBlockedScreen } from './storage-blocked-screen';
+import { Tabs } from './tabs';
+import { TimelineScreen } from './timeline-screen';
+import { WelcomeScreen } from './welcome-screen';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** The session's phase decides which screens exist, so signing in, pairing and unpairing need no navigation. */
+export function RootStack(): ReactElement | null {
+  const phase = useAppSelector(selectPhase);
+  const expired = useAppSelector(selectSessionExpired);
+  const spaceKey = useAppSelector((state) => selectCouple(state)?.id ?? 'unpaired');
+  const invitedCode = useInvitedCode(phase === 'paired');
+  usePhaseToasts(phase);
+
+  useEffect(() => {
+    if (phase !== 'starting') hideSplashScreen();
+  }, [phase]);
+
+  if (phase === 'starting') return null;
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenOverlays>{children}</ScreenOverlays>}
+    >
+      {phase === 'blocked' && <Stack.Screen name="StorageBlocked" component={StorageBlockedScreen} />}
+      {phase === 'signedOut' && (
+        <>
+          {!expired && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="ServerAddress" component={ServerAddressScreen} />
+        </>
+      )}
+      {phase === 'needsProfile' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+      {phase === 'unpaired' && (
+        <>
+          <Stack.Screen name="Pairing">
+            {() => <PairingScreen key={invitedCode} invitedCode={invitedCode} />}
+          </Stack.Screen>
+          <Stack.Screen name="UnpairedSettings" component={SettingsScreen} />
+        </>
+      )}
+      {phase === 'paired' && (
+        <>
+          <Stack.Screen name="Tabs" navigationKey={spaceKey} component={Tabs} />
+          <Stack.Group navigationKey={spaceKey} screenOptions={{ presentation: 'fullScreenModal' }}>
+            <Stack.Screen name="StatusEditor" component={StatusEditorScreen} />
+            <Stack.Screen name="MessageComposer" component={MessageComposerScreen} />
+            <Stack.Screen name="MemoryEditor" component={MemoryEditorScreen} />
+          </Stack.Group>
+        </>
+      )}
+      {(phase === 'unpaired' || phase === 'paired') && (
+        <Stack.Group navigationKey={spaceKey}>
+          <Stack.Screen name="PastSpace" component={TimelineScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="Password" component={PasswordScreen} />
+          <Stack.Screen name="Packs" component={PacksScreen} />
+          {/* A modal, so that it can open over an editor. */}
+          <Stack.Screen name="Premium" component={PremiumScreen} options={{ presentation: 'fullScreenModal' }} />
+          <Stack.Screen name="Devices" component={DevicesScreen} />
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Overlay } from '@/components/ui/dialog';
+import { IconDisc } from '@/components/ui/icon';
+import { Intro } from '@/components/ui/panel';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { TAP_KIND_LOOK } from '@/constants/icons';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { TAP_KINDS, type TapKind } from '@/contract/records';
+import { usePartnerName } from '@/hooks/use-partner-name';
+import { themedStyles } from '@/hooks/use-theme';
+
+type Props = { onChoose: (kind: TapKind) => void; onDismiss: () => void };
+
+export function KindPicker({ onChoose, onDismiss }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const title = t('home.tap.pickerTitle', { name: usePartnerName() });
+  return (
+    <Overlay label={title} placement="flex-end" onDismiss={onDismiss}>
+      <Intro title={title} />
+      <View style={styles.grid}>
+        {TAP_KINDS.map((kind) => (
+          <Touchable key={kind} onPress={() => onChoose(kind)} style={styles.kind}>
+            <IconDisc name={TAP_KIND_LOOK[kind].icon} tone={TAP_KIND_LOOK[kind].tone} size={SIZE.bar} />
+            <Text variant="label" centered>
+              {t(`common.tapKinds.${kind}`)}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+      <Button variant="plain" label={t('common.cancel')} onPress={onDismiss} />
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  kind: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.lg,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

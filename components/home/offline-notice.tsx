@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/notice';
+import { useAnnouncement } from '@/hooks/use-announcement';
+
+export function OfflineNotice(): ReactElement {
+  const message = useTranslation().t('home.offline');
+  useAnnouncement(message);
+  return <Notice icon="cloud-offline" tone="violet" message={message} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/row';
+import { Toggle } from '@/components/ui/toggle';
+import { useAttempt } from '@/hooks/use-problem';
+import { ALERT_REACH } from '@/services/background';
+import { useUpdateMeMutation } from '@/store/account-api';
+
+export function NotificationsRow({ on }: { on: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const [updateMe, { isLoading, originalArgs }] = useUpdateMeMutation();
+  const label = t('settings.notifications.label');
+  return (
+    <Row
+      icon="notifications"
+      tone="amber"
+      label={label}
+      hint={t(`settings.notifications.${ALERT_REACH}`)}
+      trailing={
+        <Toggle
+          label={label}
+          on={isLoading ? !!originalArgs?.notificationsOn : on}
+          onChange={(notificationsOn) => attempt(() => updateMe({ notificationsOn }).unwrap())}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+export const pairing = {
+  title: 'Pairing',
+  heading: 'Find each other',
+  tabs: { mine: 'My code', theirs: 'Enter code' },
+  mine: {
+    message: 'Give this code to your partner. Your space opens as soon as they join.',
+    expiresIn: 'Expires in {{time}}',
+    expired: 'This code has expired',
+    share: 'Share',
+    copy: 'Copy',
+    copied: 'Invitation copied',
+    copyFailed: "Couldn't copy. Select the code and copy it by hand.",
+    regenerate: 'Regenerate',
+    regenerated: 'New code ready. The old one no longer works.',
+  },
+  theirs: {
+    message: 'Type the code that your partner gave you, or paste their whole invitation.',
+    invited: 'This code came from the link that you opened. Join only if your partner sent it.',
+    label: "Partner's code",
+    join: 'Join',
+  },
+  invitation: {
+    title: 'Your invitation',
+    text: 'Join me in our own private space. My code is {{code}}, and it works once: {{link}}',
+    headline: 'Join me in our own space',
+    codeLabel: 'Enter this code',
+    serverLabel: 'on this server',
+    described: 'An invitation with the code {{code}} and the address {{serverUrl}}',
+    share: 'Share picture',
+  },
+  ended: 'You are no longer paired. Your past space is listed below.',
+  past: { title: 'Past spaces', hint: 'Read-only until {{date}}' },
+} as const;

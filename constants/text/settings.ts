@@ -1,0 +1,50 @@
+export const settings = {
+  title: 'Settings',
+  groups: { alerts: 'When a tap arrives', leaving: 'Leaving', account: 'Account' },
+  profile: { label: 'Profile', hint: '{{name}} · {{email}}' },
+  pack: 'Sound and haptic pack',
+  notifications: {
+    label: 'Notifications',
+    background: 'Alerts come while the app runs in the background. If it is stopped, taps wait until you open it.',
+    'open-app': 'On iPhone, a closed or background app gets no alert. Taps wait until you open it.',
+    'open-tab': 'Alerts come while this tab is open. Once it is closed, taps wait until you come back.',
+  },
+  premium: { label: 'Premium', free: 'Packs, charts and no ads', active: 'Yours until {{date}}' },
+  password: { label: 'Password', choose: 'Choose one, to sign in without a code', change: 'Change your password' },
+  support: { label: 'Support', hint: 'Help and privacy, in your browser', failed: "Couldn't open {{url}}" },
+  unpair: {
+    label: 'Unpair',
+    hint: 'End your space with {{name}}',
+    title: 'Unpair from {{name}}?',
+    message:
+      'Your space closes for both of you at once. The streak ends, and statuses and unsent taps are cleared. You can each read the timeline for {{days}} days, and then it is deleted for good. Pairing again starts empty.',
+  },
+  signOut: {
+    label: 'Sign out',
+    hint: 'Clears your space from this device',
+    title: 'Sign out?',
+    message: 'Your space stays as it is. Taps will wait for you until you sign in again.',
+    waiting_one: "1 tap hasn't been sent yet. If you sign out now, it will be lost.",
+    waiting_other: "{{count}} taps haven't been sent yet. If you sign out now, they will be lost.",
+  },
+  devices: {
+    label: 'Signed-in devices',
+    hint: 'See where you are signed in',
+    unnamed: 'Unnamed device',
+    current: 'This device',
+    dates: 'Signed in {{signedIn}}. Last used {{lastUsed}}.',
+    signOutOne: 'Sign out {{name}}',
+    signOutOthers: 'Sign out all other devices',
+    alone: 'You are signed in nowhere else.',
+  },
+  deletion: {
+    label: 'Delete account',
+    hint: 'Erase your account and all that you wrote',
+    title: "This can't be undone",
+    message:
+      'Your account, taps, messages, statuses, memories and photos are erased at once, and your space closes. A partner keeps only their own entries for {{days}} days, and sees you as "Former partner".',
+    confirm: 'Type DELETE to confirm',
+    submit: 'Delete my account',
+    deleted: 'Your account has been deleted',
+  },
+} as const;

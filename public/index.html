@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FFF5F9" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#17151D" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      /* The page colours of constants/theme.ts, for the moment before the app draws. */
+      html {
+        background: #fff5f9;
+        /* Quick taps must not zoom. */
+        touch-action: manipulation;
+        -webkit-tap-highlight-color: transparent;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #17151d;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,36 @@
+// Draws the app's icons into assets/images/. Run it with `npx tsx scripts/draw-icons.ts` after changing the mark.
+import path from 'node:path';
+import sharp from 'sharp';
+
+import { HEART_PATH, RIPPLE_PATHS, RIPPLE_WIDTH } from '../constants/mark';
+import { HEART } from '../constants/theme';
+
+type Icon = { name: string; pixels: number; markScale: number; markColor?: string; cornerRadius?: number };
+
+/** An icon without `cornerRadius` has no ground. The adaptive one, also the splash, keeps to Android's safe middle. */
+const ICONS: Icon[] = [
+  { name: 'icon', pixels: 1024, markScale: 0.9, cornerRadius: 0 },
+  { name: 'adaptive-icon', pixels: 1024, markScale: 0.62, markColor: HEART.gradient[1] },
+  { name: 'favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
+  { name: 'notification-icon', pixels: 96, markScale: 1.08 },
+];
+
+function drawing({ pixels, markScale, markColor = HEART.glyph, cornerRadius }: Icon): string {
+  const stops = HEART.gradient.map((color, index) => `<stop offset="${index / 2}" stop-color="${color}"/>`);
+  const ripples = RIPPLE_PATHS.map(({ d, opacity }) => `<path d="${d}" opacity="${opacity}"/>`);
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 100 100">
+    <linearGradient id="rose" x1="0.2" y1="0" x2="0.8" y2="1">${stops.join('')}</linearGradient>
+    ${cornerRadius === undefined ? '' : `<rect width="100" height="100" rx="${cornerRadius}" fill="url(#rose)"/>`}
+    <g transform="translate(50 50) scale(${markScale}) translate(-50 -50)">
+      <path d="${HEART_PATH}" fill="${markColor}"/>
+      <g fill="none" stroke="${markColor}" stroke-width="${RIPPLE_WIDTH}" stroke-linecap="round">${ripples.join('')}</g>
+    </g>
+  </svg>`;
+}
+
+for (const icon of ICONS) {
+  const image = sharp(Buffer.from(drawing(icon)));
+  // The App Store refuses an icon with an alpha channel.
+  if (icon.cornerRadius === 0) image.removeAlpha();
+  void image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '../assets/images', `${icon.name}.png`));
+}
