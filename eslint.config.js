@@ -7,6 +7,8 @@ const SERVER_LAYERS = [['routes', 'socket'], ['middleware'], ['lib']].map((folde
   folders.map((folder) => `server/src/${folder}`),
 );
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**', 'e2e/**'];
+const COUPLE_TABLES = 'Couple|Membership|Ledger|Tap|DayActivity|Post|Memory|Photo|Milestone';
+const NAMES_COUPLE_TABLE = `(^|FROM |JOIN |INTO |UPDATE )(${COUPLE_TABLES})($| [A-Z(])`;
 const appSource = APP_LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`);
 
 function downwardOnly(layers) {
@@ -53,6 +55,19 @@ module.exports = defineConfig([
         missingInHermes('randomUUID', 'crypto'),
         missingInHermes('toSorted'),
         missingInHermes('groupBy'),
+      ],
+    },
+  },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: ['server/src/lib/space/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          `MemberExpression[property.name=/^(${COUPLE_TABLES})$/i]:matches([object.name=orm], [object.property.name=orm])`,
+          `:matches(Literal[value=/${NAMES_COUPLE_TABLE}/], TemplateElement[value.raw=/${NAMES_COUPLE_TABLE}/])`,
+        ].map((selector) => ({ selector, message: "Reach a couple's data through a member's Space (lib/space)." })),
       ],
     },
   },

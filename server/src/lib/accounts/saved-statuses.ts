@@ -1,0 +1,44 @@
+import { FREE_SAVED_STATUSES } from '@couples/contract/limits';
+import type { SavedStatus } from '@couples/contract/records';
+import type { SaveStatus, StatusInput } from '@couples/contract/requests';
+
+import type { SavedStatusModel } from '../../generated/sqlite/models';
+import type { SealingKey } from '../crypto/sealing-key';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { orderedId } from '../values';
+import { lockAccount, readAccount } from './account';
+import { requirePremium } from './premium';
+
+function openSavedStatus(key: SealingKey, { id, clientId, sealedStatus }: SavedStatusModel): SavedStatus {
+  return { id, clientId, ...key.open<StatusInput>(sealedStatus, `saved-status:${id}`) };
+}
+
+export async function listSavedStatuses({ db, keys }: Services, userId: string): Promise<SavedStatus[]> {
+  const { key } = await readAccount(db.read, keys, userId);
+  const rows = await db.read.orm.savedStatus.findMany({ where: { userId }, orderBy: { id: 'asc' } });
+  return rows.map((row) => openSavedStatus(key, row));
+}
+
+export function saveStatus({ db, keys }: Services, userId: string, given: SaveStatus): Promise<SavedStatus> {
+  const { clientId, ...status } = given;
+  return db.write(async (store) => {
+    // The lock makes parallel saves count one another.
+    const account = await lockAccount(store, keys, userId);
+    const { savedStatus } = store.orm;
+    const earlier = await savedStatus.findFirst({ where: { userId, clientId } });
+    if (earlier) return openSavedStatus(account.key, earlier);
+    if ((await savedStatus.count({ where: { userId } })) >= FREE_SAVED_STATUSES)
+      requirePremium(account, `Saving more than ${FREE_SAVED_STATUSES} statuses comes with Premium`);
+
+    const id = orderedId();
+    const sealedStatus = account.key.seal(status, `saved-status:${id}`);
+    await savedStatus.create({ data: { id, userId, clientId, sealedStatus } });
+    return { id, ...given };
+  });
+}
+
+export async function removeSavedStatus({ db }: Services, userId: string, id: string): Promise<void> {
+  const { count } = await db.write(({ orm }) => orm.savedStatus.deleteMany({ where: { userId, id } }));
+  if (count === 0) throw new Refusal('not_found', 'That shortcut is gone');
+}

@@ -1,0 +1,99 @@
+import { randomBytes } from 'node:crypto';
+
+import { DAY_MS } from '@couples/contract/days';
+import type { Device } from '@couples/contract/replies';
+
+import type { SessionModel, SessionWhereInput } from '../../generated/sqlite/models';
+import type { Keyring } from '../crypto/keyring';
+import type { Database, Store } from '../database/database';
+import { marks } from '../database/sql';
+import { log } from '../log';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { randomId, toIso } from '../values';
+import { readAccount, type Account } from './account';
+
+/** Who is calling. It comes from the token and nothing else. */
+export type Caller = { userId: string; sessionId: string };
+
+const UNUSED_LIFETIME_MS = 180 * DAY_MS;
+
+export function newSession(
+  keys: Keyring,
+  account: Pick<Account, 'id' | 'key'>,
+  deviceName?: string,
+): { token: string; row: SessionModel } {
+  const token = randomBytes(32).toString('base64url');
+  const id = randomId();
+  const now = Date.now();
+  const sealedName = account.key.seal(deviceName || null, `session:${id}`);
+  return {
+    token,
+    row: { id, tokenHash: keys.hash('token', token), userId: account.id, sealedName, createdAt: now, lastUsedAt: now },
+  };
+}
+
+/** No one waits for this: reading must work while the database takes no writes. */
+async function recordUse(db: Database, ids: string[], now: number): Promise<void> {
+  await db
+    .write(({ sql }) => sql.run(`UPDATE Session SET lastUsedAt = ? WHERE id IN ${marks(ids)}`, [now, ...ids]))
+    .catch((error: unknown) => log.warn({ error }, "Couldn't record that sessions were used"));
+}
+
+/** Answers in the tokens' order, with nothing for one that is unknown, revoked or long unused. */
+export async function identify({ db, keys }: Services, tokens: string[]): Promise<(Caller | undefined)[]> {
+  const now = Date.now();
+  const hashes = tokens.map((token) => keys.hash('token', token));
+  const rows = await db.read.sql.rows<Caller & { tokenHash: string; lastUsedAt: number }>(
+    `SELECT id AS sessionId, userId, tokenHash, lastUsedAt FROM Session WHERE tokenHash IN ${marks(hashes)}`,
+    hashes,
+  );
+  const live = rows.filter(({ lastUsedAt }) => lastUsedAt > now - UNUSED_LIFETIME_MS);
+
+  const stale = live.filter(({ lastUsedAt }) => lastUsedAt < now - DAY_MS).map(({ sessionId }) => sessionId);
+  if (stale.length > 0) void recordUse(db, stale, now);
+
+  const callers = new Map(live.map(({ tokenHash, userId, sessionId }) => [tokenHash, { userId, sessionId }]));
+  return hashes.map((hash) => callers.get(hash));
+}
+
+export async function deleteSessions({ orm }: Store, where: SessionWhereInput): Promise<Caller[]> {
+  const sessions = await orm.session.findMany({ where, select: { id: true, userId: true } });
+  await orm.session.deleteMany({ where: { id: { in: sessions.map(({ id }) => id) } } });
+  return sessions.map(({ id, userId }) => ({ userId, sessionId: id }));
+}
+
+export function closeSockets({ notices }: Services, revoked: Caller[]): void {
+  for (const { userId, sessionId } of revoked) notices.publish({ type: 'revoked', userId, sessionId });
+}
+
+async function revoke(services: Services, where: SessionWhereInput): Promise<number> {
+  const revoked = await services.db.write((store) => deleteSessions(store, where));
+  closeSockets(services, revoked);
+  return revoked.length;
+}
+
+export async function signOutDevice(services: Services, userId: string, sessionId: string): Promise<void> {
+  if ((await revoke(services, { userId, id: sessionId })) === 0)
+    throw new Refusal('not_found', 'That device is already signed out');
+}
+
+export async function signOutOtherDevices(services: Services, { userId, sessionId }: Caller): Promise<void> {
+  await revoke(services, { userId, id: { not: sessionId } });
+}
+
+export async function expireSessions(services: Services): Promise<void> {
+  await revoke(services, { lastUsedAt: { lte: Date.now() - UNUSED_LIFETIME_MS } });
+}
+
+export async function listDevices({ db, keys }: Services, { userId, sessionId }: Caller): Promise<Device[]> {
+  const { key } = await readAccount(db.read, keys, userId);
+  const sessions = await db.read.orm.session.findMany({ where: { userId }, orderBy: { createdAt: 'desc' } });
+  return sessions.map(({ id, sealedName, createdAt, lastUsedAt }) => ({
+    id,
+    name: key.open<string | null>(sealedName, `session:${id}`),
+    signedInAt: toIso(createdAt),
+    lastUsedAt: toIso(lastUsedAt),
+    current: id === sessionId,
+  }));
+}

@@ -1,0 +1,44 @@
+import { lockAccount, lockAccounts, requireAccount } from '../accounts/account';
+import type { Keyring } from '../crypto/keyring';
+import type { Store } from '../database/database';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { createCouple, dissolveCouple } from '../space/lifecycle';
+import { requireUnpaired } from './codes';
+
+/** Returns the new couple's members, or none when this repeats a join that has already happened. */
+async function redeem(store: Store, keys: Keyring, userId: string, codeHash: string): Promise<string[]> {
+  const { pairingCode } = store.orm;
+  const field = { field: 'code' };
+  const found = await pairingCode.findUnique({ where: { codeHash } });
+  const accounts = found ? await lockAccounts(store, keys, [userId, found.ownerId]) : [];
+  // Read again under the locks: a rival or a crossed join may have come first.
+  const code = found && (await pairingCode.findUnique({ where: { codeHash } }));
+  if (!code) throw new Refusal('code_not_found', 'Code not found', field);
+
+  const joiner = requireAccount(accounts, userId);
+  if (code.ownerId === userId) throw new Refusal('own_code', 'That is your own code', field);
+  if (code.redeemed && code.coupleId === joiner.coupleId) return [];
+  if (code.coupleId) throw new Refusal('code_used', 'Code already used', field);
+  if (code.expiresAt <= Date.now()) throw new Refusal('code_expired', 'Code expired', field);
+  requireUnpaired(joiner);
+
+  const owner = requireAccount(accounts, code.ownerId);
+  const memberIds = [owner.id, joiner.id];
+  const coupleId = await createCouple(store, keys, memberIds, owner.profile.timeZone);
+  await pairingCode.updateMany({ where: { ownerId: { in: memberIds }, coupleId: null }, data: { coupleId } });
+  await pairingCode.update({ where: { codeHash }, data: { redeemed: true } });
+  return memberIds;
+}
+
+export async function joinWithCode(services: Services, userId: string, code: string, network: string): Promise<void> {
+  const { db, keys, attempts, notices } = services;
+  const memberIds = await attempts.guess({ wrongJoinsByUser: userId, wrongJoinsByNetwork: network }, () =>
+    db.write((store) => redeem(store, keys, userId, keys.hash('pairing-code', code))),
+  );
+  notices.changed(memberIds);
+}
+
+export async function unpair({ db, keys, notices }: Services, userId: string): Promise<void> {
+  notices.changed(await db.write(async (store) => dissolveCouple(store, keys, await lockAccount(store, keys, userId))));
+}

@@ -1,0 +1,58 @@
+import type { PhotoSize } from '@couples/contract/requests';
+
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { changeSpace, noAccess, readSpaceOfPhoto, type LockedSpace, type Space } from '../space/access';
+import { randomId } from '../values';
+import { cancelFileRemoval, queueFileRemoval, readPhotoFile, writePhotoFiles } from './photo-files';
+import { renderPhoto } from './renditions';
+
+const QUOTA_GIB = 2;
+const UNFINISHED_UPLOAD_MS = 3_600_000;
+
+async function requireRoom({ records }: Space, bytes: number): Promise<void> {
+  const { _sum: used } = await records.photo.aggregate({ _sum: { bytes: true } });
+  if ((used.bytes ?? 0) + bytes > QUOTA_GIB * 2 ** 30)
+    throw new Refusal('quota_exceeded', `Your space holds ${QUOTA_GIB} GB of photos. Delete some to add more.`, {
+      field: 'photo',
+    });
+}
+
+export async function addPhoto(services: Services, space: Space, upload: Buffer): Promise<{ id: string }> {
+  const { coupleId, viewer, key } = space;
+  const renditions = await renderPhoto(upload);
+  const bytes = renditions.full.length + renditions.thumbnail.length;
+  await requireRoom(space, bytes);
+
+  const id = randomId();
+  // Queued before the files exist and cancelled with the row, so that a failure in between leaves nothing.
+  await services.db.write(({ sql }) => queueFileRemoval(sql, id, Date.now() + UNFINISHED_UPLOAD_MS));
+  await writePhotoFiles(services, key, id, renditions);
+  await changeSpace(services, { userId: viewer.id, coupleId }, async (locked) => {
+    await requireRoom(locked, bytes);
+    await locked.records.photo.create({ data: { id, coupleId, ownerId: viewer.id, bytes, unusedSince: Date.now() } });
+    await cancelFileRemoval(locked.sql, id);
+  });
+  return { id };
+}
+
+export async function readPhoto(services: Services, userId: string, id: string, size: PhotoSize): Promise<Buffer> {
+  const { records, key } = await readSpaceOfPhoto(services, userId, id);
+  const photo = await records.photo.findFirst({ where: { id } });
+  if (!photo) throw noAccess();
+  return readPhotoFile(services, key, photo.id, size);
+}
+
+/** Only the uploader can put a photo in a memory, and only in one. */
+export async function claimPhoto({ records, viewer }: LockedSpace, id: string): Promise<void> {
+  const { count } = await records.photo.updateMany({
+    where: { id, ownerId: viewer.id, unusedSince: { not: null } },
+    data: { unusedSince: null },
+  });
+  if (count === 0) throw new Refusal('not_found', 'That photo is gone. Choose it again.', { field: 'photoId' });
+}
+
+export async function discardPhoto({ records, sql }: LockedSpace, id: string): Promise<void> {
+  await records.photo.deleteMany({ where: { id } });
+  await queueFileRemoval(sql, id);
+}

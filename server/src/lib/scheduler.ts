@@ -1,0 +1,38 @@
+import { expireSessions } from './accounts/sessions';
+import { expireSignInCodes } from './accounts/sign-in-codes';
+import { log } from './log';
+import { forgetOldPairingCodes } from './pairing/codes';
+import { removeDueFiles } from './photos/photo-files';
+import type { Services } from './services';
+import { destroyExpiredSpaces, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
+
+const INTERVAL_MS = 5000;
+
+/** Each finds its work in the database and claims it in a transaction, so among several servers it is done once. */
+const JOBS = {
+  writeDueMilestones,
+  destroyExpiredSpaces,
+  sweepUnusedPhotos,
+  removeDueFiles,
+  expireSignInCodes,
+  expireSessions,
+  forgetOldPairingCodes,
+};
+
+async function runJobs(services: Services): Promise<void> {
+  for (const [job, run] of Object.entries(JOBS))
+    await run(services).catch((error: unknown) => log.error({ error, job }, 'A scheduled job failed'));
+}
+
+/** Catches up on what fell due while the server was off, then keeps up. Returns how to stop. */
+export async function startScheduler(services: Services): Promise<() => Promise<void>> {
+  await runJobs(services);
+  let round: Promise<void> | undefined;
+  const timer = setInterval(() => {
+    round ??= runJobs(services).finally(() => (round = undefined));
+  }, INTERVAL_MS);
+  return async () => {
+    clearInterval(timer);
+    await round;
+  };
+}

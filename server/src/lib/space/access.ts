@@ -1,0 +1,108 @@
+import { readAccount, type Account } from '../accounts/account';
+import type { Keyring } from '../crypto/keyring';
+import type { SealingKey } from '../crypto/sealing-key';
+import type { Store } from '../database/database';
+import type { Orm } from '../database/engine';
+import type { Sql } from '../database/sql';
+import type { Pairing } from '../milestones';
+import { Refusal } from '../refusal';
+import type { Services } from '../services';
+import { lockLedger, type Ledger, type PartnerState } from './ledger';
+
+const MODELS = ['membership', 'tap', 'dayActivity', 'post', 'memory', 'photo', 'milestone'] as const;
+const FILTERED = ['findFirst', 'findMany', 'count', 'aggregate', 'updateMany', 'deleteMany'] as const;
+
+/** Prisma's models, cut down to calls that can be held to one couple. */
+export type Records = { [Model in (typeof MODELS)[number]]: Pick<Orm[Model], (typeof FILTERED)[number] | 'create'> };
+
+/** One couple's data, as one of its members sees it. Outside this folder there is no other way to that data. */
+export type Space = Pairing & {
+  coupleId: string;
+  viewer: Account;
+  /** Without a partner who has deleted their account. */
+  memberIds: string[];
+  key: SealingKey;
+  records: Records;
+  sql: Sql;
+};
+
+export type LockedSpace = Space & { ledger: Ledger; actor: PartnerState };
+
+type Call = (args?: { where?: object; data?: object }) => unknown;
+type MemberRow = Pairing & { id: string; wrappedKey: string; userId: string };
+
+function heldToCouple(orm: Orm, coupleId: string): Records {
+  const hold = (model: Record<string, Call>): Record<string, Call> => ({
+    ...Object.fromEntries(
+      FILTERED.map((name): [string, Call] => [
+        name,
+        (args) => model[name]?.({ ...args, where: { ...args?.where, coupleId } }),
+      ]),
+    ),
+    create: (args) => model.create?.({ ...args, data: { ...args?.data, coupleId } }),
+  });
+  const models = orm as unknown as Record<keyof Records, Record<string, Call>>;
+  return Object.fromEntries(MODELS.map((name) => [name, hold(models[name])])) as unknown as Records;
+}
+
+export function noAccess(): Refusal {
+  return new Refusal('forbidden', "That isn't part of your space");
+}
+
+async function enter(store: Store, keys: Keyring, userId: string, coupleId?: string): Promise<Space> {
+  const viewer = await readAccount(store, keys, userId);
+  const wanted = coupleId ?? viewer.coupleId;
+  if (!wanted) throw new Refusal('forbidden', 'Pair with your partner first');
+
+  const members = await store.sql.rows<MemberRow>(
+    `SELECT id, wrappedKey, pairedAt, timeZone, userId FROM Couple JOIN Membership ON coupleId = id
+     WHERE id = ? AND (deleteAt IS NULL OR deleteAt > ?)`,
+    [wanted, Date.now()],
+  );
+  const couple = members.find((member) => member.userId === userId);
+  if (!couple) throw noAccess();
+  return {
+    coupleId: couple.id,
+    pairedAt: couple.pairedAt,
+    timeZone: couple.timeZone,
+    viewer,
+    memberIds: members.map((member) => member.userId),
+    key: keys.keyOf('couple', couple),
+    records: heldToCouple(store.orm, couple.id),
+    sql: store.sql,
+  };
+}
+
+/** The user's current space, or the named one, which may be a past space within its 30 days. */
+export function readSpace({ db, keys }: Services, userId: string, coupleId?: string): Promise<Space> {
+  return enter(db.read, keys, userId, coupleId);
+}
+
+/** The space that holds a photo, if the user may read it. */
+export async function readSpaceOfPhoto(services: Services, userId: string, photoId: string): Promise<Space> {
+  const [photo] = await services.db.read.sql.rows<{ coupleId: string }>('SELECT coupleId FROM Photo WHERE id = ?', [
+    photoId,
+  ]);
+  if (!photo) throw noAccess();
+  return readSpace(services, userId, photo.coupleId);
+}
+
+/** Runs `work` in one transaction that holds the couple's lock, so that it can't overlap their unpairing. */
+export function changeSpace<Result>(
+  { db, keys }: Services,
+  { userId, coupleId }: { userId: string; coupleId?: string },
+  work: (space: LockedSpace) => Promise<Result>,
+): Promise<Result> {
+  return db.write(async (store) => {
+    const space = await enter(store, keys, userId, coupleId);
+    const ledger = await lockLedger(store.sql, space.coupleId);
+    const actor = ledger?.member(userId);
+    if (!ledger || !actor) throw new Refusal('forbidden', 'A past space is read-only');
+    return work({ ...space, ledger, actor });
+  });
+}
+
+export async function findPartnerId({ orm }: Store, { id, coupleId }: Account): Promise<string | undefined> {
+  if (!coupleId) return undefined;
+  return (await orm.membership.findFirst({ where: { coupleId, userId: { not: id } } }))?.userId;
+}

@@ -1,0 +1,84 @@
+import type { Day, DaySpan, Month } from '@couples/contract/days';
+
+import type { PostModel } from '../../generated/sqlite/models';
+import { marks, type SqlValue } from '../database/sql';
+import type { Space } from './access';
+import { SELECT_TAPS, type TapRow } from './tap-rows';
+
+/** The timeline is ordered by time, and by id within a millisecond. */
+export type Position = { at: number; id: string };
+/** The newest `limit` records from `since` up to, but not including, `before`. */
+export type Window = { since: number; before: Position; limit: number };
+export type PostType = 'message' | 'status';
+
+const QUARTER_HOUR_MS = 900_000;
+
+function within(column: string, { since, before, limit }: Window): { clause: string; args: SqlValue[] } {
+  return {
+    clause: `${column} >= ? AND ${column} <= ? AND (${column} < ? OR id < ?)
+      ORDER BY ${column} DESC, id DESC LIMIT ${limit}`,
+    args: [since, before.at, before.at, before.id],
+  };
+}
+
+/** A window for each sender, which is how the index is laid out. */
+export async function findTapsIn({ sql, coupleId, memberIds }: Space, window: Window): Promise<TapRow[]> {
+  const { clause, args } = within('sentAt', window);
+  const query = `${SELECT_TAPS} WHERE coupleId = ? AND senderId = ? AND ${clause}`;
+  return (await Promise.all(memberIds.map((id) => sql.rows<TapRow>(query, [coupleId, id, ...args])))).flat();
+}
+
+export function findPostsIn({ sql, coupleId }: Space, type: PostType, window: Window): Promise<PostModel[]> {
+  const { clause, args } = within('at', window);
+  return sql.rows<PostModel>(`SELECT * FROM Post WHERE coupleId = ? AND type = ? AND ${clause}`, [
+    coupleId,
+    type,
+    ...args,
+  ]);
+}
+
+const DID_THAT_DAY = {
+  tap: 'Tap WHERE coupleId = m.coupleId AND senderId = m.userId AND sentAt >= d.since AND sentAt < d.until',
+  message: `Post WHERE coupleId = m.coupleId AND type = 'message' AND at >= d.since AND at < d.until
+    AND authorId = m.userId`,
+  status: `Post WHERE coupleId = m.coupleId AND type = 'status' AND at >= d.since AND at < d.until
+    AND authorId = m.userId`,
+  memory: 'Memory WHERE coupleId = m.coupleId AND date = d.day AND authorId = m.userId',
+};
+
+/** Who did any of these things on each day: an index probe a day, however busy it was. */
+export async function findActiveDays(
+  { sql, coupleId }: Space,
+  days: DaySpan[],
+  types: (keyof typeof DID_THAT_DAY)[],
+): Promise<{ day: Day; userId: string }[]> {
+  if (types.length === 0) return [];
+  return sql.rows(
+    `SELECT d.day, m.userId
+     FROM (${days.map(() => 'SELECT ? AS day, ? AS since, ? AS until').join(' UNION ALL ')}) d, Membership m
+     WHERE m.coupleId = ? AND (${types.map((type) => `EXISTS (SELECT 1 FROM ${DID_THAT_DAY[type]})`).join(' OR ')})`,
+    [...days.flatMap(({ day, start, end }) => [day, start, end]), coupleId],
+  );
+}
+
+export function countTapsByMonth({ sql, coupleId }: Space): Promise<{ month: Month; userId: string; taps: number }[]> {
+  return sql.rows(
+    `SELECT SUBSTR(day, 1, 7) AS month, userId, SUM(taps) AS taps FROM DayActivity WHERE coupleId = ?
+     GROUP BY month, userId`,
+    [coupleId],
+  );
+}
+
+/** Every zone's hours begin on a quarter hour, so these can be told in any viewer's time. */
+export async function countTapsByQuarterHour(
+  { sql, coupleId, memberIds }: Space,
+  since: number,
+  until: number,
+): Promise<{ at: number; taps: number }[]> {
+  const rows = await sql.rows<{ slot: number; taps: number }>(
+    `SELECT ${sql.dialect.floor(`sentAt / ${QUARTER_HOUR_MS}`)} AS slot, COUNT(*) AS taps FROM Tap
+     WHERE coupleId = ? AND senderId IN ${marks(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot`,
+    [coupleId, ...memberIds, since, until],
+  );
+  return rows.map(({ slot, taps }) => ({ at: slot * QUARTER_HOUR_MS, taps }));
+}

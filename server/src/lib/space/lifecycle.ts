@@ -1,0 +1,94 @@
+import { DAY_MS } from '@couples/contract/days';
+import { PAST_SPACE_DAYS } from '@couples/contract/limits';
+
+import type { PhotoWhereInput } from '../../generated/sqlite/models';
+import { lockAccounts, type Account } from '../accounts/account';
+import type { Keyring } from '../crypto/keyring';
+import type { Store } from '../database/database';
+import { milestonesAt } from '../milestones';
+import { queueFileRemoval } from '../photos/photo-files';
+import { randomId } from '../values';
+import { emptyLedger, insertMilestones, lockLedger, type CoupleMilestone } from './ledger';
+import { sealMemberField } from './member-fields';
+
+export async function createCouple(
+  { orm }: Store,
+  keys: Keyring,
+  memberIds: string[],
+  timeZone: string,
+): Promise<string> {
+  const id = randomId();
+  const pairing = { pairedAt: Date.now(), timeZone };
+  const nextMilestoneAt = milestonesAt(pairing.pairedAt, pairing).next.reachedAt;
+  const { wrappedKey } = keys.createKey('couple', id);
+  await orm.couple.create({ data: { id, wrappedKey, ...pairing, nextMilestoneAt } });
+  await orm.membership.createMany({ data: memberIds.map((userId) => ({ coupleId: id, userId })) });
+  await orm.ledger.create({ data: emptyLedger(id, memberIds) });
+  await orm.user.updateMany({ where: { id: { in: memberIds } }, data: { coupleId: id } });
+  return id;
+}
+
+/** Writes the week, month and year milestones that have fallen due, each dated when it did. */
+export async function catchUpMilestones({ orm, sql }: Store, coupleId: string): Promise<CoupleMilestone[]> {
+  const ledger = await lockLedger(sql, coupleId);
+  if (!ledger) return [];
+  const { nextMilestoneAt } = await orm.couple.findUniqueOrThrow({ where: { id: coupleId } });
+  const { reached, next } = milestonesAt(Date.now(), ledger);
+  const due = reached
+    .filter(({ reachedAt }) => nextMilestoneAt !== null && reachedAt >= nextMilestoneAt)
+    .map((milestone) => ({ ...milestone, coupleId, memberIds: ledger.memberIds }));
+  if (due.length === 0) return [];
+  await insertMilestones(sql, due);
+  await orm.couple.update({ where: { id: coupleId }, data: { nextMilestoneAt: next.reachedAt } });
+  return due;
+}
+
+/** Ends the member's current couple, if any, and returns who was in it. */
+export async function dissolveCouple(store: Store, keys: Keyring, { coupleId }: Account): Promise<string[]> {
+  const { orm, sql } = store;
+  const ledger = coupleId && (await lockLedger(sql, coupleId));
+  if (!ledger) return [];
+  await catchUpMilestones(store, coupleId);
+  const couple = await orm.couple.update({
+    where: { id: coupleId },
+    data: { deleteAt: Date.now() + PAST_SPACE_DAYS * DAY_MS, nextMilestoneAt: null },
+  });
+  const key = keys.keyOf('couple', couple);
+  for (const { id: userId, profile } of await lockAccounts(store, keys, ledger.memberIds)) {
+    const sealedName = sealMemberField(key, { coupleId, userId }, 'name', profile.displayName);
+    await orm.membership.updateMany({ where: { coupleId, userId }, data: { sealedName, sealedStatus: null } });
+  }
+  await orm.user.updateMany({ where: { id: { in: ledger.memberIds } }, data: { coupleId: null } });
+  await orm.ledger.delete({ where: { coupleId } });
+  return ledger.memberIds;
+}
+
+export async function deletePhotos({ orm, sql }: Store, where: PhotoWhereInput): Promise<void> {
+  for (const { id } of await orm.photo.findMany({ where, select: { id: true } })) {
+    // The condition is checked again, since a memory may have taken the photo meanwhile.
+    const { count } = await orm.photo.deleteMany({ where: { ...where, id } });
+    if (count > 0) await queueFileRemoval(sql, id);
+  }
+}
+
+/** Destroys a space's rows, its key with them, and queues its files. Returns who could still read it. */
+export async function destroySpace(store: Store, coupleId: string): Promise<string[]> {
+  const members = await store.orm.membership.findMany({ where: { coupleId } });
+  await deletePhotos(store, { coupleId });
+  await store.orm.couple.deleteMany({ where: { id: coupleId } });
+  return members.map(({ userId }) => userId);
+}
+
+/** Removes all that the user wrote, in every space that they had. Returns their former partners. */
+export async function leaveEverySpace(store: Store, userId: string): Promise<string[]> {
+  const { membership } = store.orm;
+  const formerPartnerIds: string[] = [];
+  for (const { coupleId } of await membership.findMany({ where: { userId } })) {
+    await deletePhotos(store, { coupleId, ownerId: userId });
+    await membership.deleteMany({ where: { coupleId, userId } });
+    const remaining = await membership.findFirst({ where: { coupleId } });
+    if (remaining) formerPartnerIds.push(remaining.userId);
+    else await destroySpace(store, coupleId);
+  }
+  return formerPartnerIds;
+}

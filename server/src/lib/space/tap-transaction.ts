@@ -1,0 +1,119 @@
+import type { AppFrameOf } from '@couples/contract/frames';
+import { allowTap } from '@couples/contract/tap-limit';
+
+import { marks, type Sql } from '../database/sql';
+import { clamp } from '../values';
+import { lockLedgers, saveLedgers, type CoupleMilestone, type Ledger } from './ledger';
+import { coupleOfTap, findTaps, tapId, type TapRow } from './tap-rows';
+
+export type TapJob = Omit<AppFrameOf<'tap'>, 'ageMs'> & { userId: string; origin: string; madeAt: number };
+export type ReceiptJob = AppFrameOf<'tap.received'> & { userId: string };
+export type Job = TapJob | ReceiptJob;
+
+export type TapOutcome =
+  | { row: TapRow; ledger: Ledger }
+  | { refused: 'forbidden' | 'invalid' | 'rate_limited' | 'unavailable'; retryAfterMs?: number };
+
+export type GroupResult = {
+  outcomes: Map<TapJob, TapOutcome>;
+  /** Taps that had not been delivered before. */
+  delivered: TapRow[];
+  milestones: CoupleMilestone[];
+};
+
+type Ledgers = Map<string, Ledger>;
+
+/** In lower case, as MySQL compares it. */
+function duplicateKey(senderId: string, clientId: string): string {
+  return `${senderId}:${clientId.toLowerCase()}`;
+}
+
+async function storeTaps(sql: Sql, ledgers: Ledgers, jobs: TapJob[], now: number): Promise<GroupResult['outcomes']> {
+  const earlier = await findTaps(
+    sql,
+    'clientId',
+    jobs.map(({ clientId }) => clientId),
+  );
+  const known = new Map(earlier.map((row) => [duplicateKey(row.senderId, row.clientId), row]));
+  const fresh: TapRow[] = [];
+
+  const decide = ({ userId, coupleId, clientId, kind, madeAt }: TapJob): TapOutcome => {
+    const ledger = ledgers.get(coupleId);
+    const sender = ledger?.member(userId);
+    if (!ledger || !sender) return { refused: 'forbidden' };
+
+    const key = duplicateKey(userId, clientId);
+    const duplicate = known.get(key);
+    if (duplicate) return duplicate.coupleId === coupleId ? { row: duplicate, ledger } : { refused: 'invalid' };
+
+    const allowance = allowTap(sender.arrivals, now);
+    if (!allowance.allowed) return { refused: 'rate_limited', retryAfterMs: allowance.retryAfterMs };
+
+    const sentAt = clamp(madeAt, ledger.pairedAt, now);
+    ledger.tapCount += 1;
+    sender.arrivals = allowance.recent;
+    sender.lastTapNumber = ledger.tapCount;
+    ledger.noteAction(sender, 'taps', sentAt);
+    const id = tapId(coupleId, ledger.tapCount);
+    const row = { id, coupleId, senderId: userId, clientId, kind, sentAt, deliveredAt: null, seenAt: null };
+    known.set(key, row);
+    fresh.push(row);
+    return { row, ledger };
+  };
+
+  const outcomes = new Map(jobs.map((job) => [job, decide(job)]));
+  await sql.insert('Tap', fresh);
+  return outcomes;
+}
+
+async function storeReceipts(sql: Sql, ledgers: Ledgers, jobs: ReceiptJob[], now: number): Promise<TapRow[]> {
+  const named = await findTaps(
+    sql,
+    'id',
+    jobs.flatMap(({ ids }) => ids),
+  );
+  const taps = new Map(named.map((row) => [row.id, row]));
+  const delivered: TapRow[] = [];
+  const seenIds: string[] = [];
+
+  for (const { userId, ids, seen } of jobs) {
+    for (const id of ids) {
+      const row = taps.get(id);
+      if (!row || row.senderId === userId || !ledgers.get(row.coupleId)?.member(userId)) continue;
+      if (row.deliveredAt === null) {
+        row.deliveredAt = now;
+        delivered.push(row);
+      }
+      if (seen && row.seenAt === null) {
+        row.seenAt = now;
+        seenIds.push(id);
+      }
+    }
+  }
+
+  const unseenIds = delivered.filter(({ seenAt }) => seenAt === null).map(({ id }) => id);
+  if (unseenIds.length > 0)
+    await sql.run(`UPDATE Tap SET deliveredAt = ? WHERE id IN ${marks(unseenIds)}`, [now, ...unseenIds]);
+  if (seenIds.length > 0)
+    await sql.run(`UPDATE Tap SET deliveredAt = COALESCE(deliveredAt, ?), seenAt = ? WHERE id IN ${marks(seenIds)}`, [
+      now,
+      now,
+      ...seenIds,
+    ]);
+  return delivered;
+}
+
+/** A whole group of taps and receipts, with their limits and streaks, in a fixed number of statements. */
+export async function storeGroup(sql: Sql, jobs: Job[], now: number): Promise<GroupResult> {
+  const taps = jobs.filter((job) => job.type === 'tap');
+  const receipts = jobs.filter((job) => job.type === 'tap.received');
+  const coupleIds = new Set(taps.map(({ coupleId }) => coupleId));
+  for (const { ids } of receipts) for (const id of ids) coupleIds.add(coupleOfTap(id));
+
+  const ledgers = await lockLedgers(sql, [...coupleIds]);
+  // Receipts first, so that a duplicate in the same group is answered as delivered.
+  const delivered = await storeReceipts(sql, ledgers, receipts, now);
+  const outcomes = await storeTaps(sql, ledgers, taps, now);
+  const milestones = await saveLedgers(sql, [...ledgers.values()], now);
+  return { outcomes, delivered, milestones };
+}

@@ -1,0 +1,39 @@
+import { addDays, daysOfMonth, startOfDay, type DaySpan, type Month } from '@couples/contract/days';
+import { EVENT_TYPES, type EventType } from '@couples/contract/records';
+import type { Calendar } from '@couples/contract/replies';
+import type { CalendarQuery } from '@couples/contract/requests';
+
+import type { Space } from '../space/access';
+import { findActiveDays } from '../space/history';
+
+function spansOfMonth(month: Month, timeZone: string): DaySpan[] {
+  let start = startOfDay(`${month}-01`, timeZone);
+  return daysOfMonth(month).map((day) => {
+    const span = { day, start, end: startOfDay(addDays(day, 1), timeZone) };
+    start = span.end;
+    return span;
+  });
+}
+
+export async function readCalendar(space: Space, { month, type }: CalendarQuery): Promise<Calendar> {
+  const { viewer, records } = space;
+  const spans = spansOfMonth(month, viewer.profile.timeZone);
+  const types: readonly EventType[] = type ? [type] : EVENT_TYPES;
+  const active = await findActiveDays(
+    space,
+    spans,
+    types.filter((name) => name !== 'milestone'),
+  );
+  const milestones = types.includes('milestone')
+    ? await records.milestone.findMany({ where: { reachedAt: { gte: spans[0]?.start, lt: spans.at(-1)?.end } } })
+    : [];
+
+  return {
+    days: spans.flatMap(({ day, start, end }) => {
+      const actors = active.filter((row) => row.day === day).map(({ userId }) => userId);
+      const hasMilestone = milestones.some(({ reachedAt }) => start <= reachedAt && reachedAt < end);
+      if (actors.length === 0 && !hasMilestone) return [];
+      return { day, you: actors.includes(viewer.id), partner: actors.some((userId) => userId !== viewer.id) };
+    }),
+  };
+}

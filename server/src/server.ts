@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import { isIPv6, type AddressInfo } from 'node:net';
+import path from 'node:path';
+
+import { createHttpApp } from './http-app';
+import { SetupError } from './lib/refusal';
+import { startScheduler } from './lib/scheduler';
+import type { Settings } from './lib/settings';
+import { openServices } from './open-services';
+import { SocketServer } from './socket/socket-server';
+
+export type RunningServer = { url: string; stop: () => Promise<void> };
+
+/** Room for every app to reconnect at once. The kernel caps it at its own limit. */
+const PENDING_CONNECTIONS = 16_384;
+const DRAIN_MS = 5000;
+
+function createListener({ tls }: Settings): http.Server {
+  if (!tls) return http.createServer();
+  try {
+    return https.createServer({ cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) });
+  } catch (error) {
+    throw new SetupError(`TLS_CERT and TLS_KEY must name a PEM certificate and its key (${(error as Error).message}).`);
+  }
+}
+
+async function listen(listener: http.Server, { host, port, tls }: Settings): Promise<string> {
+  try {
+    await once(listener.listen({ host, port, backlog: PENDING_CONNECTIONS }), 'listening');
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new SetupError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use: stop what is using it, or set PORT to another.`
+        : `Can't listen on ${host}:${port} (${code}): check HOST and PORT.`,
+    );
+  }
+  return `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(listener.address() as AddressInfo).port}`;
+}
+
+/** `buildDir` holds the web app and the migrations. */
+export async function startServer(settings: Settings, buildDir: string): Promise<RunningServer> {
+  const listener = createListener(settings);
+  const { services, redisLink, close } = await openServices(settings, path.join(buildDir, 'migrations'));
+  listener.on('request', createHttpApp(services, path.join(buildDir, 'web')));
+  const sockets = new SocketServer(listener, services);
+  redisLink?.onGap(() => sockets.refreshEveryone());
+  const stopScheduler = await startScheduler(services);
+
+  const stop = async (): Promise<void> => {
+    const closed = new Promise((resolve) => listener.close(resolve));
+    const impatience = setTimeout(() => {
+      listener.closeAllConnections();
+      sockets.terminateAll();
+    }, DRAIN_MS);
+    await Promise.all([sockets.drain(), stopScheduler(), closed]);
+    clearTimeout(impatience);
+    await close();
+  };
+
+  try {
+    return { url: await listen(listener, settings), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

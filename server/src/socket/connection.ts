@@ -1,0 +1,121 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { CLOSE_CODE, appFrameSchema, type AppFrame, type AppFrameOf } from '@couples/contract/frames';
+
+import { log } from '../lib/log';
+import type { ReceiptJob } from '../lib/space/tap-transaction';
+import { MAX_IDS_PER_JOB, RETRY_UNAVAILABLE_MS } from '../lib/taps';
+import { randomId } from '../lib/values';
+import type { SocketContext } from './context';
+import { Feed } from './feed';
+import type { Link } from './link';
+import type { Roster } from './roster';
+
+const BEATS_TO_SAY_HELLO = 2;
+/** Taps that a stalled link hands over together can come out dated this much in the wrong order. */
+const JITTER_MS = 1000;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Reads one socket's frames and answers them. */
+export class Connection {
+  feed: Feed | undefined;
+  /** Frames that came after the hello and wait for `ready`. */
+  private early: unknown[] | undefined;
+  private beatsWithoutHello = 0;
+  private lastMadeAt = 0;
+
+  constructor(
+    private readonly context: SocketContext,
+    private readonly roster: Roster,
+    readonly link: Link,
+  ) {}
+
+  receive(text: string): void {
+    const json = parseJson(text);
+    if (this.early) this.early.push(json);
+    else this.read(json);
+  }
+
+  beat(): void {
+    this.link.beat();
+    if (!this.feed && !this.early && ++this.beatsWithoutHello >= BEATS_TO_SAY_HELLO)
+      this.link.close(CLOSE_CODE.timedOut, 'No hello');
+  }
+
+  closed(): void {
+    if (this.feed) this.roster.remove(this.feed);
+  }
+
+  private read(json: unknown): void {
+    const frame = appFrameSchema.safeParse(json).data;
+    this.answer(frame, json)?.catch((error: unknown) => {
+      log.error({ error }, "Couldn't answer a frame");
+      this.link.close(CLOSE_CODE.tryAgain, 'Try again');
+    });
+  }
+
+  private answer(frame: AppFrame | undefined, json: unknown): Promise<void> | void {
+    const { feed, link } = this;
+    if (!feed)
+      return frame?.type === 'hello' ? this.greet(frame.token) : link.close(CLOSE_CODE.unauthenticated, 'Say hello');
+    if (!frame) return this.refuseIfTap(json);
+    if (frame.type === 'tap') return this.tap(feed, frame);
+    if (frame.type === 'tap.received') return this.receipt({ ...frame, userId: feed.caller.userId });
+    if (frame.type === 'ping') link.send({ type: 'pong' });
+  }
+
+  /** Other frames that can't be read are ignored, since a newer app may send types that this server lacks. */
+  private refuseIfTap(json: unknown): void {
+    const { type, clientId } = Object(json) as { type?: unknown; clientId?: unknown };
+    if (type === 'tap')
+      this.link.send({ type: 'tap.refused', clientId: typeof clientId === 'string' ? clientId : '', code: 'invalid' });
+  }
+
+  private async greet(token: string): Promise<void> {
+    const early: unknown[] = (this.early = []);
+    const caller = await this.context.callers.add(token);
+    if (!caller) return this.link.close(CLOSE_CODE.unauthenticated, 'Sign in again');
+    if (!this.link.isOpen) return;
+
+    this.feed = new Feed(this.context, this.link, caller, randomId());
+    this.roster.add(this.feed);
+    await this.feed.catchUp();
+    this.early = undefined;
+    for (const json of early) if (this.link.isOpen) this.read(json);
+  }
+
+  private async tap({ caller, origin }: Feed, { clientId, coupleId, kind, ageMs }: AppFrameOf<'tap'>): Promise<void> {
+    const claimed = Date.now() - Math.max(0, Math.round(ageMs));
+    const madeAt = claimed > this.lastMadeAt - JITTER_MS ? Math.max(claimed, this.lastMadeAt) : claimed;
+    this.lastMadeAt = madeAt;
+    const { userId } = caller;
+    const { replies } = await this.context.taps.submit({
+      type: 'tap',
+      userId,
+      origin,
+      clientId,
+      coupleId,
+      kind,
+      madeAt,
+    });
+    for (const reply of replies) this.link.send(reply);
+  }
+
+  /** Nothing answers a receipt, so the server retries it. If the socket closes first, the tap is sent again. */
+  private async receipt(receipt: ReceiptJob): Promise<void> {
+    for (let done = 0; done < receipt.ids.length; done += MAX_IDS_PER_JOB) {
+      const job = { ...receipt, ids: receipt.ids.slice(done, done + MAX_IDS_PER_JOB) };
+      while (!(await this.context.taps.submit(job)).stored) {
+        await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
+        if (!this.link.isOpen) return;
+      }
+    }
+  }
+}

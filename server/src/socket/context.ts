@@ -1,0 +1,24 @@
+import { identify, type Caller } from '../lib/accounts/sessions';
+import { Batcher } from '../lib/batcher';
+import type { Services } from '../lib/services';
+import { loadOverviews, loadSessionStates, type Overview, type SessionState } from '../lib/space/overview';
+import { TapCommitter } from '../lib/taps';
+
+/** What all sockets share. Their reads are batched too, so that everyone can reconnect at once. */
+export type SocketContext = {
+  services: Services;
+  taps: TapCommitter;
+  callers: Batcher<string, Caller | undefined>;
+  overviews: Batcher<string, Overview | undefined>;
+  sessionStates: Batcher<string, SessionState | undefined>;
+};
+
+export function createSocketContext(services: Services): SocketContext {
+  return {
+    services,
+    taps: new TapCommitter(services),
+    callers: new Batcher((tokens) => identify(services, tokens)),
+    overviews: new Batcher((userIds) => loadOverviews(services, userIds)),
+    sessionStates: new Batcher((sessionIds) => loadSessionStates(services, sessionIds)),
+  };
+}

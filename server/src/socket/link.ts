@@ -1,0 +1,62 @@
+import { CLOSE_CODE, type ServerFrame } from '@couples/contract/frames';
+import { WebSocket } from 'ws';
+
+const FRAME_BURST = 400;
+const FRAMES_PER_SECOND = 50;
+const MAX_UNREAD_BYTES = 1024 * 1024;
+
+export const BEAT_MS = 5000;
+const BEATS_TO_PING = 4;
+const BEATS_TO_DROP = 8;
+
+/** A socket that can't be flooded, can't pile up frames that it never reads, and is dropped when it falls silent. */
+export class Link {
+  private allowance = FRAME_BURST;
+  private refilledAt = 0;
+  private silentBeats = 0;
+
+  constructor(private readonly socket: WebSocket) {}
+
+  get isOpen(): boolean {
+    return this.socket.readyState === WebSocket.OPEN;
+  }
+
+  /** Counts an incoming frame, and says whether to read it. */
+  admit(): boolean {
+    this.silentBeats = 0;
+    const now = Math.floor(performance.now());
+    const earned = Math.floor(((now - this.refilledAt) * FRAMES_PER_SECOND) / 1000);
+    if (earned > 0) {
+      this.allowance = Math.max(this.allowance, Math.min(FRAME_BURST, this.allowance + earned));
+      this.refilledAt = now;
+    }
+    this.allowance -= 1;
+    if (this.allowance < 0) this.close(CLOSE_CODE.overLimit, 'Too many frames');
+    return this.isOpen;
+  }
+
+  /** A backlog of any length may be acknowledged one tap at a time. */
+  expectReceipts(count: number): void {
+    this.allowance += count;
+  }
+
+  send(frame: ServerFrame, written?: () => void): void {
+    if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
+    this.socket.send(JSON.stringify(frame), written);
+  }
+
+  /** Beats are counted, not timed, so that neither a busy server nor a changed clock drops anyone. */
+  beat(): void {
+    this.silentBeats += 1;
+    if (this.silentBeats >= BEATS_TO_DROP) this.socket.terminate();
+    else if (this.silentBeats === BEATS_TO_PING) this.socket.ping();
+  }
+
+  close(code: number, reason: string): void {
+    this.socket.close(code, reason);
+  }
+
+  terminate(): void {
+    this.socket.terminate();
+  }
+}
