@@ -9,7 +9,7 @@ import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormField } from '@/components/ui/text-field';
 import { MAX_LENGTH } from '@/contract/limits';
 import { messageInputSchema } from '@/contract/requests';
-import { useOpenedCoupleId } from '@/hooks/use-opened-couple-id';
+import { useCoupleId } from '@/hooks/use-couple-id';
 import { usePartnerName } from '@/hooks/use-partner-name';
 import { useSubmit } from '@/hooks/use-submit';
 import { useToast } from '@/hooks/use-toast';
@@ -18,7 +18,7 @@ import { useSendMessageMutation } from '@/store/message-api';
 export function MessageComposerScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const coupleId = useOpenedCoupleId();
+  const coupleId = useCoupleId();
   const partnerName = usePartnerName();
   const form = useForm({ resolver: zodResolver(messageInputSchema), defaultValues: { text: '' } });
   const { isDirty, isSubmitting } = form.formState;

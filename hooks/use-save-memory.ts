@@ -5,13 +5,13 @@ import type { Memory } from '@/contract/records';
 import type { PhotoOrigin } from '@/services/photos';
 import { useAddMemoryMutation, useEditMemoryMutation, useUploadPhotoMutation } from '@/store/memory-api';
 
-import { useOpenedCoupleId } from './use-opened-couple-id';
+import { useCoupleId } from './use-couple-id';
 
 type MemoryDraft = Pick<Memory, 'title' | 'date'> & { note?: string | null; photo: PhotoOrigin | null };
 
 /** Saves a new memory, or the one with `id`. However often it is retried, there is one memory, as last written. */
 export function useSaveMemory(id: string | undefined): (draft: MemoryDraft) => Promise<void> {
-  const coupleId = useOpenedCoupleId();
+  const coupleId = useCoupleId();
   const [clientId] = useState(randomUUID);
   const uploaded = useRef<{ dataUri: string; id: string }>(undefined);
   const [uploadPhoto] = useUploadPhotoMutation();
