@@ -56,7 +56,12 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // The local network is for a debug build's bundler. A release build refuses http:// addresses itself.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: PAGE.light },

@@ -1,3 +1,4 @@
+const SOURCE = '\\.[jt]sx?$';
 const UNTRANSPILED = [
   '(jest-)?react-native',
   '@react-native',
@@ -14,6 +15,7 @@ const UNTRANSPILED = [
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const { watchPlugins, ...settings } = preset;
+  const [babel, babelOptions] = preset.transform[SOURCE];
   return {
     ...settings,
     displayName: platform,
@@ -25,7 +27,12 @@ function project(platform) {
     testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/test/native/setup.ts'],
     resolver: '<rootDir>/test/native/resolver.js',
-    transform: { '\\.wav$': '<rootDir>/test/native/sound-transformer.js', ...preset.transform },
+    transform: {
+      '\\.wav$': '<rootDir>/test/native/sound-transformer.js',
+      ...preset.transform,
+      // Metro handles `import()` itself, so the preset leaves it alone.
+      [SOURCE]: [babel, { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -133,7 +133,10 @@ export function applyMe(me: Me): AppThunk {
     if (current?.user.id !== me.user.id) return;
     clock.sync(me.serverTime);
     const sameCouple = ownerOf(me) === ownerOf(current);
-    dispatch(adoptMe(sameCouple && link.socket.state === 'online' ? { ...me, couple: current.couple } : me));
+    // A day that differs was worked out from the phone's clock, and the server's word is better.
+    const sameDay = me.couple?.streak.dayEndsAt === current.couple?.streak.dayEndsAt;
+    const socketKnowsBetter = sameCouple && sameDay && link.socket.state === 'online';
+    dispatch(adoptMe(socketKnowsBetter ? { ...me, couple: current.couple } : me));
     // Frames about the former couple may still be on their way.
     if (!sameCouple) link.socket.reconnect();
   };

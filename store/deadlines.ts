@@ -1,6 +1,8 @@
 import { TAP_LIMIT } from '@/contract/limits';
 
 import type { AppStore, RootState } from '.';
+import { refreshMe } from './account';
+import { selectOnline } from './connection';
 import { outdated } from './refetch';
 import { selectClockOffset, selectStreak, selectUser, timePassed } from './session';
 import { restChanged, selectRestUntil } from './taps';
@@ -16,10 +18,13 @@ function selectNextDeadline(state: RootState): number {
   return Math.min(...instants.map((instant) => (instant ? Date.parse(instant) : Infinity))) - selectClockOffset(state);
 }
 
+/** Goes by the phone's clock at once, and then asks the server, in case that clock has just been set. */
 export function checkDeadlines({ dispatch, getState }: AppStore): void {
-  if (Date.now() < selectNextDeadline(getState())) return;
-  dispatch(timePassed(Date.now() + selectClockOffset(getState())));
-  dispatch(outdated(['Stats']));
+  if (Date.now() >= selectNextDeadline(getState())) {
+    dispatch(timePassed(Date.now() + selectClockOffset(getState())));
+    dispatch(outdated(['Stats']));
+  }
+  if (selectOnline(getState())) dispatch(refreshMe()).catch(() => undefined);
 }
 
 function waitFor(deadline: number, store: AppStore): Stop {

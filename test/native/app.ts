@@ -1,13 +1,14 @@
 import { type AppStore, createStore } from '@/store';
 import { accountApi } from '@/store/account-api';
 import { openSession } from '@/store/account';
+import { api } from '@/store/api';
 import { selectOnline } from '@/store/connection';
 import { selectPhase } from '@/store/session';
 import { startApp } from '@/store/start';
 
 import { cleanUp } from './clean-up';
 import type { Me } from '../../contract/records';
-import { until } from '../simulation/until';
+import { until } from '../support/wait';
 
 export { until };
 
@@ -17,6 +18,8 @@ export type App = { store: AppStore; stop: () => void };
 export async function launchApp(serverUrl?: string): Promise<App> {
   const store = createStore();
   const stop = startApp(store);
+  // The cache's timers would keep the test's process alive.
+  cleanUp(() => store.dispatch(api.util.resetApiState()));
   cleanUp(stop);
   await until(() => selectPhase(store.getState()) !== 'starting');
   if (serverUrl) await store.dispatch(accountApi.endpoints.chooseServer.initiate(serverUrl)).unwrap();

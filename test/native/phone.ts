@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -47,6 +47,10 @@ export const phone = {
 
   setNetwork(isConnected: boolean) {
     phone.events.emit('network', { type: isConnected ? 'WIFI' : 'NONE', isConnected });
+  },
+
+  readFile(name: string) {
+    return readFileSync(path.join(phone.folder, name));
   },
 
   /** The iOS keychain survives this. */

@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import { connectSqlite } from './sqlite-connection';
 import { phone } from '../phone';
@@ -7,6 +8,8 @@ import { phone } from '../phone';
 export const sqlite = {
   async openDatabaseAsync(name: string) {
     const { folder, sql } = phone;
+    // An app that was just stopped finishes its writes first: unlike a killed one, it still holds the file.
+    await nextTurn();
     return connectSqlite(path.join(folder, name), (statement) => {
       if (phone.diskFull && statement.startsWith('INSERT')) throw new Error('database or disk is full');
       sql.push(statement);

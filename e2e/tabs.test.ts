@@ -1,0 +1,112 @@
+import type { BrowserContext, Page } from '@playwright/test';
+
+import { newCouple, type Person } from '@/test/support/person';
+
+import { expect, test } from './support/fixtures';
+import { soundsOf } from './support/phone';
+import { alert, button, openTab, row, signInWithCode, tapButton, tapState } from './support/steps';
+
+declare global {
+  interface Window {
+    notified: string[];
+  }
+}
+
+/** A headless browser has neither hidden tabs nor a notification tray. */
+function recordNotifications(context: BrowserContext) {
+  return context.addInitScript(() => {
+    window.notified = [];
+    window.Notification = new Proxy(Notification, {
+      construct: (target, [title, options]) => (window.notified.push(title), new target(title, options)),
+      get: (target, name) => Reflect.get(target, name),
+    });
+  });
+}
+
+function setVisibility(page: Page, visibility: DocumentVisibilityState) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibility);
+}
+
+async function anotherTab(page: Page) {
+  await expect(tapButton(page)).toBeVisible();
+  const tab = await page.context().newPage();
+  await tab.goto(page.url());
+  await expect(tapButton(tab)).toBeVisible();
+  return tab;
+}
+
+const notifiedIn = (page: Page) => page.evaluate(() => window.notified);
+const soundsIn = async (...pages: Page[]) => (await Promise.all(pages.map(soundsOf))).flat();
+const tapsOf = async (person: Person) =>
+  (await person.ok('GET', '/timeline?type=tap')).events.map(({ tap }: any) => tap);
+
+test('Hidden tab', async ({ people: { ana, ben }, openPhone }) => {
+  const tab = await openPhone(ben, { prepare: recordNotifications });
+  await expect.poll(async () => (await ben.me()).user.pushToken).toBe('local:web');
+  await setVisibility(tab, 'hidden');
+  await ana.tap({ kind: 'hug' });
+  await expect.poll(() => tapsOf(ana)).toMatchObject([{ deliveredAt: expect.any(String), seenAt: null }]);
+  expect([await notifiedIn(tab), await soundsOf(tab)]).toEqual([['Ana sent you a hug'], []]);
+
+  const phone = await openPhone(ben);
+  await expect(alert(phone, 'Hug')).toBeVisible();
+  expect(await soundsOf(phone)).toHaveLength(1);
+  await expect.poll(() => tapsOf(ana)).toMatchObject([{ seenAt: expect.any(String) }]);
+});
+
+test('two tabs play a tap once between them, and the one in view plays it', async ({ people, openPhone }) => {
+  const first = await openPhone(people.ben, { prepare: recordNotifications });
+  const second = await anotherTab(first);
+  await tapButton(second).click();
+  for (const tab of [first, second]) await expect(tapState(tab)).toContainText('Sent');
+
+  await people.ana.tap({ kind: 'hug' });
+  await Promise.all([first, second].map((tab) => expect(alert(tab, 'Hug')).toBeVisible()));
+  expect(await soundsIn(first, second)).toHaveLength(1);
+
+  await setVisibility(first, 'hidden');
+  const playedBefore = (await soundsOf(second)).length;
+  await people.ana.tap({ kind: 'goodnight' });
+  await expect(alert(second, 'Goodnight')).toBeVisible();
+  expect(await soundsOf(second)).toHaveLength(playedBefore + 1);
+
+  await setVisibility(first, 'visible');
+  await people.ana.tap({ kind: 'miss' });
+  await expect(alert(first, 'Miss you')).toBeVisible();
+  expect([(await soundsIn(first, second)).length, await notifiedIn(first)]).toEqual([3, []]);
+});
+
+test('taps queued in a tab that is then closed go out from the other', async ({ people, openPhoneOnTrain }) => {
+  const { page: first, network } = await openPhoneOnTrain(people.ana);
+  const second = await anotherTab(first);
+  await network.cut();
+  await tapButton(first).click();
+  await tapButton(second).click();
+  await tapButton(first).click();
+  await expect(tapState(second)).toContainText('3');
+  await first.close();
+  await network.restore();
+  await expect(tapState(second)).toContainText('Sent');
+  expect(await tapsOf(people.ben)).toHaveLength(3);
+});
+
+test('signing out and another account in one tab are right in the other', async ({ people, server, openPhone }) => {
+  const { a: cleo, b: dan } = await newCouple(server, { name: 'Cleo' }, { name: 'Dan' });
+  const first = await openPhone(people.ana);
+  const second = await anotherTab(first);
+  await openTab(first, 'Settings');
+  await row(first, 'Sign out').click();
+  await first.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(second, 'Continue')).toBeVisible();
+  await expect(second.getByText('Ben')).toHaveCount(0);
+
+  await button(first, 'Continue').click();
+  await signInWithCode(first, server, cleo.email);
+  await expect(second.getByText('Dan', { exact: true }).first()).toBeVisible();
+  await tapButton(second).click();
+  await expect(tapState(first)).toContainText('Sent');
+  expect([await tapsOf(people.ben), await tapsOf(dan)]).toMatchObject([[], [{ senderId: cleo.id }]]);
+});

@@ -1,0 +1,85 @@
+import { until } from '@/test/native/app';
+import { cleanUp } from '@/test/native/clean-up';
+import { serverForTest } from '@/test/native/world';
+import { signUp } from '@/test/support/person';
+
+import { Socket } from './socket';
+
+/** Only the socket's own timers are moved by hand. The network under it is real. */
+async function connectedSocket() {
+  const { server, proxy } = await serverForTest();
+  const { token } = await signUp(server);
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Date', 'performance'] });
+  cleanUp(() => jest.useRealTimers());
+  const events = { onFrame: jest.fn(), onState: jest.fn(), onOffline: jest.fn(), onTokenRefused: jest.fn() };
+  const socket = new Socket(events);
+  cleanUp(() => socket.aim(null));
+  socket.aim({ serverUrl: proxy.url, token });
+  const untilState = (state: string) => until(() => socket.state === state, state);
+  await untilState('online');
+  return { socket, events, proxy, untilState };
+}
+
+test('an idle socket that falls silent is found within 45 seconds', async () => {
+  const { events, proxy } = await connectedSocket();
+  proxy.silence();
+  jest.advanceTimersByTime(45_000);
+  expect(events.onOffline).toHaveBeenCalledWith(true);
+  expect(events.onState).toHaveBeenCalledWith('waiting');
+});
+
+test('an idle socket that answers is kept', async () => {
+  const { socket, events, proxy } = await connectedSocket();
+  const heard = jest.spyOn(JSON, 'parse');
+  cleanUp(() => heard.mockRestore());
+  for (let beat = 0; beat < 3; beat += 1) {
+    heard.mockClear();
+    jest.advanceTimersByTime(25_000);
+    // Once by the proxy, and once by the socket.
+    await until(() => heard.mock.calls.filter(([text]) => text === '{"type":"pong"}').length === 2);
+  }
+  expect([socket.state, proxy.socketsOpened, events.onOffline.mock.calls]).toEqual(['online', 1, []]);
+});
+
+test('waking finds a dead socket without waiting for the next beat', async () => {
+  const { socket, proxy } = await connectedSocket();
+  proxy.silence();
+  socket.wake();
+  jest.advanceTimersByTime(7000);
+  expect(socket.state).toBe('waiting');
+});
+
+test('retries back off with jitter, up to 15 seconds', async () => {
+  const { socket, proxy, untilState } = await connectedSocket();
+  proxy.setReachable(false);
+  const waits: number[] = [];
+  while (waits.length < 12) {
+    await untilState('waiting');
+    let waited = 0;
+    for (; socket.state === 'waiting'; waited += 10) jest.advanceTimersByTime(10);
+    waits.push(waited);
+  }
+  expect(waits[0]).toBeLessThanOrEqual(500);
+  const longest = waits.slice(5);
+  expect(longest.filter((wait) => wait < 7500 || wait > 15_000)).toEqual([]);
+  expect(new Set(longest).size).toBeGreaterThan(1);
+});
+
+test('a dead token is not the same as being offline', async () => {
+  const { socket, events, proxy, untilState } = await connectedSocket();
+  socket.aim({ serverUrl: proxy.url, token: 'revoked' });
+  await untilState('needs-sign-in');
+  jest.advanceTimersByTime(60_000);
+  expect(events.onTokenRefused.mock.calls).toEqual([['revoked']]);
+  expect([socket.state, events.onOffline.mock.calls]).toEqual(['needs-sign-in', []]);
+});
+
+test("a newer server's frames are ignored", async () => {
+  const { socket, events, proxy } = await connectedSocket();
+  events.onFrame.mockClear();
+  proxy.onFrame = (frame) => void (frame.type === 'pong' && (frame.type = 'fireworks'));
+  socket.wake();
+  socket.send({ type: 'tap', clientId: 'not a UUID', coupleId: 'none', kind: 'hug', ageMs: 0 });
+  await until(() => events.onFrame.mock.calls.length > 0);
+  expect(events.onFrame.mock.calls).toMatchObject([[{ type: 'tap.refused' }]]);
+});

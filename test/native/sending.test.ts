@@ -1,0 +1,188 @@
+import { DAY_MS } from '@/contract/days';
+import { TAP_KINDS } from '@/contract/records';
+import { selectOffline, selectOnline } from '@/store/connection';
+import { selectPartner, selectPhase, selectStreak, selectUser } from '@/store/session';
+import { selectLastTap, selectQueuedCount, selectRestUntil } from '@/store/taps';
+
+import { launchApp, until } from './app';
+import { phone } from './phone';
+import { anaOnHerPhone, drive, setPhoneClock, storedTaps } from './world';
+
+const kindsOf = (taps: { kind: string }[]) => taps.map(({ kind }) => kind);
+
+test('a tap pulses, is saved before it leaves, and goes Queued, Sent, Delivered', async () => {
+  const { app, ben, proxy } = await anaOnHerPhone();
+  const bensSocket = await ben.connect();
+  phone.sql.length = 0;
+  let writtenOnLeaving: string[] = [];
+  proxy.onFrame = ({ type }, direction) =>
+    void (type === 'tap' && direction === 'up' && (writtenOnLeaving = [...phone.sql]));
+
+  app.tap('hug');
+  expect(phone.haptics).toEqual(['medium']);
+  expect(app.read(selectLastTap)).toMatchObject({ kind: 'hug', state: 'queued' });
+  await app.untilTap('sent');
+  expect(writtenOnLeaving).toContainEqual(expect.stringContaining('INSERT INTO entries'));
+
+  const { tap } = await bensSocket.next('tap');
+  bensSocket.send({ type: 'tap.received', ids: [tap.id], seen: true });
+  await app.untilTap('delivered');
+  expect(phone.sounds).toEqual([]);
+});
+
+test('a tap leaves what it does not change as it was, so that it is not drawn again', async () => {
+  const { app, proxy } = await anaOnHerPhone();
+  app.tap();
+  await app.untilTap('sent');
+  const untouched = () => [app.read(selectUser), app.read(selectPartner), app.read(selectStreak)];
+  const before = untouched();
+  app.tap();
+  proxy.cut();
+  await app.untilTap('sent');
+  untouched().forEach((value, index) => expect(value).toBe(before[index]));
+});
+
+test('the outbox survives the app being killed, and Home opens with the server unreachable', async () => {
+  const { app, ben, proxy, goOffline } = await anaOnHerPhone();
+  await goOffline();
+  app.tap('hug');
+  app.tap('miss');
+  app.stop();
+
+  const reopened = drive(await launchApp());
+  expect(reopened.read(selectPhase)).toBe('paired');
+  expect(reopened.read(selectPartner)?.displayName).toBe('Ben');
+  reopened.tap('goodnight');
+  await reopened.until((state) => selectOffline(state) && selectQueuedCount(state) === 3);
+
+  proxy.setReachable(true);
+  await reopened.untilTap('sent');
+  expect(kindsOf(await storedTaps(ben))).toEqual(['hug', 'miss', 'goodnight']);
+});
+
+test('a tap still goes out when the phone has no room to save it', async () => {
+  const { app, ben } = await anaOnHerPhone();
+  const warn = jest.spyOn(console, 'warn').mockImplementation();
+  phone.diskFull = true;
+  app.tap();
+  await app.untilTap('sent');
+  expect(await storedTaps(ben)).toHaveLength(1);
+  phone.diskFull = false;
+  warn.mockRestore();
+});
+
+test('Silent socket', async () => {
+  const { app, ben, proxy } = await anaOnHerPhone();
+  const bensSocket = await ben.connect();
+  proxy.silence();
+  app.tap();
+  await until(() => app.read(selectOffline), 'the offline banner', 10_000);
+  await app.untilTap('sent');
+  await bensSocket.roundTrip();
+  expect(app.read(selectOffline)).toBe(false);
+  expect(bensSocket.all('tap')).toHaveLength(1);
+});
+
+test('Lost replies', async () => {
+  const { app, ben, proxy } = await anaOnHerPhone();
+  const bensSocket = await ben.connect();
+  const answers = new Map<string, number>();
+  // Each tap's first two answers are lost with their connection.
+  proxy.loses = ({ type, tap }: any) => {
+    if (type !== 'tap.accepted') return false;
+    const count = answers.set(tap.id, (answers.get(tap.id) ?? 0) + 1).get(tap.id)!;
+    if (count <= 2) proxy.cut();
+    return count <= 2;
+  };
+  for (const kind of ['hug', 'miss', 'goodnight'] as const) app.tap(kind);
+  await app.untilTap('sent');
+  await bensSocket.roundTrip();
+
+  expect([...answers.values()]).toEqual([3, 3, 3]);
+  expect(kindsOf(await storedTaps(ben))).toEqual(['hug', 'miss', 'goodnight']);
+  expect(bensSocket.all('tap')).toHaveLength(3);
+});
+
+test('Long queue', async () => {
+  const { app, ben, server, proxy, goOffline } = await anaOnHerPhone();
+  await goOffline();
+  const kinds = Array.from({ length: 70 }, (_, index) => TAP_KINDS[index % 4]!);
+  for (const kind of kinds) {
+    expect(app.tap(kind)).toBe(true);
+    setPhoneClock(Date.now() + 180_000);
+  }
+  await server.advanceClock(70 * 180_000);
+
+  // The server's minute passes at once, and the wait that it names is cut to match.
+  let refusals = 0;
+  proxy.onFrame = (frame) => {
+    if (frame.type !== 'tap.refused') return;
+    refusals += 1;
+    void server.advanceClock(frame.retryAfterMs as number);
+    frame.retryAfterMs = 200;
+  };
+  proxy.setReachable(true);
+  await app.untilTap('sent');
+  expect(refusals).toBeGreaterThanOrEqual(2);
+  expect(kindsOf(await storedTaps(ben))).toEqual(kinds);
+});
+
+test('the 31st press in a minute sends nothing and rests the button, offline too', async () => {
+  const { app, goOffline } = await anaOnHerPhone();
+  await goOffline();
+  const taken = Array.from({ length: 32 }, () => app.tap());
+  expect(taken.filter(Boolean)).toHaveLength(30);
+  expect([app.read(selectQueuedCount), phone.haptics.length]).toEqual([30, 30]);
+  expect(app.read(selectRestUntil)).toBeGreaterThan(Date.now() + 5000);
+  await app.until((state) => selectRestUntil(state) === null);
+});
+
+test.each([
+  ['stays wrong', 0],
+  ['is corrected while the tap waits', -365 * DAY_MS],
+])('Wrong clock: a year ahead, and it %s', async (_case, correction) => {
+  const { app, ben, server, proxy, goOffline } = await anaOnHerPhone({ now: '2027-01-10T12:00:00Z' });
+  await server.advanceClock(3 * DAY_MS);
+  const madeAt = server.now();
+  setPhoneClock(madeAt + 365 * DAY_MS);
+  await goOffline();
+  proxy.setReachable(true);
+  await app.until(selectOnline);
+
+  await goOffline();
+  app.tap();
+  setPhoneClock(Date.now() + correction);
+  proxy.setReachable(true);
+  await app.untilTap('sent');
+  const [tap] = await storedTaps(ben);
+  expect(Math.abs(Date.parse(tap.sentAt) - madeAt)).toBeLessThan(30_000);
+  expect(app.read(selectStreak)?.youToday).toBe(true);
+});
+
+test('Late tap: one made offline at 23:50 counts for that day', async () => {
+  const { app, ben, server, proxy, goOffline } = await anaOnHerPhone({ now: '2027-01-10T23:50:00Z' });
+  await ben.tap();
+  await goOffline();
+  app.tap();
+  app.stop();
+  await server.advanceClock(8 * 3_600_000);
+  setPhoneClock(Date.now() + 8 * 3_600_000);
+
+  proxy.setReachable(true);
+  const reopened = drive(await launchApp());
+  await reopened.untilTap('sent');
+  expect(reopened.read(selectStreak)).toMatchObject({ current: 1, lapsed: false, youToday: false });
+});
+
+test('a short blip shows no banner, and a returning network ends the wait at once', async () => {
+  const { app, proxy } = await anaOnHerPhone();
+  const banners: boolean[] = [];
+  app.store.subscribe(() => banners.push(app.read(selectOffline)));
+  phone.setNetwork(false);
+  expect(app.read(selectOnline)).toBe(false);
+  phone.setNetwork(true);
+  expect(app.store.getState().connection.socket).toBe('connecting');
+  await app.until(selectOnline);
+  expect(proxy.socketsOpened).toBe(2);
+  expect(banners).not.toContain(true);
+});

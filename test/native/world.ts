@@ -1,0 +1,76 @@
+import type { TapKind } from '@/contract/records';
+import type { RootState } from '@/store';
+import { accountApi } from '@/store/account-api';
+import { selectOnline } from '@/store/connection';
+import { selectLastTap, sendTap } from '@/store/taps';
+
+import { type App, launchSignedIn, until } from './app';
+import { cleanUp } from './clean-up';
+import { FaultyProxy } from '../simulation/faulty-proxy';
+import { type Person, type SignUpOptions, newCouple, signIn } from '../support/person';
+import { type ServerOptions, type TestServer, startServer } from '../support/server';
+
+/** Drives an app through its store, as its screens do. */
+export function drive({ store, stop }: App) {
+  const read = <Value>(select: (state: RootState) => Value) => select(store.getState());
+  return {
+    store,
+    stop,
+    read,
+    dispatch: store.dispatch,
+    tap: (kind: TapKind = 'thinking') => store.dispatch(sendTap(kind)),
+    until: (holds: (state: RootState) => unknown) => until(() => read(holds), String(holds), 30_000),
+    untilTap: (state: string) => until(() => read(selectLastTap)?.state === state, `the tap to be ${state}`, 30_000),
+    async signIn(server: TestServer, email: string, password?: string) {
+      await store.dispatch(accountApi.endpoints.requestCode.initiate({ email })).unwrap();
+      const code = await server.codeFor(email);
+      await store.dispatch(accountApi.endpoints.verifyCode.initiate({ email, code, password })).unwrap();
+    },
+  };
+}
+
+export async function serverForTest(options?: ServerOptions) {
+  const server = await startServer(options);
+  cleanUp(() => server.remove());
+  const proxy = await FaultyProxy.start(server);
+  cleanUp(() => proxy.stop());
+  return { server, proxy };
+}
+
+type Options = ServerOptions & { ana?: SignUpOptions; ben?: SignUpOptions };
+
+/** Ana's app, online through a proxy that can fail. `ana` is another device of hers, and `ben` her partner. */
+export async function anaOnHerPhone({ ana: first, ben: second, ...options }: Options = {}) {
+  const { server, proxy } = await serverForTest(options);
+  const { a: onPhone, b: ben, coupleId } = await newCouple(server, first, second);
+  const app = drive(await launchSignedIn(proxy, onPhone));
+  async function goOffline() {
+    proxy.setReachable(false);
+    await app.until((state) => !selectOnline(state));
+  }
+  return { server, proxy, app, ana: await signIn(server, onPhone.email), ben, coupleId, goOffline };
+}
+
+/** The couple's taps as the server has them, oldest first. */
+export async function storedTaps(person: Person) {
+  const { events } = await person.ok('GET', '/timeline?type=tap&limit=200');
+  return events.map((event) => event.tap).reverse();
+}
+
+/** Moves the phone's clock, which then runs on. */
+export function setPhoneClock(instant: number) {
+  const realNow = Date.now;
+  const error = instant - realNow();
+  Date.now = () => realNow() + error;
+  cleanUp(() => (Date.now = realNow));
+}
+
+/** Sends many taps, moving the server's clock on whenever the limit is reached. */
+export async function tapMany(server: TestServer, person: Person, count: number) {
+  const socket = await person.connect();
+  for (let sent = 0; sent < count; sent += 1) {
+    if (sent % 30 === 29) await server.advanceClock(61_000);
+    await socket.tap();
+  }
+  await socket.close();
+}
