@@ -44,6 +44,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These rules are about what Metro can inline, and Metro never sees this code.
+    files: ['server/**', 'scripts/**', 'bench/**', ...TESTS],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     files: appSource,
     ignores: TESTS,
     rules: {
