@@ -23,7 +23,8 @@ export function StatsScreen(): ReactElement {
       {stats && (
         <>
           {(offline || error) && (
-            <Notice tone="blue"
+            <Notice
+              tone="blue"
               icon="cloud-offline-outline"
               message={t('stats.outOfDate')}
               action={error && { label: t('common.retry'), onPress: refetch }}

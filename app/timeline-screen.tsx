@@ -10,14 +10,13 @@ import { EmptyState } from '@/components/ui/states';
 import { useDates } from '@/hooks/use-dates';
 import { usePartnerName } from '@/hooks/use-partner-name';
 import { useAppSelector } from '@/store/hooks';
-import { selectCouple, selectPastCouples } from '@/store/session';
+import { selectPastCouples } from '@/store/session';
 
 import type { StackParams, TabParams } from './routes';
 
 function CurrentSpace(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const coupleId = useAppSelector((state) => selectCouple(state)?.id);
   const partnerName = usePartnerName();
   const goHome = { label: t('timeline.emptyAction'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
   return (
@@ -33,13 +32,10 @@ function CurrentSpace(): ReactElement {
         />
       }
     >
-      {coupleId && (
-        <TimelineList
-          key={coupleId}
-          partnerName={partnerName}
-          empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
-        />
-      )}
+      <TimelineList
+        partnerName={partnerName}
+        empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
+      />
     </Screen>
   );
 }
@@ -58,7 +54,8 @@ function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
           pastCoupleId={coupleId}
           partnerName={partnerName}
           notice={
-            <Notice tone="blue"
+            <Notice
+              tone="blue"
               icon="lock-closed-outline"
               message={t('timeline.past.readOnly', { date: dates.date(space.deleteAt) })}
             />

@@ -96,7 +96,8 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
       </View>
       <FilterChips value={type} onChange={setType} />
       {to && (
-        <Notice tone="blue"
+        <Notice
+          tone="blue"
           icon="calendar-outline"
           message={t('timeline.upTo', { day: formatDay(to, 'date') })}
           action={{ label: t('timeline.showLatest'), onPress: () => setTo(undefined) }}

@@ -1,0 +1,126 @@
+import { DAY_MS } from '@/contract/days';
+
+import { expect, test } from './support/fixtures';
+import { alert, button, field, heading, openTab } from './support/steps';
+import {
+  buyPremium,
+  entry,
+  loseNextReply,
+  openStatusEditor,
+  saveShortcuts,
+  shown,
+  storedEvents,
+} from './support/story';
+
+const FIVE = ['Coffee', 'Commuting', 'At the gym', 'Cooking', 'Asleep'];
+
+test('acceptance check 5: status update', async ({ couple: { ana, ben } }) => {
+  await openStatusEditor(ana.page);
+  await ana.page.getByRole('radio', { name: '💼' }).click();
+  await field(ana.page, 'Status message').fill('In meetings');
+  await button(ana.page, 'Set').click();
+
+  await expect(ben.page.getByText('In meetings')).toBeVisible();
+  await expect(ben.page.getByText('💼')).toBeVisible();
+  await expect(field(ana.page, 'Status message')).toBeHidden();
+  await openTab(ben.page, 'Timeline');
+  await expect(entry(ben.page, '💼 In meetings')).toContainText('Ana');
+});
+
+test('acceptance check 6: free status limit', async ({ people: { ana }, openPhone }) => {
+  await saveShortcuts(ana, FIVE);
+  const page = await openPhone(ana);
+  await openStatusEditor(page);
+  await expect(shown(page, '5 of 5 free shortcuts')).toBeVisible();
+
+  await field(page, 'Status message').fill('A sixth');
+  await button(page, 'Save as shortcut').click();
+
+  await expect(heading(page, 'Premium')).toBeVisible();
+  await expect(shown(page, 'Unlimited saved statuses')).toBeVisible();
+  expect((await ana.ok('GET', '/saved-statuses')).items).toHaveLength(5);
+  await button(page, 'Close').click();
+  await expect(field(page, 'Status message')).toHaveValue('A sixth');
+});
+
+test('Emoji length: 79 letters and a couple emoji fit, and one letter more is refused and kept', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const full = `${'a'.repeat(79)}👩‍❤️‍👨`;
+  const page = await openPhone(ana);
+  await openStatusEditor(page);
+  await field(page, 'Status message').fill(full);
+  await expect(shown(page, '80/80')).toBeVisible();
+  await button(page, 'Set').click();
+  await expect.poll(async () => (await ana.me()).user.status?.message).toBe(full);
+
+  await openStatusEditor(page);
+  await field(page, 'Status message').fill(`${full}b`);
+  await button(page, 'Set').click();
+
+  await expect(alert(page, 'A status can have at most 80 characters')).toBeVisible();
+  await expect(field(page, 'Status message')).toHaveValue(`${full}b`);
+  expect((await ana.me()).user.status.message).toBe(full);
+});
+
+test('a shortcut is saved once, sets the status with one press, and can be removed', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await openStatusEditor(page);
+  await page.getByRole('radio', { name: '🚗' }).click();
+  await field(page, 'Status message').fill('Driving');
+  await loseNextReply(page, '/saved-statuses');
+  await button(page, 'Save as shortcut').click();
+  await button(page, 'Retry').click();
+  await expect(alert(page, 'Saved as a shortcut')).toBeVisible();
+  await button(page, 'Save as shortcut').click();
+  expect((await ana.ok('GET', '/saved-statuses')).items).toHaveLength(1);
+
+  await button(page, 'Use 🚗 Driving').click();
+  await expect(field(page, 'Status message')).toBeHidden();
+  expect((await ana.me()).user.status).toMatchObject({ emoji: '🚗', message: 'Driving' });
+
+  await openStatusEditor(page);
+  await button(page, 'Remove 🚗 Driving').click();
+  await expect(button(page, 'Use 🚗 Driving')).toBeHidden();
+  expect((await ana.ok('GET', '/saved-statuses')).items).toEqual([]);
+});
+
+test('a status whose reply is lost keeps its text, and a retry writes it once', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await openStatusEditor(page);
+  await field(page, 'Status message').fill('On the train');
+  await loseNextReply(page, '/status', 'PUT');
+  await button(page, 'Set').click();
+  await expect(alert(page, "Can't reach the server")).toBeVisible();
+  await expect(field(page, 'Status message')).toHaveValue('On the train');
+
+  await button(page, 'Retry').click();
+
+  await expect(field(page, 'Status message')).toBeHidden();
+  expect(await storedEvents(ana, 'status')).toHaveLength(1);
+});
+
+test('after premium ends, shortcuts past five stay readable but none can be added', async ({
+  server,
+  people: { ana },
+  openPhone,
+}) => {
+  await buyPremium(ana);
+  await saveShortcuts(ana, [...FIVE, 'Sixth', 'Seventh']);
+  await server.advanceClock(32 * DAY_MS);
+  const page = await openPhone(ana);
+  await openStatusEditor(page);
+
+  await expect(button(page, /^Use ☕/)).toHaveCount(7);
+  await field(page, 'Status message').fill('Eighth');
+  await button(page, 'Save as shortcut').click();
+  await expect(heading(page, 'Premium')).toBeVisible();
+  expect((await ana.ok('GET', '/saved-statuses')).items).toHaveLength(7);
+});
