@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -12,17 +12,19 @@ import { PAST_SPACE_DAYS } from '@/contract/limits';
 import { deleteConfirmationSchema } from '@/contract/requests';
 import { useSubmit } from '@/hooks/use-submit';
 import { useToast } from '@/hooks/use-toast';
-import { useDeleteAccountMutation } from '@/store/account-api';
+import { deleteAccount } from '@/store/delete-account';
+import { useAppDispatch } from '@/store/hooks';
 
 const schema = z.object({ confirmation: deleteConfirmationSchema });
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
-  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+  const dispatch = useAppDispatch();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: '' } });
+  const { isSubmitting } = useFormState({ control: form.control });
   const submit = useSubmit(form, 'confirmation', async () => {
-    await deleteAccount().unwrap();
+    await dispatch(deleteAccount());
     showToast({ message: t('settings.deletion.deleted') });
   });
   return (
@@ -42,7 +44,7 @@ export function DeleteAccountScreen(): ReactElement {
           autoComplete="off"
           autoCorrect={false}
         />
-        <Button tone="danger" label={t('settings.deletion.submit')} busy={isLoading} onPress={submit} />
+        <Button tone="danger" label={t('settings.deletion.submit')} busy={isSubmitting} onPress={submit} />
       </Panel>
     </Screen>
   );

@@ -13,7 +13,7 @@ import { useDevicesQuery, useSignOutDeviceMutation, useSignOutOthersMutation } f
 
 function DeviceRow({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
-  const { date } = useDates();
+  const { mediumDate: date } = useDates();
   const attempt = useAttempt();
   const [signOutDevice, { isLoading }] = useSignOutDeviceMutation();
   const name = device.name ?? t('settings.devices.unnamed');

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -11,26 +12,30 @@ import { NotificationNotice } from '@/components/notification-notice';
 import { Screen } from '@/components/ui/screen';
 import { SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/use-is-short';
+import { useColors } from '@/hooks/use-theme';
 import { selectOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
 
 /** Only the cards scroll, so the tap button is under the thumb whatever the screen and text size. */
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { page } = useColors();
   const short = useIsShort();
   const offline = useAppSelector(selectOffline);
   return (
     <Screen title={short ? undefined : t('home.title')} scroll={false}>
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        style={styles.cards}
-        contentContainerStyle={[styles.stack, short && styles.tight]}
-      >
-        {offline ? <OfflineNotice /> : <NotificationNotice />}
-        <PartnerCard short={short} />
-        <StreakCard short={short} />
-      </ScrollView>
+      <View style={styles.cards}>
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.stack, short && styles.tight]}
+        >
+          {offline ? <OfflineNotice /> : <NotificationNotice />}
+          <PartnerCard short={short} />
+          <StreakCard short={short} />
+        </ScrollView>
+        <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+      </View>
       <TapDock />
       <View style={styles.ad}>
         <AdSlot />
@@ -40,8 +45,9 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexGrow: 0 },
+  cards: { flexShrink: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SPACE.sm, pointerEvents: 'none' },
   stack: { gap: SPACE.md, padding: SPACE.lg, paddingBottom: SPACE.sm },
-  tight: { gap: SPACE.sm, padding: SPACE.md, paddingTop: SPACE.sm, paddingBottom: 0 },
+  tight: { gap: SPACE.sm, paddingTop: SPACE.sm },
   ad: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

@@ -36,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             </Svg>
           </HeartDisc>
         </View>
-        <Intro title={t('account.welcome.title')} />
+        <Intro title={t('account.welcome.title')} message={t('account.welcome.appName')} />
         <View style={styles.promises}>
           {PROMISES.map(({ name, ...look }) => (
             <Row
@@ -58,5 +58,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', paddingVertical: SPACE.xs },
-  promises: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.sm },
+  promises: { marginHorizontal: -SPACE.lg, marginTop: -SPACE.sm },
 });

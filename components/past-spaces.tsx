@@ -11,7 +11,7 @@ import { Row, RowGroup } from './ui/row';
 export function PastSpaces(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { date } = useDates();
+  const { mediumDate } = useDates();
   const spaces = useAppSelector(selectPastCouples);
   if (spaces.length === 0) return null;
   return (
@@ -22,7 +22,7 @@ export function PastSpaces(): ReactElement | null {
           icon="archive"
           tone="quiet"
           label={partnerName ?? t('common.formerPartner')}
-          hint={t('pairing.past.hint', { date: date(deleteAt) })}
+          hint={t('pairing.past.hint', { date: mediumDate(deleteAt) })}
           onPress={() => navigation.navigate('PastSpace', { coupleId: id })}
         />
       ))}

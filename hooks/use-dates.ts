@@ -36,11 +36,12 @@ export function isKnownZone(timeZone: string | undefined): boolean {
 }
 
 /** Formats in the time zone of the user's profile. */
-export function useDates(): Record<'time' | 'date', (instant: Instant) => string> {
+export function useDates(): Record<'time' | 'date' | 'mediumDate', (instant: Instant) => string> {
   const chosenZone = useAppSelector((state) => selectUser(state)?.timeZone);
   const timeZone = isKnownZone(chosenZone) ? chosenZone : undefined;
   return {
     time: (instant) => formatInstant(instant, 'time', timeZone),
     date: (instant) => formatInstant(instant, 'date', timeZone),
+    mediumDate: (instant) => formatInstant(instant, 'mediumDate', timeZone),
   };
 }

@@ -1,6 +1,6 @@
 import { getAllTimezones, getCountry } from 'countries-and-timezones';
 
-export type ZoneChoice = { id: string; city: string; countries: string };
+export type ZoneChoice = { id: string; city: string; countries: string[] };
 
 /** Leaves out spellings such as "US/Pacific" and "Etc/GMT+5", which repeat a city's zone. */
 const CITY_ZONE = /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
@@ -20,7 +20,7 @@ export function listZones(): ZoneChoice[] {
     .map(({ name, countries }) => ({
       id: name,
       city: zoneCity(name),
-      countries: countries.map((code) => getCountry(code).name).join(', '),
+      countries: countries.map((code) => getCountry(code).name),
     }))
     .sort((one, other) => (one.city < other.city ? -1 : 1));
 }
@@ -41,6 +41,6 @@ export function searchZones(zones: readonly ZoneChoice[], query: string): ZoneCh
     const words = wordsOf(text);
     return typed.every((start) => words.some((word) => word.startsWith(start)));
   };
-  const found = zones.filter(({ id, countries }) => matches(`${id} ${countries}`));
+  const found = zones.filter(({ id, countries }) => matches(`${id} ${countries.join(' ')}`));
   return [...found.filter(({ city }) => matches(city)), ...found.filter(({ city }) => !matches(city))];
 }

@@ -48,7 +48,7 @@ function ZonePicker({ value, onClose }: PickerProps): ReactElement {
           renderItem={({ item }) => (
             <Row
               label={item.city}
-              hint={item.countries || item.id}
+              hint={item.countries[0]}
               trailing={item.id === value && <Icon name="checkmark" tone="blue" />}
               onPress={() => onClose(item.id)}
             />

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { TAP_KIND_LOOK } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
-import { usePartnerName } from '@/hooks/use-partner-name';
+
 import { themedStyles } from '@/hooks/use-theme';
 
 type Props = { onChoose: (kind: TapKind) => void; onDismiss: () => void };
@@ -19,7 +19,7 @@ type Props = { onChoose: (kind: TapKind) => void; onDismiss: () => void };
 export function KindPicker({ onChoose, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = t('home.tap.pickerTitle', { name: usePartnerName() });
+  const title = t('home.tap.pickerTitle');
   return (
     <Overlay label={title} placement="flex-end" onDismiss={onDismiss}>
       <Intro title={title} />
@@ -45,7 +45,8 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingVertical: SPACE.lg,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.hairline,

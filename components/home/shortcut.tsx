@@ -1,20 +1,29 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { Avatar } from '@/components/avatar';
-import { IconDisc } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
-import { SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
 
 type Props = { icon: IconName; emoji?: string; caption: string; label?: string; onPress: () => void };
 
-/** A round button with a caption, beside the tap button. */
+/** A round button with a caption, beside the tap button. An emoji takes the icon's place. */
 export function Shortcut({ icon, emoji, caption, label = caption, onPress }: Props): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.shortcut}>
-      {emoji ? <Avatar emoji={emoji} tone="blue" size={SIZE.touch} /> : <IconDisc name={icon} size={SIZE.touch} />}
+      <View style={styles.disc}>
+        {emoji ? (
+          <Text variant="title" allowFontScaling={false}>
+            {emoji}
+          </Text>
+        ) : (
+          <Icon name={icon} tone="blue" size={22} />
+        )}
+      </View>
       <Text variant="caption" tone="quiet" maxFontSizeMultiplier={1.3}>
         {caption}
       </Text>
@@ -22,4 +31,16 @@ export function Shortcut({ icon, emoji, caption, label = caption, onPress }: Pro
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { minWidth: SIZE.bar, alignItems: 'center', gap: SPACE.xs } });
+const useStyles = themedStyles((colors) => ({
+  shortcut: { minWidth: SIZE.bar, alignItems: 'center', gap: SPACE.xs },
+  disc: {
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+}));

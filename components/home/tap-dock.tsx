@@ -18,7 +18,7 @@ import { Shortcut } from './shortcut';
 import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
-const BUTTON_SIZE = { min: 104, max: 208 };
+const BUTTON_SIZE = { min: 96, max: 208 };
 /** The share of the stage's height that the button takes; its halos fill the rest. */
 const BUTTON_SHARE = 0.74;
 const MIN_STAGE_HEIGHT = BUTTON_SIZE.min / BUTTON_SHARE;
@@ -60,7 +60,7 @@ export function TapDock(): ReactElement {
       </View>
       <View style={styles.row}>
         <Shortcut
-          icon="happy"
+          icon="happy-outline"
           emoji={status?.emoji}
           caption={t('home.actions.status')}
           label={status ? t('home.actions.yourStatus', status) : t('home.actions.setStatus')}
@@ -81,7 +81,11 @@ export function TapDock(): ReactElement {
             <RestState until={restUntil} />
           )}
         </View>
-        <Shortcut icon="chatbubble" caption={t('home.actions.message')} onPress={() => navigate('MessageComposer')} />
+        <Shortcut
+          icon="chatbubble-outline"
+          caption={t('home.actions.message')}
+          onPress={() => navigate('MessageComposer')}
+        />
       </View>
       {picking && <KindPicker onChoose={tap} onDismiss={() => setPicking(false)} />}
     </View>

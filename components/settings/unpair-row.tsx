@@ -1,12 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '@/components/ui/dialog';
+import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
+import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
 import { PAST_SPACE_DAYS } from '@/contract/limits';
 import { usePartnerName } from '@/hooks/use-partner-name';
 import { useAttempt } from '@/hooks/use-problem';
 import { useUnpairMutation } from '@/store/account-api';
+
+const CONSEQUENCES = [
+  { name: 'closes', icon: 'close-circle-outline' },
+  { name: 'kept', icon: 'time-outline' },
+  { name: 'fresh', icon: 'leaf-outline' },
+] as const;
 
 export function UnpairRow(): ReactElement {
   const { t } = useTranslation();
@@ -35,11 +45,23 @@ export function UnpairRow(): ReactElement {
           icon="heart-dislike"
           tone="danger"
           title={t('settings.unpair.title', { name })}
-          message={t('settings.unpair.message', { days: PAST_SPACE_DAYS })}
+
           confirm={{ label: t('settings.unpair.label'), onPress: confirm }}
           onCancel={() => setAsking(false)}
-        />
+        >
+          {CONSEQUENCES.map(({ name: consequence, icon }) => (
+            <View key={consequence} style={styles.consequence}>
+              <Icon name={icon} tone="quiet" />
+              <Text style={styles.words}>{t(`settings.unpair.${consequence}`, { days: PAST_SPACE_DAYS })}</Text>
+            </View>
+          ))}
+        </Dialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  consequence: { flexDirection: 'row', gap: SPACE.md },
+  words: { flex: 1 },
+});

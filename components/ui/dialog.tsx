@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
+import { useIsShort } from '@/hooks/use-is-short';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Button } from './button';
@@ -16,6 +17,7 @@ type OverlayProps = { label: string; onDismiss: () => void; placement?: 'center'
 /** A card over the dimmed screen, shown for as long as it is rendered. Back, Escape or a touch outside dismisses it. */
 export function Overlay({ label, onDismiss, placement = 'center', children }: OverlayProps): ReactElement {
   const styles = useStyles();
+  const short = useIsShort();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -29,7 +31,7 @@ export function Overlay({ label, onDismiss, placement = 'center', children }: Ov
       <View style={[styles.scrim, { justifyContent: placement, paddingTop: top, paddingBottom: bottom }]}>
         <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
         <View style={styles.card} onAccessibilityEscape={onDismiss}>
-          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView contentContainerStyle={[styles.content, short && styles.tight]}>{children}</ScrollView>
         </View>
       </View>
     </Modal>
@@ -89,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: SPACE.lg, padding: SPACE.xl },
+  tight: { gap: SPACE.md, padding: SPACE.lg },
   // Side by side where both fit; stacked, the confirming one is on top.
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.sm },
   action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },

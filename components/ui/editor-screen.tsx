@@ -2,6 +2,8 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnloadGuard } from '@/hooks/use-unload-guard';
+
 import { Dialog } from './dialog';
 import { Screen, type ScreenFrameProps } from './screen';
 
@@ -18,6 +20,7 @@ export function EditorScreen({ dirty, done, leave = 'close', children, ...frame 
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(dirty && !done, ({ data }) => setHeldAction(data.action));
+  useUnloadGuard(dirty && !done);
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADIUS, SPACE, faintTint } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Text } from './text';
@@ -32,7 +32,14 @@ export function Segments<Id extends string>({ options, value, onChange }: Props<
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.card, backgroundColor: faintTint(colors.ink) },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
   segment: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
   selected: { backgroundColor: colors.card, boxShadow: `0 1px 3px ${colors.shadow}` },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { HEART, SPACE } from '@/constants/theme';
 import { useColors } from '@/hooks/use-theme';
@@ -26,6 +26,9 @@ export function Toggle({
       trackColor={{ false: colors.outline, true: colors.blue }}
       thumbColor={HEART.glyph}
       {...WEB_THUMB}
+      style={styles.toggle}
     />
   );
 }
+
+const styles = StyleSheet.create({ toggle: { height: 28 } });

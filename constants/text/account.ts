@@ -1,5 +1,6 @@
 export const account = {
   welcome: {
+    appName: 'Couples Private Connection',
     title: 'A space for just the two of you',
     tap: { label: 'One tap says it', hint: 'Your partner feels it at once, however far away.' },
     streak: { label: 'Keep your flame alight', hint: 'Your streak grows each day that you both tap.' },

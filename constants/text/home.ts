@@ -16,7 +16,7 @@ export const home = {
     waiting: '{{name}}: not yet today',
     start: 'Both tap by {{time}} your time to start.',
     open: 'The day ends at {{time}} your time.',
-    counted: 'Today counts. Next day at {{time}} your time.',
+    counted: 'Today counts. It ends at {{time}} your time.',
     lapsed: 'A day was missed. Both tap by {{time}} your time to start again.',
   },
   tap: {
@@ -24,7 +24,7 @@ export const home = {
     sendHint: 'Tells {{name}} that you are thinking of them',
     more: 'Hold for more',
     moreLabel: 'Hold for more kinds of tap',
-    pickerTitle: 'Send {{name}} a tap',
+    pickerTitle: 'Send a tap that says…',
     first: 'Send a first tap',
     queued: 'Queued',
     queuedMany: 'Queued · {{count}} taps',

@@ -28,6 +28,6 @@ export const pairing = {
     described: 'An invitation with the code {{code}} and the address {{serverUrl}}',
     share: 'Share picture',
   },
-  ended: 'You are no longer paired. Your past space is listed below.',
+  ended: 'You are no longer paired',
   past: { title: 'Past spaces', hint: 'Read-only until {{date}}' },
 } as const;

@@ -16,8 +16,9 @@ export const settings = {
     label: 'Unpair',
     hint: 'End your space with {{name}}',
     title: 'Unpair from {{name}}?',
-    message:
-      'Your space closes for both of you at once. The streak ends, and statuses and unsent taps are cleared. You can each read the timeline for {{days}} days, and then it is deleted for good. Pairing again starts empty.',
+    closes: 'Your space closes for both of you at once. The streak, statuses and unsent taps go.',
+    kept: 'You can each read the timeline for {{days}} days. Then it is deleted for good.',
+    fresh: 'Pairing again starts empty.',
   },
   signOut: {
     label: 'Sign out',
@@ -32,7 +33,7 @@ export const settings = {
     hint: 'See where you are signed in',
     unnamed: 'Unnamed device',
     current: 'This device',
-    dates: 'Signed in {{signedIn}}. Last used {{lastUsed}}.',
+    dates: 'Signed in {{signedIn}}\nLast used {{lastUsed}}',
     signOutOne: 'Sign out {{name}}',
     signOutOthers: 'Sign out all other devices',
     alone: 'You are signed in nowhere else.',

@@ -7,7 +7,7 @@ declare global {
 }
 
 /** Chromium logs every refused or cut request; tests cause those on purpose. */
-const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+const NETWORK_NOISE = /^Failed to load resource|^WebSocket (connection to|is already in CLOS)/;
 
 /** Stands in for the motor, and notes what is played. */
 function recordFeedback() {

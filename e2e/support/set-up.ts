@@ -3,7 +3,7 @@ import type { Person } from '@/test/support/person';
 import type { TestServer } from '@/test/support/server';
 
 export async function newPairingCode(person: Person): Promise<string> {
-  return (await person.call('POST', '/pairing/code')).body.code;
+  return (await person.ok('POST', '/pairing/code')).code;
 }
 
 /** Both tap on `days` days in a row. The server's clock is left on the last of them. */

@@ -1,0 +1,109 @@
+import { expect, test } from './support/fixtures';
+import { alert, button, field, heading, openTab, row, signInWithCode, tapButton } from './support/steps';
+
+test('Acceptance check 11, Account deletion: A starts again at Profile setup, and B sees "Former partner"', async ({
+  server,
+  couple: { ana, ben },
+}) => {
+  await openTab(ana.page, 'Settings');
+  await row(ana.page, 'Delete account').click();
+  await field(ana.page, 'Type DELETE to confirm').fill('DELET');
+  await button(ana.page, 'Delete my account').click();
+  await expect(alert(ana.page, 'Type DELETE to confirm')).toBeVisible();
+  await field(ana.page, 'Type DELETE to confirm').fill('DELETE');
+  await button(ana.page, 'Delete my account').click();
+
+  await expect(alert(ana.page, 'Your account has been deleted')).toBeVisible();
+  await expect(row(ben.page, 'Former partner')).toBeVisible();
+  await expect(ben.page.getByText('Ana', { exact: true })).toHaveCount(0);
+  await button(ana.page, 'Continue').click();
+  await signInWithCode(ana.page, server, ana.person.email);
+  await expect(field(ana.page, 'Display name')).toHaveValue('');
+});
+
+test('the support page opens from Settings, and deletes an account without the app', async ({
+  server,
+  couple: { ana, ben },
+}) => {
+  await openTab(ana.page, 'Settings');
+  await row(ana.page, 'Support').click();
+  await expect(ana.page).toHaveURL(`${server.url}/support`);
+
+  await ana.page.getByLabel(/e-mail/i).fill(ana.person.email);
+  await ana.page.getByRole('button', { name: /code/i }).click();
+  await ana.page.getByLabel(/DELETE/).fill('DELETE');
+  await ana.page.getByLabel(/code/i).fill(await server.codeFor(ana.person.email));
+  await ana.page.getByRole('button', { name: /delete/i }).click();
+
+  await expect(row(ben.page, 'Former partner')).toBeVisible();
+  expect((await ana.person.call('GET', '/me')).status).toBe(401);
+});
+
+test('a profile edit asks before it is dropped, and reaches the partner once saved', async ({
+  couple: { ana, ben },
+}) => {
+  await openTab(ana.page, 'Settings');
+  await row(ana.page, 'Profile').click();
+  await field(ana.page, 'Display name').fill('Anita');
+  await button(ana.page, 'Back').click();
+  await button(ana.page, 'Keep editing').click();
+  await button(ana.page, 'Save').click();
+
+  await expect(row(ana.page, 'Profile')).toContainText('Anita');
+  await expect(heading(ben.page, 'Anita')).toBeVisible();
+
+  await row(ana.page, 'Profile').click();
+  await field(ana.page, 'Display name').fill('Nobody');
+  await button(ana.page, 'Back').click();
+  await button(ana.page, 'Discard').click();
+  await expect(row(ana.page, 'Profile')).toContainText('Anita');
+});
+
+test('the notification toggle is saved, and springs back when it cannot be', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana);
+  await openTab(page, 'Settings');
+  await expect(page.getByText('Once it is closed, taps wait')).toBeVisible();
+  const toggle = page.getByRole('switch', { name: 'Notifications' });
+  await page.route('**/me', (route) => route.abort());
+  await toggle.click();
+  await expect(alert(page, "Can't reach the server")).toBeVisible();
+  await expect(toggle).toBeChecked();
+
+  await page.unroute('**/me');
+  await button(page, 'Retry').click();
+  await expect(toggle).not.toBeChecked();
+  await expect.poll(async () => (await people.ana.me()).user.notificationsOn).toBe(false);
+});
+
+test('Signed-in devices signs the others out at once', async ({ people, openPhone }) => {
+  const lost = await openPhone(people.ana);
+  const page = await openPhone(people.ana);
+  await openTab(page, 'Settings');
+  await row(page, 'Signed-in devices').click();
+  await button(page, 'Sign out Unnamed device').click();
+  await expect(page.getByText('Unnamed device')).toBeHidden();
+  await expect(tapButton(lost)).toBeVisible();
+
+  await button(page, 'Sign out all other devices').click();
+  await expect(page.getByText('You are signed in nowhere else')).toBeVisible();
+  await expect(lost.getByText('You were signed out')).toBeVisible();
+});
+
+test('signing out warns about waiting taps, and leaves nothing to come back to', async ({
+  people,
+  openPhoneOnTrain,
+}) => {
+  const { page, network } = await openPhoneOnTrain(people.ana);
+  await network.cut();
+  await tapButton(page).click({ clickCount: 2 });
+  await openTab(page, 'Settings');
+  await row(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText("2 taps haven't been sent yet");
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue')).toBeVisible();
+
+  await network.restore();
+  await page.reload();
+  await expect(button(page, 'Continue')).toBeVisible();
+  expect((await people.ana.me()).couple?.lastTap).toBeNull();
+});

@@ -1,0 +1,162 @@
+import type { Page } from '@playwright/test';
+
+import { PACKS } from '@/contract/packs';
+
+import { expect, test } from './support/fixtures';
+import { soundsOf, vibrationsOf } from './support/phone';
+import { alert, button, heading, openTab, row, tapButton, tapState } from './support/steps';
+
+const DEFAULT_BUZZ = PACKS.default.hapticPattern.slice(1);
+
+const packBuzzes = async (page: Page) =>
+  (await vibrationsOf(page)).filter((pattern) => `${pattern}` === `${DEFAULT_BUZZ}`);
+
+/** Collects how far the element is scaled on every frame from now on. */
+async function watchScale(page: Page, testId: string) {
+  const scales = await page
+    .getByTestId(testId)
+    .first()
+    .evaluateHandle((element) => {
+      const seen: number[] = [];
+      const note = () => seen.push(new DOMMatrix(getComputedStyle(element).transform).a);
+      new MutationObserver(note).observe(element, { attributes: true });
+      return seen;
+    });
+  return () => scales.jsonValue();
+}
+
+test('Acceptance check 3, Tap delivery: B vibrates with its pack, and A sees "Delivered"', async ({
+  couple: { ana, ben },
+}) => {
+  const ripples = await watchScale(ben.page, 'ripple');
+  await tapButton(ana.page).click();
+
+  await expect(tapState(ana.page)).toContainText('Delivered');
+  await expect(alert(ben.page, 'Thinking of you')).toContainText('from Ana');
+  await expect.poll(() => vibrationsOf(ben.page)).toEqual([DEFAULT_BUZZ]);
+  await expect.poll(() => soundsOf(ben.page)).toEqual([expect.stringContaining('pack_default')]);
+  await expect.poll(async () => new Set(await ripples()).size).toBeGreaterThan(1);
+  expect(await packBuzzes(ana.page)).toEqual([]);
+});
+
+test('Acceptance check 4, Offline tap: three taps wait, then arrive exactly once each', async ({
+  people,
+  openPhone,
+  openPhoneOnTrain,
+}) => {
+  const [ana, ben] = await Promise.all([openPhoneOnTrain(people.ana), openPhone(people.ben)]);
+  await ana.network.cut();
+  await expect(ana.page.getByText("You're offline")).toBeVisible();
+  await tapButton(ana.page).click({ clickCount: 3 });
+  await expect(tapState(ana.page)).toContainText('Queued · 3 taps');
+  expect(await vibrationsOf(ben)).toEqual([]);
+
+  await ana.network.restore();
+  await expect(tapState(ana.page)).toContainText('Delivered');
+  await expect(ana.page.getByText("You're offline")).toBeHidden();
+  const { events } = await people.ben.ok('GET', '/timeline');
+  expect(events).toMatchObject(Array(3).fill({ tap: { seenAt: expect.any(String) } }));
+  expect((await packBuzzes(ben)).length).toBeLessThanOrEqual(3);
+  for (const page of [ana.page, ben]) {
+    await openTab(page, 'Timeline');
+    await expect(page.getByText('Thinking of you')).toHaveCount(3);
+  }
+});
+
+test('a link that holds its frames without closing loses and doubles nothing', async ({ couple: { ana, ben } }) => {
+  await ana.page.context().setOffline(true);
+  await tapButton(ana.page).click();
+  await expect(ana.page.getByText("You're offline")).toBeVisible();
+  await ana.page.context().setOffline(false);
+
+  await expect(tapState(ana.page)).toContainText('Delivered');
+  await openTab(ben.page, 'Timeline');
+  await expect(ben.page.getByText('Thinking of you')).toHaveCount(1);
+  expect(await packBuzzes(ben.page)).toHaveLength(1);
+});
+
+test('taps are Sent while the partner is away, and a backlog is one buzz and one banner', async ({
+  people,
+  openPhone,
+}) => {
+  const ana = await openPhone(people.ana);
+  await tapButton(ana).click({ clickCount: 5 });
+  await expect(tapState(ana)).toContainText('Sent');
+
+  const ben = await openPhone(people.ben);
+  await expect(alert(ben, '5 taps')).toContainText('from Ana');
+  await expect(tapState(ana)).toContainText('Delivered');
+  expect(await packBuzzes(ben)).toHaveLength(1);
+});
+
+test('holding swells the button and opens the four kinds, and the banner finds any screen', async ({
+  couple: { ana, ben },
+}) => {
+  await openTab(ben.page, 'Settings');
+  await row(ben.page, 'Profile').click();
+  const swelling = await watchScale(ana.page, 'tap-face');
+  await tapButton(ana.page).hover();
+  await ana.page.mouse.down();
+  const picker = ana.page.getByRole('dialog');
+  await expect(picker.getByRole('button')).toHaveText([/Thinking of you/, /Hug/, /Miss you/, /Goodnight/, 'Cancel']);
+  await ana.page.mouse.up();
+  expect(Math.max(...(await swelling()))).toBeGreaterThan(1.05);
+  expect((await ana.person.me()).couple?.lastTap).toBeNull();
+
+  await button(ana.page, 'Goodnight').click();
+  await expect(alert(ben.page, 'Goodnight')).toContainText('from Ana');
+});
+
+test('the keyboard reaches the tap and its kinds, and reduced motion keeps the button still', async ({
+  people,
+  openPhone,
+}) => {
+  const page = await openPhone(people.ana, { reducedMotion: 'reduce' });
+  const swelling = await watchScale(page, 'tap-face');
+  await tapButton(page).press('Enter');
+  await expect(tapState(page)).toContainText('Sent');
+  await button(page, 'Hold for more kinds of tap').press('Space');
+  await button(page, 'Hug').press('Enter');
+
+  await expect.poll(async () => (await people.ana.me()).couple?.lastTap?.kind).toBe('hug');
+  expect((await swelling()).filter((scale) => scale !== 1)).toEqual([]);
+});
+
+test('past 30 taps in a minute the button rests, says why, and comes back', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana);
+  await tapButton(page).click({ clickCount: 31 });
+  await expect(alert(page, "That's 30 taps in a minute")).toBeVisible();
+  await expect(tapButton(page)).toBeDisabled();
+
+  await expect(tapButton(page)).toBeEnabled({ timeout: 30_000 });
+  await expect(tapState(page)).toContainText('Sent');
+  expect((await people.ana.call('GET', '/stats')).body.totalTaps).toBe(30);
+});
+
+test('Acceptance check 12, Denied notifications: Home explains that taps arrive only in the app', async ({
+  people,
+  openPhone,
+}) => {
+  const page = await openPhone(people.ana, { notifications: 'denied' });
+  await expect(page.getByText('Taps arrive only while the app is open')).toBeVisible();
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('dialog')).toContainText('set Notifications to Allow');
+});
+
+for (const typed of ['<img src=x onerror=alert(1)>', '{{name}} $t(x)', '{{email}} $& $t(home.title)']) {
+  test(`Markup: ${typed} shows as typed, as a name, a status and a message`, async ({ couple: { ana, ben } }) => {
+    await openTab(ben.page, 'Settings');
+    await ben.person.ok('PUT', '/me', { displayName: typed });
+    await ben.person.ok('PUT', '/status', { emoji: '🙂', message: typed });
+    await expect(row(ben.page, 'Profile')).toContainText(`${typed} · ${ben.person.email}`);
+    await expect(heading(ana.page, typed)).toBeVisible();
+    await expect(ana.page.getByTestId('partner-card').getByText(typed, { exact: true })).toHaveCount(2);
+
+    await ben.person.post('/messages', { text: typed });
+    await expect(alert(ana.page, 'Message from')).toContainText(`Message from ${typed}${typed}`);
+    await openTab(ana.page, 'Settings');
+    await row(ana.page, 'Unpair').click();
+    await expect(heading(ana.page, `Unpair from ${typed}?`)).toBeVisible();
+    await expect(ana.page.locator('img[src="x"]')).toHaveCount(0);
+  });
+}

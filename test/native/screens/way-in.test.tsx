@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import * as Linking from 'expo-linking';
+import * as Sharing from 'expo-sharing';
+
+import { signUp } from '@/test/support/person';
+import { startServer, type TestServer } from '@/test/support/server';
+
+import { launchApp, launchSignedIn } from '../app';
+import { phone } from '../phone';
+import { findButton, openTab, press, showApp, typeInto } from './show-app';
+
+const mockWritten = jest.fn();
+jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+  default: { toDataURL: (_view: unknown, _options: unknown, done: (base64: string) => void) => done('iVBO\nRw0K') },
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  Directory: class {},
+  File: function File(folder: string, name: string) {
+    return { uri: `${folder}/${name}`, create: () => undefined, write: mockWritten };
+  },
+}));
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), getLinkingURL: jest.fn() }));
+
+let server: TestServer;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.remove());
+
+test('a newcomer goes from Welcome through the server address, sign-in and profile to Home', async () => {
+  const { code } = await (await signUp(server, { name: 'Ben' })).ok('POST', '/pairing/code');
+  await showApp(await launchApp());
+  await press('Continue');
+
+  await typeInto('Address', 'not an address');
+  await press('Continue');
+  await screen.findByText(/Enter an address such as/);
+  await typeInto('Address', `My code is ${code}: ${server.url}/join#${code}`);
+  await press('Continue');
+
+  await typeInto('E-mail', ' Ana@Example.COM ');
+  expect(await findButton(/Change server/)).toHaveTextContent(new URL(server.url).host, { exact: false });
+  await press('Send code');
+  await typeInto('Code', await server.codeFor('ana@example.com'));
+  await press('Sign in');
+
+  await typeInto('Display name', 'Ana');
+  await press(/^Time zone/);
+  await typeInto('City or country', 'são paulo');
+  await press(/Sao Paulo/);
+  await findButton(/America\/Sao Paulo/);
+  await press('Continue');
+
+  await openTab('Enter code');
+  await typeInto("Partner's code", code.toLowerCase());
+  await press('Join');
+  expect(await screen.findByRole('heading', { name: 'Ben' })).toBeVisible();
+  expect(phone.keychain.get('session-token')).toBeDefined();
+});
+
+test('Share sends an invitation picture with the code and the address, and Copy the same as text', async () => {
+  const ana = await signUp(server);
+  await showApp(await launchSignedIn(server, ana));
+  await press('Share');
+  const { code } = await ana.ok('GET', '/pairing/code');
+  await screen.findByLabelText(`An invitation with the code ${code} and the address ${server.url}`);
+  await press('Share picture');
+
+  expect(mockWritten).toHaveBeenCalledWith('iVBORw0K', { encoding: 'base64' });
+  expect(Sharing.shareAsync).toHaveBeenCalledWith(
+    'file:///cache/invitation.png',
+    expect.objectContaining({ mimeType: 'image/png' }),
+  );
+  await press('Copy');
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining(`${server.url}/join#${code}`));
+});
+
+test('the link that opened the app fills in "Enter code", and waits for Join', async () => {
+  const ben = await signUp(server, { name: 'Ben' });
+  const { code } = await ben.ok('POST', '/pairing/code');
+  jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(`couples://join#${code}`);
+  await showApp(await launchSignedIn(server, await signUp(server)));
+
+  await waitFor(() => expect(screen.getByLabelText("Partner's code")).toHaveDisplayValue(code));
+  expect((await ben.me()).couple).toBeNull();
+});
+
+test('storage that cannot be opened is explained, and Try again recovers', async () => {
+  const warned = jest.spyOn(console, 'warn').mockImplementation();
+  const first = await launchSignedIn(server, await signUp(server));
+  first.stop();
+  [...phone.keychain.keys()].forEach((name) => phone.locked.add(name));
+  await showApp(await launchApp());
+  await screen.findByText("Can't open this device's storage");
+
+  phone.locked.clear();
+  await press('Try again');
+  expect(await findButton('Regenerate')).toBeVisible();
+  warned.mockRestore();
+});
