@@ -98,6 +98,7 @@ export function StatusEditorScreen(): ReactElement {
         label={t('editors.status.message')}
         placeholder={t('editors.status.placeholder')}
         max={MAX_LENGTH.statusMessage}
+        readOnly={setting.isLoading}
         returnKeyType="done"
         onSubmitEditing={set}
       />

@@ -21,7 +21,7 @@ export function AdSlot(): ReactElement | null {
       <Text variant="caption" tone="quiet" style={styles.badge}>
         {t('premium.ad.label')}
       </Text>
-      <Text variant="hint" tone="quiet" style={styles.text}>
+      <Text variant="hint" tone="quiet" numberOfLines={1} style={styles.text}>
         {t('premium.ad.text')}
       </Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />

@@ -106,6 +106,8 @@ test('a missing title, a bad date and a file that is no photo each name their ca
 
   await expect(alert(page, "A title can't be empty")).toBeVisible();
   await expect(alert(page, 'Choose today or an earlier date')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
   await expect(field(page, 'Note')).toHaveValue('Kept');
   expect(await storedEvents(people.ana, 'memory')).toEqual([]);
 });

@@ -41,6 +41,12 @@ async function liveTogether({ ana, ben }: Record<'ana' | 'ben', Person>) {
     note: 'The wind took your hat and you said it was worth it. Same cliff in April?',
     date: '2027-01-17',
   });
+  // As if Ana had seen them all, so that no banner covers the screen.
+  const socket = await ana.connect();
+  await socket.next('tap', ({ more }) => !more);
+  socket.send({ type: 'tap.received', ids: socket.all('tap').map(({ tap }) => tap.id), seen: true });
+  await socket.roundTrip();
+  await socket.close();
   await ben.ok('PUT', '/status', { emoji: '😴', message: 'Asleep, wake me for anything' });
   await ben.post('/messages', { text: 'Booked the flight. Forty-one days until I can annoy you in person.' });
 }

@@ -41,6 +41,8 @@ test('acceptance check 6: free status limit', async ({ people: { ana }, openPhon
   expect((await ana.ok('GET', '/saved-statuses')).items).toHaveLength(5);
   await button(page, 'Close').click();
   await expect(field(page, 'Status message')).toHaveValue('A sixth');
+  await button(page, 'Close').click();
+  await expect(heading(page, 'Discard what you typed?')).toBeVisible();
 });
 
 test('Emoji length: 79 letters and a couple emoji fit, and one letter more is refused and kept', async ({

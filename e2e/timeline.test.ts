@@ -19,6 +19,17 @@ import {
 
 test.use({ serverOptions: { now: '2027-03-10T12:00:00Z' } });
 
+async function storedOnDevice() {
+  const done = <Result>(request: IDBRequest<Result>) =>
+    new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)));
+  const [{ name }] = (await indexedDB.databases()) as [{ name: string }];
+  const database = await done(indexedDB.open(name));
+  const store = database.objectStoreNames[0]!;
+  const rows = await done(database.transaction(store).objectStore(store).getAll());
+  database.close();
+  return JSON.stringify(rows);
+}
+
 test('each entry has its icon, author and time in the viewer’s zone, and chips filter by type', async ({
   couple: { ana, ben },
 }) => {
@@ -60,8 +71,9 @@ test('choosing a day goes to it, past pages that were never loaded', async ({ se
   await expect(entries(page)).toHaveText([/The very first/]);
   await expect(entry(page, 'The very first')).toBeInViewport();
 
+  await page.setViewportSize({ width: 320, height: 568 });
   await button(page, 'March 3, 2027').click();
-  await expect(shown(page, 'Nothing like that here yet.')).toBeVisible();
+  await expect(shown(page, 'Nothing like that here yet.')).toBeInViewport();
   await button(page, 'Show latest').click();
   await expect(heading(page, 'Today')).toBeVisible();
 });
@@ -99,6 +111,8 @@ test('what was last seen is readable, and can be filtered, after a restart with 
   const page = await openPhone(ana);
   await openTab(page, 'Timeline');
   await expect(entries(page)).toHaveCount(2);
+
+  await expect.poll(() => page.evaluate(storedOnDevice)).toContain('Read me on the train');
 
   let reachable = false;
   await page.routeWebSocket(/\/ws$/, (socket) => void (reachable ? socket.connectToServer() : socket.close()));

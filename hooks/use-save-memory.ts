@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 
 import type { Memory } from '@/contract/records';
 import type { PhotoOrigin } from '@/services/photos';
+import { toProblem } from '@/services/problem';
 import { useAddMemoryMutation, useEditMemoryMutation, useUploadPhotoMutation } from '@/store/memory-api';
 
 import { useCoupleId } from './use-couple-id';
@@ -26,12 +27,19 @@ export function useSaveMemory(id: string | undefined): (draft: MemoryDraft) => P
     return uploaded.current.id;
   }
 
-  return async ({ title, note, date, photo }) => {
+  async function save({ title, note, date, photo }: MemoryDraft): Promise<void> {
     const fields = { title, note: note ?? '', date, photoId: photo && (await idOf(photo)) };
     if (id) return void (await editMemory({ id, ...fields }).unwrap());
     const saved = await addMemory({ clientId, coupleId, ...fields }).unwrap();
     // After a lost reply the server answers with the first try, without what was changed since.
     const edited = (['title', 'note', 'date', 'photoId'] as const).some((name) => saved[name] !== fields[name]);
     if (edited) await editMemory({ id: saved.id, ...fields }).unwrap();
-  };
+  }
+
+  return (draft) =>
+    save(draft).catch((error: unknown) => {
+      // The server sweeps a photo that has waited too long for its memory, so the next try sends it again.
+      if (toProblem(error).kind === 'refused') uploaded.current = undefined;
+      throw error;
+    });
 }

@@ -1,4 +1,9 @@
 import { File } from 'expo-file-system';
+import type { ImageRef } from 'expo-image-manipulator';
+
+export function releaseImage(image: ImageRef): void {
+  image.release();
+}
 
 export function removePhotoFile(uri: string): void {
   new File(uri).delete();

@@ -1,3 +1,10 @@
+import type { ImageRef } from 'expo-image-manipulator';
+
+/** Here each rendering holds a full-size copy at a blob address. */
+export function releaseImage(image: ImageRef & { uri: string }): void {
+  URL.revokeObjectURL(image.uri);
+}
+
 export function removePhotoFile(uri: string): void {
   URL.revokeObjectURL(uri);
 }

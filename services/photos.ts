@@ -3,7 +3,7 @@ import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync, PermissionSta
 
 import { PHOTO_LIMIT } from '@/contract/limits';
 
-import { removePhotoFile } from './photos-file';
+import { releaseImage, removePhotoFile } from './photos-file';
 
 /** A photo on the server, or one that was just picked and is still in memory. */
 export type PhotoOrigin = { id: string } | { dataUri: string };
@@ -18,7 +18,7 @@ export async function isPhotoAccessDenied(): Promise<boolean> {
 
 async function compress(uri: string): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
-  // The picker's own figures can be those from before the photo was turned upright.
+  // The picker's own figures are 0 where the system gives none.
   const original = await context.renderAsync();
   const { width, height } = original;
   if (Math.max(width, height) > PHOTO_LIMIT.edgePx) {
@@ -26,7 +26,8 @@ async function compress(uri: string): Promise<ImageResult> {
   }
   const image = await context.renderAsync();
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
-  for (const native of [original, image, context]) native.release();
+  [original, image].forEach(releaseImage);
+  context.release();
   return saved;
 }
 

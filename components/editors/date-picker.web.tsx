@@ -16,7 +16,7 @@ export function DatePicker({ label, value, latest, onChange }: DatePickerProps):
       onChange={({ target }) => onChange(target.value)}
       style={{
         ...TYPE.input,
-        fontFamily: 'system-ui, sans-serif',
+        fontFamily: '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         boxSizing: 'border-box',
         width: '100%',
         minHeight: SIZE.control,

@@ -21,4 +21,4 @@ export function Pitch({ icon, title, message }: { icon: IconName; title: string;
   );
 }
 
-const styles = StyleSheet.create({ pitch: { alignItems: 'center', gap: SPACE.sm } });
+const styles = StyleSheet.create({ pitch: { alignItems: 'center', gap: SPACE.sm, paddingBottom: SPACE.xs } });

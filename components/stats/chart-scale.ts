@@ -5,7 +5,7 @@ const MONTHS_SHOWN = 6;
 /** The top of an axis: a round number that is at least `highest`, and whose half is whole too. */
 export function axisTop(highest: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(Math.max(highest, 1)));
-  const step = magnitude === 1 ? 2 : magnitude;
+  const step = Math.max(2, highest < 3 * magnitude ? magnitude / 5 : magnitude);
   return Math.max(1, Math.ceil(highest / step)) * step;
 }
 

@@ -74,8 +74,7 @@ export function Counts({ stats }: { stats: Stats }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  // Two to a line, unless large text needs the whole of it.
-  count: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: SPACE.xs, paddingHorizontal: SPACE.md },
+  count: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: SPACE.xs, paddingHorizontal: SPACE.md },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   milestone: { flexDirection: 'row', alignItems: 'center' },
   words: { flexShrink: 1 },

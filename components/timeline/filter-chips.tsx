@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import type { EventType } from '@/contract/records';
@@ -14,7 +14,14 @@ type Props = { value: EventType | undefined; onChange: (type: EventType | undefi
 export function FilterChips({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="group" aria-label={t('timeline.filters.label')} style={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="group"
+      aria-label={t('timeline.filters.label')}
+      style={styles.edgeToEdge}
+      contentContainerStyle={styles.chips}
+    >
       {FILTERS.map((type) => (
         <Chip
           key={type}
@@ -23,8 +30,11 @@ export function FilterChips({ value, onChange }: Props): ReactElement {
           onPress={() => onChange(type === value ? undefined : type)}
         />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs } });
+const styles = StyleSheet.create({
+  edgeToEdge: { marginHorizontal: -SPACE.lg },
+  chips: { gap: SPACE.xs, paddingHorizontal: SPACE.lg },
+});

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
@@ -7,6 +7,7 @@ import { SPACE } from '@/constants/theme';
 import { dayOf, type Day } from '@/contract/days';
 import type { EventType, Memory, TimelineEvent } from '@/contract/records';
 import { formatDay, useTimeZone, useToday } from '@/hooks/use-days';
+import { useIsShort } from '@/hooks/use-is-short';
 import { useTimeline } from '@/hooks/use-timeline';
 import { selectOffline } from '@/store/connection';
 import { useAppSelector } from '@/store/hooks';
@@ -66,9 +67,13 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
     [events, timeZone, today, userId, partnerName, pastCoupleId, edit, t],
   );
 
+  // Again once the day has loaded, since until then the list is too short to scroll that far.
+  useEffect(() => {
+    if (to) list.current?.scrollToOffset({ offset: calendarEnd.current });
+  }, [to, loaded]);
+
   function chooseDay(day: Day): void {
     setTo(day === to ? undefined : day);
-    if (day !== to) list.current?.scrollToOffset({ offset: calendarEnd.current });
   }
 
   function showEverything(): void {
@@ -85,9 +90,13 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
 
   const retryAction = error ? { label: t('common.retry'), onPress: retry } : undefined;
 
+  // On a small phone the calendar fills the screen, and would hide why there is nothing under it.
+  const stateFirst = useIsShort() && events.length === 0 && !type && !to && (loaded || !!error);
+
   const header = (
     <View style={styles.header}>
       {notice}
+      {stateFirst && emptyState()}
       {(offline || !!error) && events.length > 0 && (
         <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.lastSeen')} action={retryAction} />
       )}
@@ -122,7 +131,7 @@ export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props
       windowSize={WINDOW_SIZE}
       onViewableItemsChanged={onViewableItemsChanged}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState()}
+      ListEmptyComponent={stateFirst ? null : emptyState()}
       ListFooterComponent={hasMore ? footer : null}
       contentContainerStyle={styles.content}
     />

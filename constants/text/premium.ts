@@ -40,6 +40,6 @@ export const premium = {
   },
   ad: {
     label: 'Ad',
-    text: 'Go Premium for sound packs, charts and no ads.',
+    text: 'Premium: packs, charts, no ads',
   },
 } as const;

@@ -6,7 +6,7 @@ export const timeline = {
   today: 'Today',
   yesterday: 'Yesterday',
   empty: 'Your story starts with a first tap.',
-  emptyAction: 'Send a tap',
+  emptyAction: 'Go to Home',
   noMatch: 'Nothing like that here yet.',
   showEverything: 'Show everything',
   upTo: '{{day}} and earlier',
