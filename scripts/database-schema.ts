@@ -14,7 +14,7 @@ export function migrationsDir(engine: EngineName): string {
 
 export function prisma(...args: string[]): string {
   const env = { ...process.env, CHECKPOINT_DISABLE: '1' };
-  return execFileSync(process.execPath, [require.resolve('prisma/build/index.js'), ...args], { env, encoding: 'utf8' });
+  return execFileSync(process.execPath, ['node_modules/prisma/build/index.js', ...args], { env, encoding: 'utf8' });
 }
 
 /** A Prisma schema names one provider, and MySQL's plain String holds only 191 characters. */

@@ -15,7 +15,7 @@ export async function openServices(settings: Settings, migrationsDir: string): P
     const keys = await unlockDatabase(settings, db);
     const notices = new Notices();
     const redisLink = settings.redisUrl
-      ? await (await import('./lib/events/redis-link')).linkThroughRedis(settings.redisUrl, keys.transit, notices)
+      ? await (await import('./lib/events/redis-link')).linkThroughRedis(settings.redisUrl, keys, notices)
       : undefined;
     const attempts = new Attempts(redisLink?.redis);
     return {

@@ -15,7 +15,7 @@ import {
   sharedServer,
   signIn,
   signUp,
-  useEverything,
+  writeEverything,
 } from './fixtures';
 
 const WORD = 'heliotrope';
@@ -110,10 +110,10 @@ async function sendEveryFrame(socket, aim) {
 
 beforeAll(async () => {
   [owner, partner, earlierPartner] = await Promise.all([signUp(server), signUp(server), signUp(server)]);
-  past = { ...(await pairWithCode(owner, earlierPartner)), ...(await useEverything(owner, `past-${WORD.slice(1)}`)) };
+  past = { ...(await pairWithCode(owner, earlierPartner)), ...(await writeEverything(owner, `past-${WORD.slice(1)}`)) };
   earlierPartner.oldSocket = await earlierPartner.connect();
   await owner.ok('POST', '/unpair');
-  target = { ...(await pairWithCode(owner, partner)), ...(await useEverything(owner, WORD)) };
+  target = { ...(await pairWithCode(owner, partner)), ...(await writeEverything(owner, WORD)) };
   await owner.ok('PUT', '/me', { displayName: 'Owner' });
 });
 

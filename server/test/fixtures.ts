@@ -57,7 +57,7 @@ export async function bothTap({ a, b }) {
 }
 
 /** One of everything that a partner can make, each holding the given word. */
-export async function useEverything(person, word) {
+export async function writeEverything(person, word) {
   const { tap } = await person.tap();
   await person.ok('PUT', '/me', { displayName: `${word}-name`, pushToken: `${word}-push` });
   await person.ok('PUT', '/status', { emoji: '🦩', message: `${word}-status` });

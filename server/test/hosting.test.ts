@@ -15,7 +15,7 @@ import {
   ownServer,
   unstartedServer,
   until,
-  useEverything,
+  writeEverything,
 } from './fixtures';
 
 const OTHER_KEY = 'another key, which is long enough to be one';
@@ -109,7 +109,7 @@ describe.skipIf(onMysql)('backup', () => {
   test('taken while the server runs, it restores whole with the key, and not without', async () => {
     const server = await ownServer();
     const { a, b } = await newCouple(server);
-    const { photoId } = await useEverything(a, 'marzipan');
+    const { photoId } = await writeEverything(a, 'marzipan');
     const [events, photo] = [await eventsOf(b), await b.ok('GET', `/photos/${photoId}`)];
 
     const { status, stdout } = run(server, ['backup', 'my backup']);

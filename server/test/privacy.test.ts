@@ -16,7 +16,7 @@ import {
   signIn,
   signUp,
   until,
-  useEverything,
+  writeEverything,
 } from './fixtures';
 
 /** The tables that hold nothing of any person's. */
@@ -44,7 +44,11 @@ async function busyCouple(server) {
   const couple = await newCouple(server, { email: 'marzipan@example.com', ...secrets });
   await server.advanceClock(8 * DAY);
   await server.restart();
-  return { ...couple, ofA: await useEverything(couple.a, 'marzipan'), ofB: await useEverything(couple.b, 'gondola') };
+  return {
+    ...couple,
+    ofA: await writeEverything(couple.a, 'marzipan'),
+    ofB: await writeEverything(couple.b, 'gondola'),
+  };
 }
 
 test('neither the data folder, its journal nor the log holds a word, an address, a code or a token', async () => {
@@ -83,7 +87,7 @@ test('deleting an account removes all that it wrote, in every space, and leaves 
   await a.ok('POST', '/unpair');
   const c = await signUp(server);
   await pair(c, a);
-  await useEverything(a, 'marzipan');
+  await writeEverything(a, 'marzipan');
   await call(server, 'POST', '/auth/request-code', { email: a.email });
   const [{ emailHash, wrappedKey }] = await server.query('SELECT * FROM User WHERE id = ?', [a.id]);
   const [own, former, current] = [await a.connect(), await b.connect(), await c.connect()];
@@ -138,7 +142,7 @@ test.each([
 test("a file that can't be removed is tried again until it is gone", async () => {
   const server = await ownServer();
   const { a } = await newCouple(server);
-  const { photoId } = await useEverything(a, 'marzipan');
+  const { photoId } = await writeEverything(a, 'marzipan');
   const obstacle = path.join(server.dataDir, 'photos', `${photoId}.full`);
   rmSync(obstacle);
   mkdirSync(obstacle);

@@ -127,7 +127,7 @@ test('milestones are written with no one acting, dated when they were due, and o
 
   await own.stop();
   await own.setClock('2027-05-02T00:00Z');
-  for (const _start of [1, 2]) {
+  for (let start = 1; start <= 2; start += 1) {
     await own.restart();
     const dates = (await eventsOf(a)).map(({ at, actorId, milestone }) => [milestone.kind, at.slice(0, 10), actorId]);
     expect(dates).toEqual([

@@ -126,18 +126,27 @@ export class TestServer {
   }
 }
 
+async function clusterSettings(mysqlUrl: string, redisUrl: string) {
+  const SECRET_KEY = randomBytes(32).toString('hex');
+  return { DATABASE_URL: await throwawayMysql(mysqlUrl), REDIS_URL: redisUrl, SECRET_KEY };
+}
+
 /** With TEST_MYSQL_URL and TEST_REDIS_URL set, as `npm run test:cluster` does, the same tests run on those. */
 export async function prepareServer(options: ServerOptions = {}) {
   const { TEST_MYSQL_URL, TEST_REDIS_URL } = process.env;
   if (!TEST_MYSQL_URL || !TEST_REDIS_URL || options.env?.DATABASE_URL !== undefined) return new TestServer(options);
-  const cluster = {
-    DATABASE_URL: await throwawayMysql(TEST_MYSQL_URL),
-    REDIS_URL: TEST_REDIS_URL,
-    SECRET_KEY: randomBytes(32).toString('hex'),
-  };
+  const cluster = await clusterSettings(TEST_MYSQL_URL, TEST_REDIS_URL);
   return new TestServer({ ...options, env: { ...cluster, ...options.env } });
 }
 
 export async function startServer(options: ServerOptions = {}) {
   return (await prepareServer(options)).start();
+}
+
+/** Two servers on one database, one Redis and one photo folder, started at the same moment. */
+export async function startTwoServers(mysqlUrl: string, redisUrl: string) {
+  const env = await clusterSettings(mysqlUrl, redisUrl);
+  const first = new TestServer({ env });
+  const second = new TestServer({ env: { ...env, DATA_DIR: first.dataDir } });
+  return Promise.all([first.start(), second.start()]);
 }

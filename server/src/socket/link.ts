@@ -24,9 +24,10 @@ export class Link {
   /** Counts an incoming frame, and says whether to read it. */
   admit(): boolean {
     this.silentBeats = 0;
-    const now = Math.floor(performance.now());
+    const now = Date.now();
     const earned = Math.floor(((now - this.refilledAt) * FRAMES_PER_SECOND) / 1000);
-    if (earned > 0) {
+    if (earned !== 0) {
+      // Never less than before, be it from a clock set back or from receipts that are still expected.
       this.allowance = Math.max(this.allowance, Math.min(FRAME_BURST, this.allowance + earned));
       this.refilledAt = now;
     }

@@ -1,13 +1,11 @@
 import { Redis } from 'ioredis';
 
 import { Batcher } from '../batcher';
-import type { SealingKey } from '../crypto/sealing-key';
+import type { Keyring } from '../crypto/keyring';
 import { log } from '../log';
 import { SetupError } from '../refusal';
 import { randomId } from '../values';
 import type { Notice, Notices } from './notices';
-
-const CHANNEL = 'couples:notices';
 
 /** `resumed` says that the sender was cut off, and has dropped notices. */
 type Envelope = { sender: string; notices: Notice[]; resumed?: boolean };
@@ -40,8 +38,10 @@ async function connect(url: string): Promise<Redis> {
 }
 
 /** Shares notices among servers. They are sealed, so Redis sees no one's words. */
-export async function linkThroughRedis(url: string, key: SealingKey, notices: Notices): Promise<RedisLink> {
+export async function linkThroughRedis(url: string, keys: Keyring, notices: Notices): Promise<RedisLink> {
   const sender = randomId();
+  // Named by the key, so that unrelated installations can share a Redis.
+  const channel = `couples:${keys.hash('channel', '')}`;
   const [redis, subscriber] = [await connect(url), await connect(url)];
   let gapListener = (): void => {};
   let dropped = false;
@@ -49,7 +49,7 @@ export async function linkThroughRedis(url: string, key: SealingKey, notices: No
   const send = async (batch: Notice[]): Promise<void[]> => {
     const envelope: Envelope = { sender, notices: batch, resumed: dropped };
     try {
-      await redis.publish(CHANNEL, key.sealBytes(Buffer.from(JSON.stringify(envelope)), CHANNEL));
+      await redis.publish(channel, keys.transit.sealBytes(Buffer.from(JSON.stringify(envelope)), channel));
       dropped = false;
     } catch (error) {
       if (!dropped) log.warn({ error }, 'Redis is unreachable: other servers will catch up from the database');
@@ -61,16 +61,16 @@ export async function linkThroughRedis(url: string, key: SealingKey, notices: No
   notices.forwardTo((notice) => void outgoing.add(notice));
   redis.on('ready', () => void send([]));
 
-  await subscriber.subscribe(CHANNEL);
+  await subscriber.subscribe(channel);
   subscriber.on('ready', () => gapListener());
   subscriber.on('messageBuffer', (_channel: Buffer, sealed: Buffer) => {
     try {
-      const envelope = JSON.parse(key.openBytes(sealed, CHANNEL).toString()) as Envelope;
+      const envelope = JSON.parse(keys.transit.openBytes(sealed, channel).toString()) as Envelope;
       if (envelope.sender === sender) return;
       if (envelope.resumed) gapListener();
       for (const notice of envelope.notices) notices.deliverHere(notice);
     } catch (error) {
-      log.warn({ error }, 'Ignored a Redis message that was sealed with another key');
+      log.warn({ error }, 'Ignored a Redis message that could not be read');
     }
   });
 

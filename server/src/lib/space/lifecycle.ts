@@ -81,9 +81,12 @@ export async function destroySpace(store: Store, coupleId: string): Promise<stri
 
 /** Removes all that the user wrote, in every space that they had. Returns their former partners. */
 export async function leaveEverySpace(store: Store, userId: string): Promise<string[]> {
-  const { membership } = store.orm;
+  const { orm, sql } = store;
+  const { membership } = orm;
   const formerPartnerIds: string[] = [];
   for (const { coupleId } of await membership.findMany({ where: { userId } })) {
+    // If both leave at once, the second must see that the first has gone.
+    await sql.rows(`SELECT id FROM Couple WHERE id = ? ${sql.dialect.lockRows}`, [coupleId]);
     await deletePhotos(store, { coupleId, ownerId: userId });
     await membership.deleteMany({ where: { coupleId, userId } });
     const remaining = await membership.findFirst({ where: { coupleId } });
