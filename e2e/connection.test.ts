@@ -14,6 +14,19 @@ import { button, streakOf, tapButton, tapState } from './support/steps';
 const offlineBanner = (page: Page) => page.getByText("You're offline");
 const tapCount = async (person: Person) => (await person.ok('GET', '/stats')).totalTaps;
 
+/** A test can reload a page faster than any person, in the instant before a write lands. */
+function untilOutboxHolds(page: Page, taps: number) {
+  const count = () =>
+    new Promise((resolve) => {
+      const opening = indexedDB.open('couples');
+      opening.onsuccess = () => {
+        const counting = opening.result.transaction('entries').objectStore('entries').index('shelf').count('outbox');
+        counting.onsuccess = () => resolve(counting.result);
+      };
+    });
+  return expect.poll(() => page.evaluate(count)).toBe(taps);
+}
+
 /** The app's files still load, as they would from a phone, but nothing behind them answers. */
 async function routeServer(context: BrowserContext) {
   const server = { reachable: true, sockets: [] as { route: WebSocketRoute; silent: boolean }[] };
@@ -67,13 +80,14 @@ routed('a cut socket comes back by itself, with what was missed', async ({ ana: 
 routed(
   'with the server unreachable at launch, Home opens and taps queue',
   async ({ ana: { page, server }, people }) => {
+    await untilOutboxHolds(page, 0);
     server.reachable = false;
     await page.reload();
     await expect(offlineBanner(page)).toBeVisible();
     await expect(page.getByText('Ben', { exact: true }).first()).toBeVisible();
     await tapButton(page).click();
     await tapButton(page).click();
-    await expect(tapState(page)).toContainText('2');
+    await untilOutboxHolds(page, 2);
     await page.reload();
     await expect(tapState(page)).toContainText('2');
 

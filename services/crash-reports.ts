@@ -43,6 +43,7 @@ async function loadSentry(dsn: string, release: string): Promise<Sentry> {
     enableNative: false,
     enableAutoSessionTracking: false,
     sendClientReports: false,
+    attachStacktrace: false,
     maxBreadcrumbs: 0,
     integrations: (defaults) => defaults.filter(({ name }) => INTEGRATIONS.includes(name)),
     beforeSend: scrub,

@@ -1,19 +1,19 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { clearNotifications } from './notifier';
 
-/** Where picked and resized photos are left. */
-const PHOTO_FOLDERS = ['ImagePicker', 'ImageManipulator'];
-
-async function removePhotoFiles(): Promise<void> {
-  for (const name of PHOTO_FOLDERS) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+/** Picked and resized photos, and the last invitation shared. */
+async function removeLeftFiles(): Promise<void> {
+  const left = [
+    new Directory(Paths.cache, 'ImagePicker'),
+    new Directory(Paths.cache, 'ImageManipulator'),
+    new File(Paths.cache, 'invitation.png'),
+  ];
+  for (const entry of left) if (entry.exists) entry.delete();
 }
 
 /** Removes what a couple leaves outside the app's own storage. */
 export async function wipeTraces(): Promise<void> {
-  await Promise.all([clearNotifications(), Image.clearMemoryCache(), Image.clearDiskCache(), removePhotoFiles()]);
+  await Promise.all([clearNotifications(), Image.clearMemoryCache(), Image.clearDiskCache(), removeLeftFiles()]);
 }

@@ -85,19 +85,11 @@ export const accountApi = api.injectEndpoints({
       query: () => ({ url: '/devices', method: 'DELETE' }),
       invalidatesTags: ['Devices'],
     }),
-    deleteAccount: build.mutation<void, void>({
-      queryFn: (_, queryApi) =>
-        attempt(async () => {
-          await servicesOf(queryApi).http.requestRegardless({ url: '/me', method: 'DELETE' });
-          await queryApi.dispatch(wipeAccount());
-        }),
-    }),
   }),
 });
 
 export const {
   useChooseServerMutation,
-  useDeleteAccountMutation,
   useDevicesQuery,
   useJoinMutation,
   usePairingCodeQuery,

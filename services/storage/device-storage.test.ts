@@ -11,7 +11,9 @@ import { connectSqlite } from '@/test/native/fakes/sqlite-connection';
 import { phone } from '@/test/native/phone';
 
 import { DeviceStorage } from './device-storage';
+// eslint-disable-next-line import/no-duplicates -- lint takes the first for its web twin
 import { openDatabase as openSqlite } from './open-database';
+// eslint-disable-next-line import/no-duplicates
 import { openDatabase as openIndexedDb } from './open-database.web';
 
 const account = (userId: string, coupleId: string) => ({

@@ -31,7 +31,7 @@ function freshPhone() {
     channels: new Map<string, Record<string, unknown>>(),
     foregroundService: null as Record<string, unknown> | null,
     imageCacheWipes: 0,
-    removedFolders: [] as string[],
+    removedFiles: [] as string[],
   };
 }
 

@@ -5,7 +5,7 @@ import { selectOnline } from '@/store/connection';
 import { askForNotifications, selectNotificationPermission } from '@/store/notifications';
 import { selectUser } from '@/store/session';
 
-import { until } from './app';
+import { launchApp, until } from './app';
 import { phone } from './phone';
 import { anaOnHerPhone, setPhoneClock, storedTaps } from './world';
 
@@ -39,6 +39,16 @@ test('the foreground service keeps the socket, and a tap in the pocket is Delive
   await until(async () => (await storedTaps(ben)).every((tap) => tap.seenAt));
   expect(app.read(selectArrivals)).toMatchObject([{ count: 2 }]);
   expect([phone.sounds, phone.vibrations, phone.tray.size]).toEqual([[], [], 0]);
+});
+
+test('brought back by Android with no screen, the app listens again', async () => {
+  const { app, ben } = await listening();
+  app.stop();
+  phone.setAppState('background');
+  phone.foregroundService = null;
+  await launchApp();
+  await ben.tap();
+  await until(() => phone.notifications.length === 1);
 });
 
 test('the lock screen shows no message text', async () => {

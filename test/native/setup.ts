@@ -17,6 +17,10 @@ function mockListen(event: string, listener: (...values: any[]) => void) {
   return { remove: () => void phone.events.off(event, listener) };
 }
 
+function mockEntry(_parent: unknown, name: string) {
+  return { exists: true, delete: () => phone.removedFiles.push(name) };
+}
+
 jest.mock('expo-sqlite', () => jest.requireActual('./fakes/storage').sqlite);
 jest.mock('expo-secure-store', () => jest.requireActual('./fakes/storage').secureStore);
 jest.mock('expo-haptics', () => jest.requireActual('./fakes/alerts').haptics);
@@ -42,9 +46,8 @@ jest.mock('expo-image', () => {
 
 jest.mock('expo-file-system', () => ({
   ...jest.requireActual('expo-file-system'),
-  Directory: function Directory(_parent: unknown, name: string) {
-    return { exists: true, delete: () => mockPhone().removedFolders.push(name) };
-  },
+  Directory: mockEntry,
+  File: mockEntry,
 }));
 
 Object.assign(globalThis, { WebSocket });

@@ -31,6 +31,8 @@ export class Device {
   /** Played, or raised as a notification. */
   readonly had = new Set<string>();
   readonly violations: string[] = [];
+  /** Presses that a kill overtook on their way to the disk. */
+  interrupted = 0;
   queued = 0;
   clockErrorMs = 0;
 
@@ -83,6 +85,7 @@ export class Device {
 
   kill() {
     this.app?.kill();
+    this.interrupted = this.presses.filter(({ saved }) => !saved).length;
     this.app = undefined;
   }
 

@@ -22,6 +22,7 @@ export type Fault = { name: string; fire(): Promise<unknown> };
 export type Simulation = {
   /** With several, the two of a couple are on different ones. */
   servers: TestServer[];
+  /** Counts those that reach the phone's disk. A few more are pressed just as the app is killed. */
   taps: number;
   /** Fixes who taps and what fails, in which order. Timing is real, so two runs still differ. */
   seed: number;
@@ -74,10 +75,12 @@ async function play(devices: Device[], { taps, faults }: Simulation, random: Ran
   const underWay: unknown[] = [];
   let serverFault: Promise<unknown> = Promise.resolve();
   let nextFault = 0;
+  let pressed = 0;
+  const made = () => pressed - devices.reduce((sum, { interrupted }) => sum + interrupted, 0);
 
-  for (let pressed = 0; pressed < taps;) {
+  while (made() < taps) {
     const device = random.pick(devices);
-    const burst = Math.min(random.pick([1, 1, 1, 2, 3, 8]), taps - pressed);
+    const burst = Math.min(random.pick([1, 1, 1, 2, 3, 8]), taps - made());
     for (let index = 0; index < burst; index += 1) {
       const kind = random.pick(TAP_KINDS);
       if (device.press(kind)) pressed += 1;
@@ -90,7 +93,7 @@ async function play(devices: Device[], { taps, faults }: Simulation, random: Ran
       count(name);
       underWay.push(fire(random.pick([device, device.partner]), random.between(500, 8000)));
     }
-    while (nextFault < faults.length && pressed >= (taps * (nextFault + 1)) / (faults.length + 1)) {
+    while (nextFault < faults.length && made() >= (taps * (nextFault + 1)) / (faults.length + 1)) {
       const fault = faults[nextFault++] as Fault;
       await serverFault;
       count(fault.name);
