@@ -27,6 +27,7 @@ jest.mock('expo-haptics', () => jest.requireActual('./fakes/alerts').haptics);
 jest.mock('expo-audio', () => jest.requireActual('./fakes/alerts').audio);
 jest.mock('expo-notifications', () => jest.requireActual('./fakes/alerts').notifications);
 jest.mock('react-native-background-actions', () => jest.requireActual('./fakes/alerts').backgroundActions);
+jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/pickers').datePicker);
 jest.mock('expo-crypto', () => mockRandom());
 jest.mock('expo-network', () => ({
   addNetworkStateListener: (listener: () => void) => mockListen('network', listener),
