@@ -1,13 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-/** CHROMIUM_PATH, else the system's Chromium, else undefined for Playwright's own. */
-function findChromium(): string | undefined {
-  const candidates = (process.env.PATH ?? '').split(path.delimiter).map((folder) => path.join(folder, 'chromium'));
-  return process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
-}
+import { findChromium } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',

@@ -73,6 +73,6 @@ export function PairingScreen({ invitedCode }: { invitedCode?: string }): ReactE
 
 const styles = StyleSheet.create({
   // As tall as the taller tab, so that the centred card holds still when they switch.
-  tab: { minHeight: 276, justifyContent: 'center', gap: SPACE.lg },
+  tab: { minHeight: 276, gap: SPACE.lg },
   tight: { minHeight: 264, gap: SPACE.md },
 });

@@ -16,7 +16,6 @@ const light = {
   violet: '#6B54B3',
   /** Text and glyphs on a solid fill of any of the colours above. */
   onFill: '#FFFFFF',
-  pastelBlue: '#BBD9F3',
   pastelRose: '#F6BCD1',
   toast: '#2B3140',
   onToast: '#FFFFFF',
@@ -41,7 +40,6 @@ const dark: Palette = {
   green: '#82D3AA',
   violet: '#BFAEF7',
   onFill: '#17151D',
-  pastelBlue: '#35506B',
   pastelRose: '#6B3A4F',
   toast: '#403B4D',
   onToast: '#FFFFFF',
@@ -60,7 +58,7 @@ export const HEART = {
   gradient: ['#F48FB1', '#D9527F', '#B03E66'],
   glyph: '#FFFFFF',
   glow: '#D9527F59',
-  halo: '#F48FB11F',
+  halo: '#F5609A1A',
 } as const;
 
 export const FLAME = { body: '#F5803E', core: '#FFD58A' } as const;

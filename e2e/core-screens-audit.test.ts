@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/contract/days';
+import { signUp } from '@/test/support/person';
 
 import { LONG_NAME, audit } from './support/audit';
 import { expect, test } from './support/fixtures';
@@ -20,7 +21,11 @@ test('the way in holds together, from Welcome to Pairing', async ({ server, open
   await audit(page, 'sign-in-password');
   await button(page, 'Choose or reset a password').click();
   await field(page, 'E-mail').fill(email);
+  await page.route('**/auth/request-code', (route) => route.abort(), { times: 1 });
   await button(page, 'Send code').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await audit(page, 'sign-in-unreachable');
+  await button(page, 'Send code').press('Enter');
   await field(page, 'New password').fill('a long way round');
   await field(page, 'Code').fill(await server.codeFor(email));
   await audit(page, 'sign-in-code');
@@ -79,6 +84,39 @@ test('Home holds together in each state, with the button in view on a small phon
 
   await page.setViewportSize({ width: 320, height: 568 });
   await expect(tapButton(page)).toBeInViewport({ ratio: 1 });
+});
+
+test('banners and the question about notifications hold together', async ({ server, people, openPhone }) => {
+  await buildStreak(server, people, 6);
+  await server.advanceClock(DAY_MS);
+  const page = await openPhone(people.ana, { notifications: 'prompt' });
+  await expect(button(page, 'Turn on')).toBeVisible();
+  await audit(page, 'home-ask');
+
+  await people.ana.tap();
+  await people.ben.post('/messages', { text: 'Landed! Call me when you wake up, I have so much to tell you.' });
+  await expect(alert(page, '7-day streak')).toBeVisible();
+  await audit(page, 'home-banners');
+});
+
+test('an expired code and blocked storage hold together', async ({ server, openPhone }) => {
+  const page = await openPhone(await signUp(server), { prepare: (context) => context.clock.install() });
+  await expect(page.getByTestId('pairing-code')).toBeVisible();
+  await page.route('**/pairing/code', (route) => route.abort());
+  await server.advanceClock(DAY_MS + 60_000);
+  await page.clock.fastForward(DAY_MS + 60_000);
+  await expect(page.getByText('This code has expired')).toBeVisible();
+  await expect(button(page, 'Share')).toBeHidden();
+  await audit(page, 'pairing-expired');
+
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new DOMException('Site data is blocked', 'SecurityError');
+    };
+  });
+  await page.reload();
+  await expect(button(page, 'Try again')).toBeVisible();
+  await audit(page, 'storage-blocked');
 });
 
 test('Settings and what it opens hold together', async ({ people, openPhone }) => {

@@ -107,6 +107,30 @@ test('holding swells the button and opens the four kinds, and the banner finds a
   await expect(alert(ben.page, 'Goodnight')).toContainText('from Ana');
 });
 
+test('a finger that lifts after the hold chooses nothing, and a touch outside closes the kinds', async ({
+  people,
+  openPhone,
+}) => {
+  const page = await openPhone(people.ana, { hasTouch: true, isMobile: true });
+  await tapButton(page).hover();
+  const { x, y, width, height } = (await tapButton(page).boundingBox())!;
+  const screen = await page.context().newCDPSession(page);
+  await screen.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: x + width * 0.65, y: y + height * 0.7 }],
+  });
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await button(page, 'Miss you').tap();
+  await expect(tapState(page)).toContainText('Sent');
+  expect((await people.ana.ok('GET', '/timeline')).events).toMatchObject([{ tap: { kind: 'miss' } }]);
+
+  await button(page, 'Hold for more kinds of tap').tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.touchscreen.tap(100, 30);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the keyboard reaches the tap and its kinds, and reduced motion keeps the button still', async ({
   people,
   openPhone,

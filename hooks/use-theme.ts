@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PALETTES, type Palette } from '@/constants/theme';
 
+/** The root alone asks the system. In a browser, each extra read can swallow the event of a change. */
+export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+
 export function useScheme(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Palette {

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Pressable, StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -20,7 +20,7 @@ import { Ripple } from './ripple';
 
 const HOLD_MS = 600;
 const SWELL = { pressed: 1.06, held: 1.16 };
-const HALO_SCALES = [1.17, 1.34];
+const HALO_SCALES = [1.14, 1.28];
 /** react-native-web otherwise waits 50 ms before it reports a press. */
 const NO_PRESS_DELAY = { delayPressIn: 0 };
 
@@ -30,14 +30,26 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
   const { t } = useTranslation();
   const name = usePartnerName();
   const still = useReducedMotion();
+  const held = useRef(false);
   const scale = useSharedValue(1);
   const swelling = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  function swell(): void {
+  function startPress(): void {
+    held.current = false;
     if (still) return;
     // The jump shows in the frame of the touch; the slow growth after it hints at the hold.
     scale.set(SWELL.pressed);
     scale.set(withTiming(SWELL.held, { duration: HOLD_MS }));
+  }
+
+  function hold(): void {
+    held.current = true;
+    onHold();
+  }
+
+  /** A browser follows the lifting finger with a click, which would choose whichever kind has opened beneath it. */
+  function endTouch(event: GestureResponderEvent): void {
+    if (held.current && event.cancelable) event.preventDefault();
   }
 
   function tapByAction({ nativeEvent }: AccessibilityActionEvent): void {
@@ -61,10 +73,11 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
         disabled={resting}
         delayLongPress={HOLD_MS}
         {...NO_PRESS_DELAY}
-        onPressIn={swell}
+        onPressIn={startPress}
         onPressOut={() => scale.set(withSpring(1, { damping: 11, stiffness: 260, mass: 0.7 }))}
         onPress={() => onTap('thinking')}
-        onLongPress={onHold}
+        onLongPress={hold}
+        onTouchEnd={endTouch}
         style={({ pressed }) => [styles.target, pressed && still && styles.dimmed]}
       >
         <Animated.View testID="tap-face" style={swelling}>

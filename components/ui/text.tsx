@@ -19,6 +19,6 @@ export function Text({ variant = 'body', tone = 'ink', centered, style, ...props
 
 const styles = StyleSheet.create({
   ...TYPE,
-  text: { maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
 });

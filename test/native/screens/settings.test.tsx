@@ -28,7 +28,7 @@ test('Settings says where this phone gets no alert, saves the toggle and opens S
   await screen.findByText(
     Platform.OS === 'ios' ? /a closed or background app gets no alert/ : /If it is stopped, taps wait/,
   );
-  fireEvent(screen.getByRole('switch', { name: 'Notifications' }), 'valueChange', false);
+  fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
   await waitFor(async () => expect((await ana.me()).user.notificationsOn).toBe(false));
 
   await press(/^Support/);

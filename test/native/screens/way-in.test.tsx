@@ -11,7 +11,7 @@ import { phone } from '../phone';
 import { findButton, openTab, press, showApp, typeInto } from './show-app';
 
 const mockWritten = jest.fn();
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   default: { toDataURL: (_view: unknown, _options: unknown, done: (base64: string) => void) => done('iVBO\nRw0K') },
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
