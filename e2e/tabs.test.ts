@@ -57,6 +57,23 @@ test('Hidden tab', async ({ people: { ana, ben }, openPhone }) => {
   await expect.poll(() => tapsOf(ana)).toMatchObject([{ seenAt: expect.any(String) }]);
 });
 
+test('a tab that comes back into view plays only what no other device has shown', async ({ people, openPhone }) => {
+  const { ana, ben } = people;
+  const tab = await openPhone(ben, { notifications: 'denied' });
+  await expect(tapButton(tab)).toBeVisible();
+  await setVisibility(tab, 'hidden');
+  const { tap } = await ana.tap({ kind: 'miss' });
+  await ana.tap({ kind: 'hug' });
+  await expect.poll(async () => (await tapsOf(ana)).filter((each: any) => each.deliveredAt)).toHaveLength(2);
+  (await ben.connect()).send({ type: 'tap.received', ids: [tap.id], seen: true });
+  await expect.poll(async () => (await tapsOf(ana)).filter((each: any) => each.seenAt)).toHaveLength(1);
+  expect(await soundsOf(tab)).toEqual([]);
+
+  await setVisibility(tab, 'visible');
+  await expect(alert(tab, 'Hug')).toBeVisible();
+  expect(await soundsOf(tab)).toHaveLength(1);
+});
+
 test('two tabs play a tap once between them, and the one in view plays it', async ({ people, openPhone }) => {
   const first = await openPhone(people.ben, { prepare: recordNotifications });
   const second = await anotherTab(first);

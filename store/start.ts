@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { ServerConfig } from '@/contract/replies';
+import { ALERT_REACH } from '@/services/background';
 import { reportError, setCrashReports } from '@/services/crash-reports';
 import type { Services } from '@/services/create-services';
 import { callServer } from '@/services/http';
@@ -42,6 +43,8 @@ function followPresence(store: AppStore, services: Services): Stop[] {
     clearNotifications().catch(reportError);
     push.setEnabled(selectAlertsWanted(store.getState()));
     link.socket.wake();
+    // A tab can lie hidden for days while the phone shows every tap.
+    if (ALERT_REACH === 'open-tab') link.recheckUnseenTaps();
     link.space?.inbox.catchUp();
   }
 

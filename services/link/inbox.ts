@@ -71,6 +71,15 @@ export class Inbox {
     this.backlog = [];
   }
 
+  hasUnseenTaps(): boolean {
+    return this.unseen.tap.size > 0;
+  }
+
+  /** For a new connection, which brings again those that no other device has shown meanwhile. */
+  forgetUnseenTaps(): void {
+    this.run(async () => this.unseen.tap.clear());
+  }
+
   /** Shows what came while the user was away. */
   catchUp(): void {
     for (const type of ['tap', 'message'] as const) this.run(() => this.announce(type));

@@ -55,6 +55,13 @@ export class Link {
     await this.space?.outbox.add({ clientId, kind, coupleId: this.space.coupleId });
   }
 
+  /** Has the server say which taps are still unseen, in place of showing all that came while the user was away. */
+  recheckUnseenTaps(): void {
+    if (this.socket.state !== 'online' || !this.space?.inbox.hasUnseenTaps()) return;
+    this.space.inbox.forgetUnseenTaps();
+    this.socket.reconnect();
+  }
+
   private route(frame: ServerFrame): void {
     if ('me' in frame) this.ports.clock.sync(frame.me.serverTime);
     // The listener goes first: a frame that changes the couple makes it call `enter`.
@@ -63,6 +70,7 @@ export class Link {
     const { userId, outbox, inbox } = this.space;
     switch (frame.type) {
       case 'ready':
+        inbox.forgetUnseenTaps();
         return outbox.setOnline(true);
       case 'tap.accepted':
         return outbox.accepted(frame.tap);

@@ -89,6 +89,8 @@ test('Late open', async () => {
   await app.dispatch(signOut());
   handshake.open();
   await until(() => proxy.socketsOpened === 2 && proxy.openSockets === 0);
+  // The server would close it in the end too, but with a code.
+  expect(close.mock.calls.filter((values) => values.length === 0).length).toBeGreaterThanOrEqual(2);
   close.mockRestore();
   expect(sent).toEqual([]);
 });
