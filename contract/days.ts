@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 
 /** A calendar date, `YYYY-MM-DD`. Days sort as text. */
 export type Day = string;
@@ -33,16 +33,21 @@ export function daysOfMonth(month: Month): Day[] {
   return Array.from({ length }, (_, index) => addDays(first, index));
 }
 
+function offsetMs(instant: number, timeZone: string): number {
+  return Math.round(tzOffset(timeZone, new Date(instant)) * 60_000);
+}
+
 function wallDay(instant: number, timeZone: string): Day {
-  const local = new TZDate(instant, timeZone);
-  return new Date(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate())).toISOString().slice(0, 10);
+  return new Date(instant + offsetMs(instant, timeZone)).toISOString().slice(0, 10);
 }
 
 /** The day's first instant, also where a clock change skips or repeats midnight. */
 export function startOfDay(day: Day, timeZone: string): number {
-  const date = new Date(day);
-  const midnight = new TZDate(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate(), timeZone).getTime();
-  return wallDay(midnight - 1, timeZone) === day ? midnight - 3_600_000 : midnight;
+  const midnight = Date.parse(day);
+  const byOldClock = midnight - offsetMs(midnight - DAY_MS, timeZone);
+  const byNewClock = midnight - offsetMs(midnight + DAY_MS, timeZone);
+  const earlier = Math.min(byOldClock, byNewClock);
+  return byOldClock === byNewClock || wallDay(earlier, timeZone) >= day ? earlier : Math.max(byOldClock, byNewClock);
 }
 
 // Zone arithmetic is slow, and nearly every question is about the same day as the last one.

@@ -38,6 +38,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     'synchronous = FULL',
     'secure_delete = ON',
     'foreign_keys = ON',
+    // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
+    'temp_store = MEMORY',
   ]);
   // On the writer's connection, reads would see a transaction that may yet fail.
   const reader = await connectSqlite(file, ['query_only = ON']);

@@ -95,13 +95,14 @@ function windowOf({ from, to, cursor }: TimelineQuery, timeZone: string, limit: 
 export async function readTimeline(space: Space, query: TimelineQuery): Promise<TimelinePage> {
   const size = query.limit ?? DEFAULT_PAGE;
   const window = windowOf(query, space.viewer.profile.timeZone, size + 1);
-  const found = await Promise.all(
-    (query.type ? [query.type] : EVENT_TYPES).map((type) => SOURCES[type](space, window)),
-  );
-  const candidates = found
-    .flat()
-    .filter((candidate) => candidate.at >= window.since && newestFirst(candidate, window.before) > 0)
-    .sort(newestFirst);
+  let candidates: Candidate[] = [];
+  for (const type of query.type ? [query.type] : EVENT_TYPES) {
+    candidates = [...candidates, ...(await SOURCES[type](space, window))]
+      .filter((candidate) => candidate.at >= window.since && newestFirst(candidate, window.before) > 0)
+      .sort(newestFirst);
+    // Once the page is full, nothing older than its end needs to be read.
+    window.since = candidates[size]?.at ?? window.since;
+  }
 
   const page = candidates.slice(0, size);
   const last = page.at(-1);
