@@ -32,6 +32,10 @@ async function startSink() {
 
 const crashed = jest.fn();
 
+// Importing Sentry starts an interval that nothing stops.
+const intervals = jest.spyOn(globalThis, 'setInterval');
+afterAll(() => intervals.mock.results.forEach(({ value }) => clearInterval(value)));
+
 beforeAll(() => {
   Object.assign(globalThis, { fetch: fetchThroughNode });
   ErrorUtils.setGlobalHandler(crashed);
