@@ -9,7 +9,6 @@ import { findButton, openTab, press, showApp, typeInto } from './show-app';
 jest.mock('expo-image-picker', () => jest.requireActual('../fakes/pickers').imagePicker);
 jest.mock('expo-image-manipulator', () => jest.requireActual('../fakes/pickers').imageManipulator);
 jest.mock('expo-file-system', () => jest.requireActual('../fakes/pickers').fileSystem);
-jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('../fakes/pickers').datePicker);
 
 beforeAll(sendPartsByAddress);
 beforeEach(library.reset);
