@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { alert, button, field, heading, openTab } from './support/steps';
 import {
@@ -132,6 +133,25 @@ test('a memory edited after a lost reply is saved once, as last written, with on
   await expect(button(page, 'Open the photo of Second wording')).toBeVisible();
   expect(await storedEvents(people.ana, 'memory')).toMatchObject([{ title: 'Second wording' }]);
   expect(uploads).toEqual(['POST']);
+});
+
+test('a photo that cannot load says so, and loads when the connection returns', async ({
+  people: { ana, ben },
+  openPhoneOnTrain,
+}) => {
+  await postMemoryWithPhoto(ben, { title: 'Cascais', date: '2025-06-01' });
+  const { page, network } = await openPhoneOnTrain(ana);
+  await page.route('**/photos/*', (route) => route.abort());
+  await openTab(page, 'Timeline');
+  await shown(page, "This photo can't be loaded right now.").scrollIntoViewIfNeeded();
+  await audit(page, 'photo-failed');
+
+  await network.cut();
+  await expect(page.getByText('This is what you last saw.')).toBeVisible();
+  await page.unroute('**/photos/*');
+  await network.restore();
+
+  await expect(page.getByAltText('Photo: Cascais')).toBeVisible({ timeout: 45_000 });
 });
 
 test.describe('at 00:30 on 11 January in Tokyo', () => {

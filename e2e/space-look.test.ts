@@ -165,3 +165,13 @@ test('a past space is accessible and holds together', async ({ people, openPhone
   await expect(entries(page).first()).toBeVisible();
   await audit(page, 'past-space');
 });
+
+test('screens that wait for a slow server are accessible and hold together', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana);
+  await page.route(/\/(timeline|stats)/, () => {});
+  for (const tab of ['Timeline', 'Stats'] as const) {
+    await openTab(page, tab);
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    await audit(page, `${tab.toLowerCase()}-loading`);
+  }
+});
