@@ -26,7 +26,7 @@ function buildServer(): void {
   generateClients();
   for (const folder of ['server', 'migrations']) rmSync(path.join(distDir, folder), { recursive: true, force: true });
   buildSync({
-    entryPoints: ['server/src/cli.ts'],
+    entryPoints: ['server/src/cli.ts', 'server/src/tap-thread.ts'],
     outdir: path.join(distDir, 'server'),
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -22,6 +22,12 @@ export type SessionRoot = { session: SessionState };
 
 const initialState: SessionState = { storage: 'unread', serverUrl: null, account: null, token: null, expired: false };
 
+/** Between two servers, frames can cross. Within a day nobody's tap is undone, so a streak that says so is the older. */
+function isOvertaken(streak: Streak, known: Streak): boolean {
+  const undoesATap = (known.youToday && !streak.youToday) || (known.partnerToday && !streak.partnerToday);
+  return undoesATap && streak.dayEndsAt === known.dayEndsAt;
+}
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -45,7 +51,8 @@ export const sessionSlice = createSlice({
     },
     streakChanged({ account }, { payload }: PayloadAction<Streak>) {
       const couple = account?.me.couple;
-      if (couple) couple.streak = copyWithStructuralSharing(original(couple)?.streak, payload);
+      if (couple && !isOvertaken(payload, couple.streak))
+        couple.streak = copyWithStructuralSharing(original(couple)?.streak, payload);
     },
     ownTapStored({ account }, { payload: tap }: PayloadAction<Tap>) {
       const couple = account?.me.couple;

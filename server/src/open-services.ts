@@ -10,9 +10,9 @@ import type { Settings } from './lib/settings';
 export type OpenServices = { services: Services; redisLink?: RedisLink; close: () => Promise<void> };
 
 export async function openServices(settings: Settings, migrationsDir: string): Promise<OpenServices> {
-  const db = await Database.open(settings, migrationsDir);
+  const db = await Database.open(settings);
   try {
-    const keys = await unlockDatabase(settings, db);
+    const keys = await unlockDatabase(settings, db, migrationsDir);
     const notices = new Notices();
     const redisLink = settings.redisUrl
       ? await (await import('./lib/events/redis-link')).linkThroughRedis(settings.redisUrl, keys, notices)

@@ -9,6 +9,7 @@ import { createHttpApp } from './http-app';
 import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
 import type { Settings } from './lib/settings';
+import { TapCommitter } from './lib/taps/committer';
 import { openServices } from './open-services';
 import { SocketServer } from './socket/socket-server';
 
@@ -41,12 +42,13 @@ async function listen(listener: http.Server, { host, port, tls }: Settings): Pro
   return `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(listener.address() as AddressInfo).port}`;
 }
 
-/** `buildDir` holds the web app and the migrations. */
+/** `buildDir` holds the server's bundle, the web app and the migrations. */
 export async function startServer(settings: Settings, buildDir: string): Promise<RunningServer> {
   const listener = createListener(settings);
   const { services, redisLink, close } = await openServices(settings, path.join(buildDir, 'migrations'));
   listener.on('request', createHttpApp(services, path.join(buildDir, 'web')));
-  const sockets = new SocketServer(listener, services);
+  const taps = await TapCommitter.start(services, path.join(buildDir, 'server/tap-thread.mjs'));
+  const sockets = new SocketServer(listener, services, taps);
   redisLink?.onGap(() => sockets.refreshEveryone());
   const stopScheduler = await startScheduler(services);
 
@@ -58,6 +60,7 @@ export async function startServer(settings: Settings, buildDir: string): Promise
     }, DRAIN_MS);
     await Promise.all([sockets.drain(), stopScheduler(), closed]);
     clearTimeout(impatience);
+    await taps.close();
     await close();
   };
 

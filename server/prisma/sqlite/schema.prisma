@@ -133,16 +133,18 @@ model Ledger {
   streakLength Int
   streakEndDay String?
   bestStreak   Int
-  /// JSON: for each partner, their last active day, last tap and recent arrivals.
+  /// JSON: for each partner, their last active day and its further taps, last tap and recent arrivals.
   partnersJson String
 
   couple Couple @relation(fields: [coupleId], references: [id], onDelete: Cascade)
 }
 
 model Tap {
-  /// The couple's id and the tap's number in it, so ids sort by arrival.
+  /// Ordered by time, so that a group of taps writes one page of this index and not one each.
   id          String @id
   coupleId    String
+  /// From 1 in each couple, without gaps: it is how a socket knows that it has missed one.
+  number      Int
   senderId    String
   clientId    String
   kind        String
@@ -154,7 +156,7 @@ model Tap {
 
   @@unique([clientId, senderId])
   @@index([coupleId, senderId, sentAt])
-  @@index([seenAt, senderId, id])
+  @@index([seenAt, senderId, number])
 }
 
 model DayActivity {

@@ -5,17 +5,25 @@ import { tzOffset, tzScan } from '@date-fns/tz';
 import { requirePremium } from './accounts/premium';
 import { milestonesAt } from './milestones';
 import { noAccess, type Space } from './space/access';
-import { countTapsByMonth, countTapsByQuarterHour } from './space/history';
-import { countedDays, readLedger } from './space/ledger';
+import { countTapsByMonth, findDayCounts, countTapsByQuarterHour } from './space/history';
+import { countedDays, readLedger, type DayCounts, type Ledger } from './space/ledger';
 import { findRuns } from './streak';
 import { toIso } from './values';
 
 type MonthTaps = AdvancedStats['months'][number];
 
-export async function readStats(space: Space): Promise<Stats> {
-  const { sql, coupleId, viewer, pairedAt, timeZone } = space;
+async function requireLedger({ sql, coupleId }: Space): Promise<Ledger> {
   const ledger = await readLedger(sql, coupleId);
   if (!ledger) throw noAccess();
+  return ledger;
+}
+
+export async function readStats(space: Space): Promise<Stats> {
+  return summarise(space, await requireLedger(space));
+}
+
+function summarise(space: Space, ledger: Ledger): Stats {
+  const { viewer, pairedAt, timeZone } = space;
   const now = Date.now();
   const { current, best } = ledger.streakFor(viewer.id, now);
   const { kind, value, reachedAt } = milestonesAt(now, space).next;
@@ -28,13 +36,16 @@ export async function readStats(space: Space): Promise<Stats> {
   };
 }
 
-async function tapsByMonth(space: Space, thisMonth: Month): Promise<MonthTaps[]> {
+async function tapsByMonth(space: Space, uncounted: DayCounts[], thisMonth: Month): Promise<MonthTaps[]> {
   const months = new Map<Month, MonthTaps>();
   for (let month = monthOf(dayOf(space.pairedAt, space.timeZone)); month <= thisMonth; month = addMonths(month, 1))
     months.set(month, { month, you: 0, partner: 0 });
-  for (const { month, userId, taps } of await countTapsByMonth(space)) {
+  for (const { month, userId, taps } of [
+    ...(await countTapsByMonth(space)),
+    ...uncounted.map((row) => ({ ...row, month: monthOf(row.day) })),
+  ]) {
     const counts = months.get(month);
-    if (counts) counts[userId === space.viewer.id ? 'you' : 'partner'] = taps;
+    if (counts) counts[userId === space.viewer.id ? 'you' : 'partner'] += taps;
   }
   return [...months.values()];
 }
@@ -55,12 +66,15 @@ async function tapsByHour(space: Space, firstDay: Day, nextFirstDay: Day): Promi
   return hours;
 }
 
-async function lookBack(space: Space, taps: MonthTaps, counted: Day[]): Promise<AdvancedStats['lookBack']> {
+async function lookBack(
+  space: Space,
+  taps: MonthTaps,
+  counted: Day[],
+  uncounted: DayCounts[],
+): Promise<AdvancedStats['lookBack']> {
   const inMonth = { gte: `${taps.month}-01`, lt: `${addMonths(taps.month, 1)}-01` };
-  const activity = await space.records.dayActivity.findMany({
-    where: { userId: { in: space.memberIds }, day: inMonth },
-    orderBy: { day: 'asc' },
-  });
+  const stored = await findDayCounts(space, inMonth.gte, inMonth.lt);
+  const activity = [...stored, ...uncounted.filter(({ day }) => monthOf(day) === taps.month)];
   const tapsOnDay = new Map<Day, number>();
   for (const row of activity) tapsOnDay.set(row.day, (tapsOnDay.get(row.day) ?? 0) + row.taps);
   const [busiest] = [...tapsOnDay].sort(([, one], [, other]) => other - one);
@@ -80,13 +94,15 @@ export async function readAdvancedStats(space: Space, chosenMonth?: Month): Prom
   requirePremium(space.viewer, 'Charts come with Premium');
   const thisMonth = monthOf(dayOf(Date.now(), space.timeZone));
   const month = chosenMonth ?? thisMonth;
-  const months = await tapsByMonth(space, thisMonth);
+  const ledger = await requireLedger(space);
+  const uncounted = ledger.partners.flatMap((partner) => ledger.uncounted(partner));
+  const months = await tapsByMonth(space, uncounted, thisMonth);
   const counted = await countedDays(space.sql, space.coupleId);
   const chosen = months.find((counts) => counts.month === month) ?? { month, you: 0, partner: 0 };
   return {
-    ...(await readStats(space)),
+    ...summarise(space, ledger),
     months,
     streaks: findRuns(counted).reverse(),
-    lookBack: await lookBack(space, chosen, counted),
+    lookBack: await lookBack(space, chosen, counted, uncounted),
   };
 }

@@ -4,7 +4,8 @@ import { CLOSE_CODE, appFrameSchema, type AppFrame, type AppFrameOf } from '@cou
 
 import { log } from '../lib/log';
 import type { ReceiptJob } from '../lib/space/tap-transaction';
-import { MAX_IDS_PER_JOB, RETRY_UNAVAILABLE_MS } from '../lib/taps';
+import { MAX_IDS_PER_JOB } from '../lib/taps/committer';
+import { RETRY_UNAVAILABLE_MS } from '../lib/taps/group';
 import { randomId } from '../lib/values';
 import type { SocketContext } from './context';
 import { Feed } from './feed';

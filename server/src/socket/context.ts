@@ -2,7 +2,7 @@ import { identify, type Caller } from '../lib/accounts/sessions';
 import { Batcher } from '../lib/batcher';
 import type { Services } from '../lib/services';
 import { loadOverviews, loadSessionStates, type Overview, type SessionState } from '../lib/space/overview';
-import { TapCommitter } from '../lib/taps';
+import type { TapCommitter } from '../lib/taps/committer';
 
 /** What all sockets share. Their reads are batched too, so that everyone can reconnect at once. */
 export type SocketContext = {
@@ -13,10 +13,10 @@ export type SocketContext = {
   sessionStates: Batcher<string, SessionState | undefined>;
 };
 
-export function createSocketContext(services: Services): SocketContext {
+export function createSocketContext(services: Services, taps: TapCommitter): SocketContext {
   return {
     services,
-    taps: new TapCommitter(services),
+    taps,
     callers: new Batcher((tokens) => identify(services, tokens)),
     overviews: new Batcher((userIds) => loadOverviews(services, userIds)),
     sessionStates: new Batcher((sessionIds) => loadSessionStates(services, sessionIds)),

@@ -5,8 +5,8 @@ import type { Caller } from '../lib/accounts/sessions';
 import type { Notice } from '../lib/events/notices';
 import { log } from '../lib/log';
 import { loadUnseenTaps, type Overview, type SessionState } from '../lib/space/overview';
-import { tapNumber } from '../lib/space/tap-rows';
-import { deliveryOf } from '../lib/taps';
+import { toTap, type TapRow } from '../lib/space/tap-rows';
+import { deliveryOf } from '../lib/taps/group';
 import type { SocketContext } from './context';
 import type { Link } from './link';
 
@@ -118,21 +118,21 @@ export class Feed {
   private async sendBacklog(overview: Overview): Promise<void> {
     const streak = overview.me.couple?.streak;
     if (!streak) return;
-    let waiting: Tap | undefined;
-    let page: Tap[];
+    let waiting: TapRow | undefined;
+    let page: TapRow[];
     do {
-      const after = waiting ? tapNumber(waiting.id) : this.lastTapNumber;
+      const after = waiting?.number ?? this.lastTapNumber;
       page = await loadUnseenTaps(this.context.services, overview, { after, limit: BACKLOG_PAGE });
       this.link.expectReceipts(page.length);
       let written: Promise<void> | undefined;
       for (const next of page) {
-        const tap = waiting;
+        const tap = waiting && toTap(waiting);
         if (tap) written = new Promise((resolve) => this.link.send({ type: 'tap', tap, streak, more: true }, resolve));
         waiting = next;
       }
       await written;
     } while (page.length === BACKLOG_PAGE && this.link.isOpen);
-    if (waiting) this.link.send({ type: 'tap', tap: waiting, streak });
+    if (waiting) this.link.send({ type: 'tap', tap: toTap(waiting), streak });
     this.lastTapNumber = Math.max(this.lastTapNumber, overview.tapCount);
   }
 

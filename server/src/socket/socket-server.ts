@@ -5,6 +5,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 
 import { log } from '../lib/log';
 import type { Services } from '../lib/services';
+import type { TapCommitter } from '../lib/taps/committer';
 import { auditFeeds } from './audit';
 import { Connection } from './connection';
 import { createSocketContext, type SocketContext } from './context';
@@ -32,9 +33,9 @@ export class SocketServer {
   private beats = 0;
   private draining = false;
 
-  constructor(http: Server, services: Services) {
-    this.context = createSocketContext(services);
-    services.notices.listen((notice) => this.roster.deliver(notice));
+  constructor(http: Server, services: Services, taps: TapCommitter) {
+    this.context = createSocketContext(services, taps);
+    services.notices.deliverHere = (notice) => this.roster.deliver(notice);
     http.on('upgrade', (request, socket, head) => this.server.handleUpgrade(request, socket, head, this.accept));
   }
 

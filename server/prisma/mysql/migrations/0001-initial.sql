@@ -115,6 +115,7 @@ CREATE TABLE `Ledger` (
 CREATE TABLE `Tap` (
     `id` VARCHAR(191) NOT NULL,
     `coupleId` VARCHAR(191) NOT NULL,
+    `number` INTEGER NOT NULL,
     `senderId` VARCHAR(191) NOT NULL,
     `clientId` VARCHAR(191) NOT NULL,
     `kind` VARCHAR(191) NOT NULL,
@@ -123,7 +124,7 @@ CREATE TABLE `Tap` (
     `seenAt` DOUBLE NULL,
 
     INDEX `Tap_coupleId_senderId_sentAt_idx`(`coupleId`, `senderId`, `sentAt`),
-    INDEX `Tap_seenAt_senderId_id_idx`(`seenAt`, `senderId`, `id`),
+    INDEX `Tap_seenAt_senderId_number_idx`(`seenAt`, `senderId`, `number`),
     UNIQUE INDEX `Tap_clientId_senderId_key`(`clientId`, `senderId`),
     PRIMARY KEY (`id`)
 ) DEFAULT CHARACTER SET utf8mb4 COLLATE utf8mb4_unicode_ci;

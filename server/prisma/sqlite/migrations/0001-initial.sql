@@ -95,6 +95,7 @@ CREATE TABLE "Ledger" (
 CREATE TABLE "Tap" (
     "id" TEXT NOT NULL PRIMARY KEY,
     "coupleId" TEXT NOT NULL,
+    "number" INTEGER NOT NULL,
     "senderId" TEXT NOT NULL,
     "clientId" TEXT NOT NULL,
     "kind" TEXT NOT NULL,
@@ -206,7 +207,7 @@ CREATE INDEX "Membership_userId_idx" ON "Membership"("userId");
 CREATE INDEX "Tap_coupleId_senderId_sentAt_idx" ON "Tap"("coupleId", "senderId", "sentAt");
 
 -- CreateIndex
-CREATE INDEX "Tap_seenAt_senderId_id_idx" ON "Tap"("seenAt", "senderId", "id");
+CREATE INDEX "Tap_seenAt_senderId_number_idx" ON "Tap"("seenAt", "senderId", "number");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "Tap_clientId_senderId_key" ON "Tap"("clientId", "senderId");

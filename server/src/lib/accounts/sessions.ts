@@ -64,7 +64,7 @@ export async function deleteSessions({ orm }: Store, where: SessionWhereInput): 
 }
 
 export function closeSockets({ notices }: Services, revoked: Caller[]): void {
-  for (const { userId, sessionId } of revoked) notices.publish({ type: 'revoked', userId, sessionId });
+  notices.publish(revoked.map((caller) => ({ type: 'revoked', ...caller })));
 }
 
 async function revoke(services: Services, where: SessionWhereInput): Promise<number> {

@@ -32,7 +32,7 @@ async function readOrMakeKey({ secretKey, keyFile, databaseUrl }: Settings, hasD
 }
 
 /** Migrates the database, but only once the key is known to be this data's, so a wrong key changes nothing. */
-export async function unlockDatabase(settings: Settings, db: Database): Promise<Keyring> {
+export async function unlockDatabase(settings: Settings, db: Database, migrationsDir: string): Promise<Keyring> {
   const storedHash = await storedKeyHash(db);
   const key = await readOrMakeKey(settings, storedHash !== undefined);
   const keys = new Keyring(key);
@@ -45,7 +45,7 @@ export async function unlockDatabase(settings: Settings, db: Database): Promise<
   requireMatch(storedHash);
   if (key.length < MIN_KEY_LENGTH)
     throw new SetupError(`The key needs ${MIN_KEY_LENGTH} characters or more. ${HOW_TO_MAKE_ONE}`);
-  await db.migrate();
+  await db.migrate(migrationsDir);
   if (storedHash === undefined) {
     // Another server may be starting on the same empty database: the first key stays.
     await db.write(({ sql }) => sql.upsert('KeyCheck', [{ id: 1, keyHash }], { key: ['id'], keep: ['keyHash'] }));

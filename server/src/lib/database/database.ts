@@ -26,11 +26,9 @@ export class Database {
   private readonly writing: Store;
   private transaction: SqlQueryable | undefined;
   private lastTurn: Promise<unknown> = Promise.resolve();
+  private turns = 0;
 
-  private constructor(
-    private readonly engine: Engine,
-    private readonly migrationsDir: string,
-  ) {
+  private constructor(private readonly engine: Engine) {
     this.read = this.storeOn(() => engine.reader);
     this.writing = this.storeOn(() => {
       if (!this.transaction) throw new Error('The transaction has ended');
@@ -38,11 +36,15 @@ export class Database {
     });
   }
 
-  static async open({ databaseUrl, dataDir }: Settings, migrationsDir: string): Promise<Database> {
+  static async open({ databaseUrl, dataDir }: Settings): Promise<Database> {
     const engine = databaseUrl
       ? await (await import('./mysql')).openMysql(databaseUrl)
       : await (await import('./sqlite')).openSqlite(dataDir);
-    return new Database(engine, path.join(migrationsDir, engine.name));
+    return new Database(engine);
+  }
+
+  get othersAwaitATurn(): boolean {
+    return this.turns > 1;
   }
 
   /** `work` may run again after a deadlock, so it must do nothing but use the store. */
@@ -62,8 +64,9 @@ export class Database {
     return (await this.read.sql.rows(this.engine.dialect.findTable, [name])).length > 0;
   }
 
-  migrate(): Promise<void> {
-    return this.engine.aloneAmongServers(() => this.write(({ sql }) => applyMigrations(sql, this.migrationsDir)));
+  migrate(migrationsDir: string): Promise<void> {
+    const folder = path.join(migrationsDir, this.engine.name);
+    return this.engine.aloneAmongServers(() => this.write(({ sql }) => applyMigrations(sql, folder)));
   }
 
   eraseJournal(): Promise<void> {
@@ -74,8 +77,10 @@ export class Database {
     return this.takeTurn(this.engine.close);
   }
 
-  private takeTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    const turn = this.lastTurn.then(task);
+  /** Runs `task` while no write of ours does, so that another thread can have SQLite's lock without waiting. */
+  takeTurn<Result>(task: () => Promise<Result>): Promise<Result> {
+    this.turns += 1;
+    const turn = this.lastTurn.then(task).finally(() => (this.turns -= 1));
     this.lastTurn = turn.catch(() => {});
     return turn;
   }

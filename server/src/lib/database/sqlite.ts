@@ -40,6 +40,8 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
     'foreign_keys = ON',
     // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
     'temp_store = MEMORY',
+    // Taps rewrite the same pages, so a longer journal means less to copy; a much longer one stalls them.
+    'wal_autocheckpoint = 4000',
   ]);
   // On the writer's connection, reads would see a transaction that may yet fail.
   const reader = await connectSqlite(file, ['query_only = ON']);

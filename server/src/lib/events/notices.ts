@@ -1,6 +1,9 @@
 import type { ServerFrame } from '@couples/contract/frames';
 import type { Streak, Tap } from '@couples/contract/records';
 
+import type { CoupleMilestone } from '../space/ledger';
+import { toIso } from '../values';
+
 /** What one user's sockets must hear of, on whichever server they are. Published only after the commit. */
 export type Notice = { userId: string } & (
   | { type: 'frame'; coupleId: string; frame: ServerFrame }
@@ -11,32 +14,34 @@ export type Notice = { userId: string } & (
   | { type: 'revoked'; sessionId: string }
 );
 
+export function frameNotices(userIds: string[], coupleId: string, frame: ServerFrame): Notice[] {
+  return userIds.map((userId) => ({ type: 'frame', userId, coupleId, frame }));
+}
+
+export function milestoneNotices(milestones: CoupleMilestone[]): Notice[] {
+  return milestones.flatMap(({ memberIds, coupleId, kind, value, reachedAt }) =>
+    frameNotices(memberIds, coupleId, { type: 'milestone', milestone: { kind, value, reachedAt: toIso(reachedAt) } }),
+  );
+}
+
 export class Notices {
-  private readonly local: ((notice: Notice) => void)[] = [];
-  private forward: ((notice: Notice) => void) | undefined;
+  /** This server's sockets. */
+  deliverHere: (notice: Notice) => void = () => {};
+  /** Other servers' sockets. */
+  forward: (notice: Notice) => void = () => {};
 
-  listen(listener: (notice: Notice) => void): void {
-    this.local.push(listener);
-  }
-
-  forwardTo(otherServers: (notice: Notice) => void): void {
-    this.forward = otherServers;
-  }
-
-  publish(notice: Notice): void {
-    this.deliverHere(notice);
-    this.forward?.(notice);
-  }
-
-  deliverHere(notice: Notice): void {
-    for (const listener of this.local) listener(notice);
+  publish(notices: Notice[]): void {
+    for (const notice of notices) {
+      this.deliverHere(notice);
+      this.forward(notice);
+    }
   }
 
   tell(userIds: string[], coupleId: string, frame: ServerFrame): void {
-    for (const userId of userIds) this.publish({ type: 'frame', userId, coupleId, frame });
+    this.publish(frameNotices(userIds, coupleId, frame));
   }
 
   changed(userIds: string[]): void {
-    for (const userId of userIds) this.publish({ type: 'changed', userId });
+    this.publish(userIds.map((userId) => ({ type: 'changed', userId })));
   }
 }

@@ -58,7 +58,7 @@ export async function linkThroughRedis(url: string, keys: Keyring, notices: Noti
     return [];
   };
   const outgoing = new Batcher<Notice, void>(send, 1024);
-  notices.forwardTo((notice) => void outgoing.add(notice));
+  notices.forward = (notice) => void outgoing.add(notice);
   redis.on('ready', () => void send([]));
 
   await subscriber.subscribe(channel);

@@ -9,7 +9,7 @@ import { Refusal } from '../refusal';
 import type { Services } from '../services';
 import { lockLedger, type Ledger, type PartnerState } from './ledger';
 
-const MODELS = ['membership', 'tap', 'dayActivity', 'post', 'memory', 'photo', 'milestone'] as const;
+const MODELS = ['membership', 'post', 'memory', 'photo', 'milestone'] as const;
 const FILTERED = ['findFirst', 'findMany', 'count', 'aggregate', 'updateMany', 'deleteMany'] as const;
 
 /** Prisma's models, cut down to calls that can be held to one couple. */

@@ -3,6 +3,7 @@ import type { Day, DaySpan, Month } from '@couples/contract/days';
 import type { PostModel } from '../../generated/sqlite/models';
 import { marks, type SqlValue } from '../database/sql';
 import type { Space } from './access';
+import type { DayCounts } from './ledger';
 import { SELECT_TAPS, type TapRow } from './tap-rows';
 
 /** The timeline is ordered by time, and by id within a millisecond. */
@@ -58,6 +59,13 @@ export async function findActiveDays(
      FROM (${days.map(() => 'SELECT ? AS day, ? AS since, ? AS until').join(' UNION ALL ')}) d, Membership m
      WHERE m.coupleId = ? AND (${types.map((type) => `EXISTS (SELECT 1 FROM ${DID_THAT_DAY[type]})`).join(' OR ')})`,
     [...days.flatMap(({ day, start, end }) => [day, start, end]), coupleId],
+  );
+}
+
+export function findDayCounts({ sql, coupleId, memberIds }: Space, first: Day, after: Day): Promise<DayCounts[]> {
+  return sql.rows(
+    `SELECT * FROM DayActivity WHERE coupleId = ? AND userId IN ${marks(memberIds)} AND day >= ? AND day < ? ORDER BY day`,
+    [coupleId, ...memberIds, first, after],
   );
 }
 

@@ -13,6 +13,7 @@ test('the streak equals a naive recount after every action, over random historie
     const pairing = { pairedAt, timeZone };
     let row = emptyLedger('couple', ['a', 'b']);
     let now = pairedAt;
+    let countedTaps = 0;
     const history = [];
     const activeDays = { a: new Set(), b: new Set() };
 
@@ -24,7 +25,11 @@ test('the streak equals a naive recount after every action, over random historie
       const at = Math.max(pairedAt, now - ageMs);
       history.push({ who, at });
       ledger.noteAction(ledger.member(who), 'taps', at);
-      activeDays[who].add(ledger.dayChanges[0].day);
+      for (const { userId, day, taps } of ledger.dayChanges) {
+        activeDays[userId].add(day);
+        countedTaps += taps;
+      }
+      expect(ledger.partners.reduce((sum, { furtherTaps }) => sum + furtherTaps, countedTaps)).toBe(history.length);
       if (ledger.needsRecount) ledger.record = recordOf([...activeDays.a].filter((day) => activeDays.b.has(day)));
       expect(ledger.streakFor('a', now)).toMatchObject(recount(history, 'a', now, timeZone));
       row = ledger.toRow();

@@ -8,7 +8,9 @@ import { NO_STREAK, recordOf, streakOn, type StreakRecord } from '../streak';
 export type PartnerState = {
   userId: string;
   lastActiveDay: Day | null;
-  lastTapNumber: number | null;
+  /** Taps on that day which DayActivity doesn't count yet. Keeping them here spares each tap a write. */
+  furtherTaps: number;
+  lastTapId: string | null;
   /** When their latest taps arrived, for the limit. */
   arrivals: number[];
 };
@@ -17,7 +19,7 @@ export type LedgerRow = StreakRecord & { coupleId: string; tapCount: number; par
 export type CoupleMilestone = DatedMilestone & { coupleId: string; memberIds: string[] };
 
 type Action = 'taps' | 'messages';
-type DayChange = { coupleId: string; userId: string; day: Day } & Record<Action, number>;
+export type DayCounts = { coupleId: string; userId: string; day: Day } & Record<Action, number>;
 
 export const LEDGER_COLUMNS = `Ledger.coupleId, tapCount, streakLength, streakEndDay, bestStreak, partnersJson,
   Couple.pairedAt, Couple.timeZone`;
@@ -26,7 +28,8 @@ export function emptyLedger(coupleId: string, memberIds: string[]): LedgerRow {
   const partners = memberIds.map((userId): PartnerState => ({
     userId,
     lastActiveDay: null,
-    lastTapNumber: null,
+    furtherTaps: 0,
+    lastTapId: null,
     arrivals: [],
   }));
   return { coupleId, tapCount: 0, ...NO_STREAK, partnersJson: JSON.stringify(partners) };
@@ -38,9 +41,10 @@ export class Ledger {
   readonly pairedAt: number;
   readonly timeZone: string;
   readonly partners: PartnerState[];
-  readonly dayChanges: DayChange[] = [];
+  readonly dayChanges: DayCounts[] = [];
   tapCount: number;
   record: StreakRecord;
+  changed = false;
   /** Set when a day may have come to count. */
   needsRecount = false;
 
@@ -70,16 +74,32 @@ export class Ledger {
 
   noteAction(actor: PartnerState, action: Action, at: number): void {
     const day = dayOf(at, this.timeZone);
-    const { userId } = actor;
-    this.dayChanges.push({ coupleId: this.coupleId, userId, day, taps: 0, messages: 0, [action]: 1 });
-    if (day === actor.lastActiveDay) return;
-    if (day > (actor.lastActiveDay ?? '')) actor.lastActiveDay = day;
+    const sameDay = day === actor.lastActiveDay;
+    this.changed = true;
+    if (sameDay && action === 'taps') actor.furtherTaps += 1;
+    else this.dayChanges.push(this.counts(actor, day, { [action]: 1 }));
+    if (sameDay) return;
+
+    if (day > (actor.lastActiveDay ?? '')) {
+      this.dayChanges.push(...this.uncounted(actor));
+      actor.furtherTaps = 0;
+      actor.lastActiveDay = day;
+    }
     if (this.partners.every(({ lastActiveDay }) => day <= (lastActiveDay ?? ''))) this.needsRecount = true;
+  }
+
+  uncounted(partner: PartnerState): DayCounts[] {
+    const { lastActiveDay, furtherTaps } = partner;
+    return lastActiveDay && furtherTaps > 0 ? [this.counts(partner, lastActiveDay, { taps: furtherTaps })] : [];
   }
 
   toRow(): LedgerRow {
     const { coupleId, tapCount, record, partners } = this;
     return { coupleId, tapCount, ...record, partnersJson: JSON.stringify(partners) };
+  }
+
+  private counts({ userId }: PartnerState, day: Day, counts: Partial<DayCounts>): DayCounts {
+    return { coupleId: this.coupleId, userId, day, taps: 0, messages: 0, ...counts };
   }
 }
 
@@ -124,7 +144,7 @@ export function insertMilestones(sql: Sql, milestones: CoupleMilestone[]): Promi
 
 /** Writes what was noted and brings each streak up to date. Returns the streak milestones that this reached. */
 export async function saveLedgers(sql: Sql, ledgers: Ledger[], now: number): Promise<CoupleMilestone[]> {
-  const changed = ledgers.filter(({ dayChanges }) => dayChanges.length > 0);
+  const changed = ledgers.filter((ledger) => ledger.changed);
   await sql.upsert(
     'DayActivity',
     changed.flatMap(({ dayChanges }) => dayChanges),

@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { toIso, toIsoOrNull } from '../values';
 import { LEDGER_COLUMNS, Ledger, type LedgerRow } from './ledger';
 import { openMemberField } from './member-fields';
-import { SELECT_TAPS, findTaps, tapId, toTap, type TapRow } from './tap-rows';
+import { SELECT_TAPS, findTaps, toTap, type TapRow } from './tap-rows';
 
 /** A user's `Me`, with where their couple's taps stood at that moment. */
 export type Overview = { me: Me; tapCount: number; hasUnseenTaps: boolean };
@@ -67,7 +67,7 @@ function toCouple(
   keys: Keyring,
   row: AccountRow & CoupleColumns,
   now: number,
-): { couple: Couple; ownStatus: Status | null; lastTapId?: string } {
+): { couple: Couple; ownStatus: Status | null; lastTapId: string | null } {
   const { coupleId, partnerId } = row;
   const ledger = new Ledger(row);
   const statusOf = (userId: string, sealed: string | null): Status | null =>
@@ -84,7 +84,6 @@ function toCouple(
     wrappedKey: row.partnerKey,
     sealedProfile: row.partnerProfile,
   }).profile;
-  const lastTapNumber = ledger.member(row.id)?.lastTapNumber;
   return {
     couple: {
       id: coupleId,
@@ -95,7 +94,7 @@ function toCouple(
       lastTap: null,
     },
     ownStatus: statusOf(row.id, row.ownStatus),
-    lastTapId: lastTapNumber ? tapId(coupleId, lastTapNumber) : undefined,
+    lastTapId: ledger.member(row.id)?.lastTapId ?? null,
   };
 }
 
@@ -154,13 +153,13 @@ export async function loadUnseenTaps(
   { db }: Services,
   { me: { couple }, tapCount, hasUnseenTaps }: Overview,
   { after, limit }: { after: number; limit: number },
-): Promise<Tap[]> {
+): Promise<TapRow[]> {
   if (!couple || !hasUnseenTaps || after >= tapCount) return [];
-  const rows = await db.read.sql.rows<TapRow>(
-    `${SELECT_TAPS} WHERE seenAt IS NULL AND senderId = ? AND id > ? AND id <= ? ORDER BY id LIMIT ${limit}`,
-    [couple.partner.id, tapId(couple.id, after), tapId(couple.id, tapCount)],
+  return db.read.sql.rows<TapRow>(
+    `${SELECT_TAPS} WHERE seenAt IS NULL AND senderId = ? AND number > ? AND number <= ? AND coupleId = ?
+     ORDER BY number LIMIT ${limit}`,
+    [couple.partner.id, after, tapCount, couple.id],
   );
-  return rows.map(toTap);
 }
 
 export type SessionState = { sessionId: string; coupleId: string | null; tapCount: number | null };

@@ -2,9 +2,9 @@ import type { AppFrameOf } from '@couples/contract/frames';
 import { allowTap } from '@couples/contract/tap-limit';
 
 import { marks, type Sql } from '../database/sql';
-import { clamp } from '../values';
+import { clamp, orderedId } from '../values';
 import { lockLedgers, saveLedgers, type CoupleMilestone, type Ledger } from './ledger';
-import { coupleOfTap, findTaps, tapId, type TapRow } from './tap-rows';
+import { TAP_COLUMNS, findTaps, type TapRow } from './tap-rows';
 
 export type TapJob = Omit<AppFrameOf<'tap'>, 'ageMs'> & { userId: string; origin: string; madeAt: number };
 export type ReceiptJob = AppFrameOf<'tap.received'> & { userId: string };
@@ -52,10 +52,19 @@ async function storeTaps(sql: Sql, ledgers: Ledgers, jobs: TapJob[], now: number
     const sentAt = clamp(madeAt, ledger.pairedAt, now);
     ledger.tapCount += 1;
     sender.arrivals = allowance.recent;
-    sender.lastTapNumber = ledger.tapCount;
+    const id = (sender.lastTapId = orderedId());
     ledger.noteAction(sender, 'taps', sentAt);
-    const id = tapId(coupleId, ledger.tapCount);
-    const row = { id, coupleId, senderId: userId, clientId, kind, sentAt, deliveredAt: null, seenAt: null };
+    const row = {
+      id,
+      coupleId,
+      number: ledger.tapCount,
+      senderId: userId,
+      clientId,
+      kind,
+      sentAt,
+      deliveredAt: null,
+      seenAt: null,
+    };
     known.set(key, row);
     fresh.push(row);
     return { row, ledger };
@@ -66,10 +75,20 @@ async function storeTaps(sql: Sql, ledgers: Ledgers, jobs: TapJob[], now: number
   return outcomes;
 }
 
-async function storeReceipts(sql: Sql, ledgers: Ledgers, jobs: ReceiptJob[], now: number): Promise<TapRow[]> {
-  const named = await findTaps(
+/** Only taps of couples who are still paired, since a past space is read-only. */
+async function findReceivers(sql: Sql, ids: string[]): Promise<(TapRow & { receiverId: string })[]> {
+  if (ids.length === 0) return [];
+  return sql.rows(
+    `SELECT ${TAP_COLUMNS}, receiver.userId AS receiverId FROM Tap JOIN Ledger ON Ledger.coupleId = Tap.coupleId
+     JOIN Membership receiver ON receiver.coupleId = Tap.coupleId AND receiver.userId <> senderId
+     WHERE id IN ${marks(ids)}`,
+    ids,
+  );
+}
+
+async function storeReceipts(sql: Sql, jobs: ReceiptJob[], now: number): Promise<TapRow[]> {
+  const named = await findReceivers(
     sql,
-    'id',
     jobs.flatMap(({ ids }) => ids),
   );
   const taps = new Map(named.map((row) => [row.id, row]));
@@ -79,7 +98,7 @@ async function storeReceipts(sql: Sql, ledgers: Ledgers, jobs: ReceiptJob[], now
   for (const { userId, ids, seen } of jobs) {
     for (const id of ids) {
       const row = taps.get(id);
-      if (!row || row.senderId === userId || !ledgers.get(row.coupleId)?.member(userId)) continue;
+      if (row?.receiverId !== userId) continue;
       if (row.deliveredAt === null) {
         row.deliveredAt = now;
         delivered.push(row);
@@ -91,15 +110,19 @@ async function storeReceipts(sql: Sql, ledgers: Ledgers, jobs: ReceiptJob[], now
     }
   }
 
-  const unseenIds = delivered.filter(({ seenAt }) => seenAt === null).map(({ id }) => id);
-  if (unseenIds.length > 0)
-    await sql.run(`UPDATE Tap SET deliveredAt = ? WHERE id IN ${marks(unseenIds)}`, [now, ...unseenIds]);
-  if (seenIds.length > 0)
-    await sql.run(`UPDATE Tap SET deliveredAt = COALESCE(deliveredAt, ?), seenAt = ? WHERE id IN ${marks(seenIds)}`, [
-      now,
-      now,
-      ...seenIds,
-    ]);
+  const mark = async (ids: string[], seenAt: number | null): Promise<void> => {
+    if (ids.length === 0) return;
+    // Another server may have heard from another of the receiver's devices: the first time stays.
+    await sql.run(
+      `UPDATE Tap SET deliveredAt = COALESCE(deliveredAt, ?), seenAt = COALESCE(seenAt, ?) WHERE id IN ${marks(ids)}`,
+      [now, seenAt, ...ids],
+    );
+  };
+  await mark(seenIds, now);
+  await mark(
+    delivered.filter(({ seenAt }) => seenAt === null).map(({ id }) => id),
+    null,
+  );
   return delivered;
 }
 
@@ -107,12 +130,9 @@ async function storeReceipts(sql: Sql, ledgers: Ledgers, jobs: ReceiptJob[], now
 export async function storeGroup(sql: Sql, jobs: Job[], now: number): Promise<GroupResult> {
   const taps = jobs.filter((job) => job.type === 'tap');
   const receipts = jobs.filter((job) => job.type === 'tap.received');
-  const coupleIds = new Set(taps.map(({ coupleId }) => coupleId));
-  for (const { ids } of receipts) for (const id of ids) coupleIds.add(coupleOfTap(id));
-
-  const ledgers = await lockLedgers(sql, [...coupleIds]);
+  const ledgers = await lockLedgers(sql, [...new Set(taps.map(({ coupleId }) => coupleId))]);
   // Receipts first, so that a duplicate in the same group is answered as delivered.
-  const delivered = await storeReceipts(sql, ledgers, receipts, now);
+  const delivered = await storeReceipts(sql, receipts, now);
   const outcomes = await storeTaps(sql, ledgers, taps, now);
   const milestones = await saveLedgers(sql, [...ledgers.values()], now);
   return { outcomes, delivered, milestones };

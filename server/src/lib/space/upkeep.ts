@@ -1,6 +1,6 @@
 import { DAY_MS } from '@couples/contract/days';
 
-import { announceMilestones } from '../events/announcements';
+import { milestoneNotices } from '../events/notices';
 import type { Services } from '../services';
 import { catchUpMilestones, deletePhotos, destroySpace } from './lifecycle';
 
@@ -14,7 +14,7 @@ async function couplesDue({ db }: Services, column: 'nextMilestoneAt' | 'deleteA
 
 export async function writeDueMilestones(services: Services): Promise<void> {
   for (const coupleId of await couplesDue(services, 'nextMilestoneAt'))
-    announceMilestones(services, await services.db.write((store) => catchUpMilestones(store, coupleId)));
+    services.notices.publish(milestoneNotices(await services.db.write((store) => catchUpMilestones(store, coupleId))));
 }
 
 export async function destroyExpiredSpaces(services: Services): Promise<void> {

@@ -2,7 +2,7 @@ import type { Message, Status } from '@couples/contract/records';
 import type { SendMessage, StatusInput } from '@couples/contract/requests';
 
 import type { PostModel } from '../../generated/sqlite/models';
-import { announceMilestones } from '../events/announcements';
+import { milestoneNotices } from '../events/notices';
 import type { Services } from '../services';
 import { changeSpace, type LockedSpace, type Space } from '../space/access';
 import { saveLedgers } from '../space/ledger';
@@ -52,7 +52,7 @@ export async function sendMessage(services: Services, userId: string, given: Sen
       const streak = ledger.streakFor(memberId, Date.now());
       services.notices.tell([memberId], ledger.coupleId, { type: 'message', message, streak });
     }
-    announceMilestones(services, milestones);
+    services.notices.publish(milestoneNotices(milestones));
   }
   return message;
 }

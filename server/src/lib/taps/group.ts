@@ -1,0 +1,76 @@
+import type { ServerFrame, ServerFrameOf } from '@couples/contract/frames';
+import type { Tap } from '@couples/contract/records';
+
+import type { Database } from '../database/database';
+import { frameNotices, milestoneNotices, type Notice } from '../events/notices';
+import { log } from '../log';
+import { toTap } from '../space/tap-rows';
+import { storeGroup, type Job, type TapJob, type TapOutcome } from '../space/tap-transaction';
+import { toIso } from '../values';
+
+export type Group = { jobs: Job[]; now: number };
+/** Whether the job was committed, and what the socket that brought it is to be told. */
+export type JobResult = { stored: boolean; replies: ServerFrame[] };
+/** A result for each job, in their order, and what everyone else is to be told. */
+export type GroupReport = { results: JobResult[]; notices: Notice[] };
+
+export const RETRY_UNAVAILABLE_MS = 2000;
+
+export function deliveryOf({ id, clientId, deliveredAt }: Tap): ServerFrameOf<'tap.delivered'>[] {
+  return deliveredAt ? [{ type: 'tap.delivered', id, clientId, deliveredAt }] : [];
+}
+
+/** Returns the sender's replies, and adds to `notices`. */
+function answerTap(job: TapJob, outcome: TapOutcome, now: number, notices: Notice[]): ServerFrame[] {
+  if ('refused' in outcome)
+    return [{ type: 'tap.refused', clientId: job.clientId, code: outcome.refused, retryAfterMs: outcome.retryAfterMs }];
+
+  const { ledger, row } = outcome;
+  const tap = toTap(row);
+  const replies: ServerFrame[] = [];
+  // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
+  for (const { userId } of ledger.partners) {
+    const streak = ledger.streakFor(userId, now);
+    notices.push({ type: 'tap', userId, coupleId: row.coupleId, number: row.number, tap, streak, origin: job.origin });
+    if (userId === job.userId) replies.push({ type: 'tap.accepted', tap, streak }, ...deliveryOf(tap));
+  }
+  return replies;
+}
+
+/** Halves a failed group until the job at fault stands alone, unless the database takes no writes at all. */
+async function recover(db: Database, { jobs, now }: Group, error: unknown): Promise<GroupReport> {
+  if (jobs.length > 1 && (await db.write(async () => true).catch(() => false))) {
+    const half = jobs.length >> 1;
+    const first = await commitGroup(db, { jobs: jobs.slice(0, half), now });
+    const second = await commitGroup(db, { jobs: jobs.slice(half), now });
+    return { results: [...first.results, ...second.results], notices: [...first.notices, ...second.notices] };
+  }
+  log.error({ error, jobs: jobs.length }, "Couldn't store taps: their senders will retry");
+  const outcome = { refused: 'unavailable', retryAfterMs: RETRY_UNAVAILABLE_MS } as const;
+  const results = jobs.map((job) => ({
+    stored: false,
+    replies: job.type === 'tap' ? answerTap(job, outcome, now, []) : [],
+  }));
+  return { results, notices: [] };
+}
+
+/** Commits the group, and only then says what to tell whom. */
+export function commitGroup(db: Database, group: Group): Promise<GroupReport> {
+  const { jobs, now } = group;
+  return db
+    .write(({ sql }) => storeGroup(sql, jobs, now))
+    .then(
+      ({ outcomes, delivered, milestones }) => {
+        const notices: Notice[] = [];
+        const results = jobs.map((job) => ({
+          stored: true,
+          replies: job.type === 'tap' ? answerTap(job, outcomes.get(job) as TapOutcome, now, notices) : [],
+        }));
+        const deliveredAt = toIso(now);
+        for (const { id, clientId, senderId, coupleId } of delivered)
+          notices.push(...frameNotices([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }));
+        return { results, notices: [...notices, ...milestoneNotices(milestones)] };
+      },
+      (error: unknown) => recover(db, group, error),
+    );
+}
