@@ -17,7 +17,7 @@ function filesUnder(entry: string): string[] {
   if (!existsSync(entry)) return [];
   if (!statSync(entry).isDirectory()) return [entry];
   return readdirSync(entry)
-    .filter((name) => name !== 'node_modules' && name !== 'generated')
+    .filter((name) => name !== 'node_modules' && name !== 'generated' && !name.includes('.test.'))
     .sort()
     .flatMap((name) => filesUnder(path.join(entry, name)));
 }
@@ -69,6 +69,7 @@ const PARTS = {
     inputs: [
       'index.ts',
       'app.config.ts',
+      'babel.config.js',
       'app',
       'components',
       'hooks',

@@ -73,6 +73,11 @@ export function renderSupportPage(page: SupportPage): string {
   <h1>Support</h1><p>Couples Private Connection</p>
   <section>${deletionStep(page)}</section>
   <section>
+    <h2>Who can see your space</h2>
+    <p>In the app, only you and your partner. What you write and upload is stored encrypted, but the person who runs
+    this server holds the key, and can see when you tap without it. Nothing goes to advertisers.</p>
+  </section>
+  <section>
     <h2>Something else?</h2>
     <p>To reset a password, sign in with an e-mailed code. If you lost a phone, sign it out in Settings.
     For anything more, ask the person who runs this server.</p>
