@@ -75,7 +75,7 @@ export function renderSupportPage(page: SupportPage): string {
   <section>
     <h2>Who can see your space</h2>
     <p>In the app, only you and your partner. What you write and upload is stored encrypted, but the person who runs
-    this server holds the key, and can see when you tap without it. Nothing goes to advertisers.</p>
+    this server holds the key to it. Nothing goes to advertisers.</p>
   </section>
   <section>
     <h2>Something else?</h2>

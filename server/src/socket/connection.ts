@@ -13,6 +13,7 @@ import type { Link } from './link';
 import type { Roster } from './roster';
 
 const BEATS_TO_SAY_HELLO = 2;
+const MAX_EARLY_TEXT = 2 * 1024 * 1024;
 /** Taps that a stalled link hands over together can come out dated this much in the wrong order. */
 const JITTER_MS = 1000;
 
@@ -27,8 +28,8 @@ function parseJson(text: string): unknown {
 /** Reads one socket's frames and answers them. */
 export class Connection {
   feed: Feed | undefined;
-  /** Frames that came after the hello and wait for `ready`. */
-  private early: unknown[] | undefined;
+  /** Frames that came after the hello and wait until the socket has caught up. */
+  private early: { texts: string[]; length: number } | undefined;
   private beatsWithoutHello = 0;
   private lastMadeAt = 0;
 
@@ -39,9 +40,10 @@ export class Connection {
   ) {}
 
   receive(text: string): void {
-    const json = parseJson(text);
-    if (this.early) this.early.push(json);
-    else this.read(json);
+    if (!this.early) return this.read(text);
+    this.early.texts.push(text);
+    this.early.length += text.length;
+    if (this.early.length > MAX_EARLY_TEXT) this.link.close(CLOSE_CODE.overLimit, 'Too many frames');
   }
 
   beat(): void {
@@ -54,7 +56,8 @@ export class Connection {
     if (this.feed) this.roster.remove(this.feed);
   }
 
-  private read(json: unknown): void {
+  private read(text: string): void {
+    const json = parseJson(text);
     const frame = appFrameSchema.safeParse(json).data;
     this.answer(frame, json)?.catch((error: unknown) => {
       log.error({ error }, "Couldn't answer a frame");
@@ -80,7 +83,7 @@ export class Connection {
   }
 
   private async greet(token: string): Promise<void> {
-    const early: unknown[] = (this.early = []);
+    const { texts } = (this.early = { texts: [] as string[], length: 0 });
     const caller = await this.context.callers.add(token);
     if (!caller) return this.link.close(CLOSE_CODE.unauthenticated, 'Sign in again');
     if (!this.link.isOpen) return;
@@ -89,7 +92,7 @@ export class Connection {
     this.roster.add(this.feed);
     await this.feed.catchUp();
     this.early = undefined;
-    for (const json of early) if (this.link.isOpen) this.read(json);
+    for (const text of texts) if (this.link.isOpen) this.read(text);
   }
 
   private async tap({ caller, origin }: Feed, { clientId, coupleId, kind, ageMs }: AppFrameOf<'tap'>): Promise<void> {
