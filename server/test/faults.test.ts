@@ -40,7 +40,7 @@ test('a tap whose transaction fails at its last step is neither accepted nor pas
 
 test.skipIf(onMysql)('while another program locks the database, taps are refused as unavailable', async () => {
   const server = await ownServer();
-  const other = await connectSqlite(server.dataDir);
+  const other = connectSqlite(server.dataDir);
   await expectRefusedUntilMended(server, { breakIt: () => other.exec('BEGIN IMMEDIATE'), mendIt: () => other.close() });
 });
 

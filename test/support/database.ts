@@ -1,13 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 
-export async function connectSqlite(dataDir: string) {
-  const { default: Sqlite } = await import('better-sqlite3');
+import Sqlite from 'better-sqlite3';
+import { createConnection } from 'mariadb';
+
+export function connectSqlite(dataDir: string) {
   return new Sqlite(path.join(dataDir, 'database.sqlite'), { fileMustExist: true });
 }
 
-export async function connectMysql(url: string) {
-  const { createConnection } = await import('mariadb');
+function connectMysql(url: string) {
   return createConnection(`${url.replace(/^mysql:/, 'mariadb:')}?bigIntAsNumber=true&decimalAsNumber=true`);
 }
 
@@ -16,7 +17,7 @@ export async function queryDatabase(env: Record<string, string>, sql: string, ar
     const connection = await connectMysql(env.DATABASE_URL);
     return connection.query(sql, args).finally(() => connection.end());
   }
-  const database = await connectSqlite(env.DATA_DIR!);
+  const database = connectSqlite(env.DATA_DIR!);
   try {
     const statement = database.prepare(sql);
     return statement.reader ? statement.all(args) : [statement.run(args)];
