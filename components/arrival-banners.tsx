@@ -93,7 +93,7 @@ const useStyles = themedStyles((colors) => ({
     gap: SPACE.sm,
     pointerEvents: 'box-none',
   },
-  slot: { width: '100%', maxWidth: SIZE.panel },
+  slot: { width: '100%', maxWidth: SIZE.page },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -112,7 +112,6 @@ export type UpdateMe = z.infer<typeof updateMeSchema>;
 export type StatusInput = z.infer<typeof statusInputSchema>;
 export type SaveStatus = z.infer<typeof saveStatusSchema>;
 export type SendMessage = z.infer<typeof sendMessageSchema>;
-export type MemoryInput = z.infer<typeof memoryInputSchema>;
 export type AddMemory = z.infer<typeof addMemorySchema>;
 export type EditMemory = z.infer<typeof editMemorySchema>;
 export type TimelineQuery = z.infer<typeof timelineQuerySchema>;
