@@ -8,10 +8,10 @@ import type { Feed } from './feed';
  */
 export async function auditFeeds({ services, sessionStates }: SocketContext, feeds: Feed[]): Promise<void> {
   await Promise.all(feeds.map(async (feed) => feed.check(await sessionStates.add(feed.caller.sessionId))));
-  const waiting = feeds.filter(({ undeliveredTapId }) => undeliveredTapId);
-  const taps = await loadTaps(
-    services,
-    waiting.flatMap(({ undeliveredTapId }) => undeliveredTapId ?? []),
-  );
-  for (const feed of waiting) for (const tap of taps) feed.reportDelivery(tap);
+  const awaitedIds = feeds.flatMap(({ undeliveredTapId }) => undeliveredTapId ?? []);
+  const taps = new Map((await loadTaps(services, awaitedIds)).map((tap) => [tap.id, tap]));
+  for (const feed of feeds) {
+    const tap = feed.undeliveredTapId && taps.get(feed.undeliveredTapId);
+    if (tap) feed.reportDelivery(tap);
+  }
 }

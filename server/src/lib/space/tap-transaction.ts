@@ -126,7 +126,7 @@ async function storeReceipts(sql: Sql, jobs: ReceiptJob[], now: number): Promise
   return delivered;
 }
 
-/** A whole group of taps and receipts, with their limits and streaks, in a fixed number of statements. */
+/** A whole group of taps and receipts, in a few shared statements and one more for each streak to recount. */
 export async function storeGroup(sql: Sql, jobs: Job[], now: number): Promise<GroupResult> {
   const taps = jobs.filter((job) => job.type === 'tap');
   const receipts = jobs.filter((job) => job.type === 'tap.received');
