@@ -10,7 +10,7 @@ import { Provider } from 'react-redux';
 
 import { ToastProvider } from '@/components/ui/toast';
 import { PALETTES } from '@/constants/theme';
-import { SchemeContext } from '@/hooks/use-theme';
+import { SchemeContext } from '@/hooks/ui/use-theme';
 import type { AppStore } from '@/store';
 
 import { RootStack } from './root-stack';

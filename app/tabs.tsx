@@ -5,13 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
 import { SIZE, TYPE } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
-import { HomeScreen } from './home-screen';
+import { HomeScreen } from './space/home-screen';
 import type { TabParams } from './routes';
-import { SettingsScreen } from './settings-screen';
-import { StatsScreen } from './stats-screen';
-import { TimelineScreen } from './timeline-screen';
+import { SettingsScreen } from './settings/settings-screen';
+import { StatsScreen } from './space/stats-screen';
+import { TimelineScreen } from './space/timeline-screen';
 
 const Tab = createBottomTabNavigator<TabParams>();
 

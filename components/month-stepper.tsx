@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { addMonths, type Month } from '@/contract/days';
-import { formatDay } from '@/hooks/use-days';
+import { formatDay } from '@/hooks/time/use-days';
 
 import { IconButton } from './ui/button';
 import { Text } from './ui/text';

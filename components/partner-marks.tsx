@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Text } from './ui/text';
 

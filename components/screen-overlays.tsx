@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ArrivalBanners } from './arrival-banners';
+import { ArrivalBanners } from './arrivals/arrival-banners';
 import { ToastOutlet } from './ui/toast';
 
 /** Banners and toasts ride on whichever screen has the focus, because a native modal covers the root view. */

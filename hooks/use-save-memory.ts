@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 
 import type { Memory } from '@/contract/records';
-import type { PhotoOrigin } from '@/services/photos';
-import { toProblem } from '@/services/problem';
+import type { PhotoOrigin } from '@/services/photos/photos';
+import { toProblem } from '@/services/api/problem';
 import { useAddMemoryMutation, useEditMemoryMutation, useUploadPhotoMutation } from '@/store/memory-api';
 
-import { useCoupleId } from './use-couple-id';
+import { useCoupleId } from './space/use-couple-id';
 
 type MemoryDraft = Pick<Memory, 'title' | 'date'> & { note?: string | null; photo: PhotoOrigin | null };
 

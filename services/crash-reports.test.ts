@@ -3,7 +3,7 @@ import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { accountApi } from '@/store/account-api';
+import { accountApi } from '@/store/account/account-api';
 import { until } from '@/test/native/app';
 import { cleanUp } from '@/test/native/clean-up';
 import { anaOnHerPhone } from '@/test/native/world';

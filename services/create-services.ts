@@ -1,13 +1,13 @@
 import type { Me } from '@/contract/records';
 
-import { Http, type HttpSession } from './http';
-import { Clock } from './link/clock';
-import { Link, type LinkEvents } from './link/link';
-import { LocalPushService } from './push-service';
+import { Http, type HttpSession } from './api/http';
+import { Clock } from './sync/clock';
+import { Link, type LinkEvents } from './sync/sync';
+import { LocalPushService } from './alerts/push-service';
 import { DeviceStorage } from './storage/device-storage';
 import { openDatabase } from './storage/open-database';
-import type { TabGroup } from './tab-group';
-import { joinTabs } from './tabs';
+import type { TabGroup } from './device/app-copies';
+import { joinTabs } from './device/join-copies';
 
 export type Services = {
   clock: Clock;

@@ -1,8 +1,8 @@
 import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/services/create-services';
-import type { HttpRequest } from '@/services/http';
-import { type Problem, toProblem } from '@/services/problem';
+import type { HttpRequest } from '@/services/api/http';
+import { type Problem, toProblem } from '@/services/api/problem';
 
 export const TAGS = ['Timeline', 'Stats', 'SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
 export type Tag = (typeof TAGS)[number];

@@ -9,15 +9,15 @@ import {
 import { reportError } from '@/services/crash-reports';
 import { type Services, createServices } from '@/services/create-services';
 
-import { expireSession } from './account';
+import { expireSession } from './account/account';
 import { api } from './api';
-import { arrivalsSlice } from './arrivals';
-import { connectionSlice, offlineChanged, socketChanged } from './connection';
-import { applyFrame } from './frames';
-import { notificationsSlice } from './notifications';
+import { arrivalsSlice } from './alerts/arrivals';
+import { connectionSlice, offlineChanged, socketChanged } from './space/connection';
+import { applyFrame } from './space/frames';
+import { notificationsSlice } from './alerts/notifications';
 import { refetchMiddleware } from './refetch';
-import { selectMe, selectOwner, sessionSlice } from './session';
-import { queueChanged, tapsSlice } from './taps';
+import { selectMe, selectOwner, sessionSlice } from './account/session';
+import { queueChanged, tapsSlice } from './space/taps';
 
 const reducer = combineSlices(api, arrivalsSlice, connectionSlice, notificationsSlice, sessionSlice, tapsSlice);
 

@@ -1,6 +1,6 @@
 import type { Memory } from '@/contract/records';
 import type { AddMemory, EditMemory } from '@/contract/requests';
-import { photoForm } from '@/services/photos-file';
+import { photoForm } from '@/services/photos/photos-file';
 
 import { api, attempt, servicesOf } from './api';
 import { removeRecord } from './remove-record';

@@ -1,6 +1,6 @@
 import { reportError } from '@/services/crash-reports';
 
-import { selectOwner } from './session';
+import { selectOwner } from './account/session';
 import type { AppThunk } from './thunk';
 
 export function readCached<Value>(key: string): AppThunk<Promise<Value | undefined>> {

@@ -1,5 +1,5 @@
-import type { Http } from '@/services/http';
-import { toProblem } from '@/services/problem';
+import type { Http } from '@/services/api/http';
+import { toProblem } from '@/services/api/problem';
 
 /** A record that is already gone counts as removed: that is what a retry finds after a lost reply. */
 export async function removeRecord(http: Http, url: string): Promise<void> {

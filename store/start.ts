@@ -1,22 +1,22 @@
 import * as z from 'zod';
 
 import type { ServerConfig } from '@/contract/replies';
-import { ALERT_REACH } from '@/services/background';
+import { ALERT_REACH } from '@/services/alerts/background';
 import { reportError, setCrashReports } from '@/services/crash-reports';
 import type { Services } from '@/services/create-services';
-import { callServer } from '@/services/http';
-import { clearNotifications } from '@/services/notifier';
-import { isInFront, onFrontChange, onNetworkChange } from '@/services/presence';
+import { callServer } from '@/services/api/http';
+import { clearNotifications } from '@/services/alerts/notifier';
+import { isInFront, onFrontChange, onNetworkChange } from '@/services/device/presence';
 import { ownerOf } from '@/services/storage/device-storage';
 
 import type { AppStore, RootState } from '.';
-import { restoreSession } from './account';
-import { arrived } from './arrivals';
-import { selectOnline } from './connection';
-import { checkDeadlines, watchDeadlines } from './deadlines';
-import { readNotificationPermission, selectNotificationPermission } from './notifications';
-import { selectAccount, selectOwner, selectPhase, selectServerUrl, selectToken, selectUser } from './session';
-import { selectQueuedCount } from './taps';
+import { restoreSession } from './account/account';
+import { arrived } from './alerts/arrivals';
+import { selectOnline } from './space/connection';
+import { checkDeadlines, watchDeadlines } from './space/deadlines';
+import { readNotificationPermission, selectNotificationPermission } from './alerts/notifications';
+import { selectAccount, selectOwner, selectPhase, selectServerUrl, selectToken, selectUser } from './account/session';
+import { selectQueuedCount } from './space/taps';
 import { type Stop, watch } from './watch';
 
 function selectAlertsWanted(state: RootState): boolean {

@@ -9,10 +9,10 @@ import { Intro } from '@/components/ui/panel';
 import { CODE_INPUT_STYLE, FormField } from '@/components/ui/text-field';
 import { MIN_PASSWORD_LENGTH } from '@/contract/limits';
 import { newPasswordSchema, signInCodeSchema } from '@/contract/text';
-import { useAttempt } from '@/hooks/use-problem';
-import { useSubmit } from '@/hooks/use-submit';
-import { useToast } from '@/hooks/use-toast';
-import { useRequestCodeMutation, useServerConfigQuery, useVerifyCodeMutation } from '@/store/account-api';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { useSubmit } from '@/hooks/forms/use-submit';
+import { useToast } from '@/hooks/ui/use-toast';
+import { useRequestCodeMutation, useServerConfigQuery, useVerifyCodeMutation } from '@/store/account/account-api';
 
 import { PasswordField } from './password-field';
 

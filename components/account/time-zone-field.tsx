@@ -12,8 +12,8 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
-import { listZones, searchZones } from '@/services/time-zones';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { listZones, searchZones } from '@/services/device/time-zones';
 
 type PickerProps = { value: string; onClose: (zone: string) => void };
 

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 
-import { formatDay } from '@/hooks/use-days';
+import { formatDay } from '@/hooks/time/use-days';
 
 import { Button } from '../ui/button';
 import { systemPickerProps, type DatePickerProps } from './date-picker-props';

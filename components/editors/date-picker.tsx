@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SIZE } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 import { systemPickerProps, type DatePickerProps } from './date-picker-props';
 

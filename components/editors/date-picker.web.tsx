@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
-import { useColors, useScheme } from '@/hooks/use-theme';
+import { useColors, useScheme } from '@/hooks/ui/use-theme';
 
 import type { DatePickerProps } from './date-picker-props';
 

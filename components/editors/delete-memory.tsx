@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAttempt } from '@/hooks/use-problem';
-import { useToast } from '@/hooks/use-toast';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { useToast } from '@/hooks/ui/use-toast';
 import { useDeleteMemoryMutation } from '@/store/memory-api';
 
 import { Button } from '../ui/button';

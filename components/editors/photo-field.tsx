@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { reportError } from '@/services/crash-reports';
-import { isPhotoAccessDenied, pickPhoto, type PhotoOrigin } from '@/services/photos';
+import { isPhotoAccessDenied, pickPhoto, type PhotoOrigin } from '@/services/photos/photos';
 
-import { Photo } from '../photo';
+import { Photo } from '../timeline/photo';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/error-text';
 import { Text } from '../ui/text';

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { FREE_SAVED_STATUSES } from '@/contract/limits';
 import type { SavedStatus } from '@/contract/records';
-import { useIsPremium } from '@/hooks/use-premium';
-import { useAttempt } from '@/hooks/use-problem';
-import { useRemoveSavedStatusMutation, useSavedStatusesQuery } from '@/store/status-api';
+import { useIsPremium } from '@/hooks/account/use-premium';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { useRemoveSavedStatusMutation, useSavedStatusesQuery } from '@/store/space/status-api';
 
 import { IconButton } from '../ui/button';
 import { RowGroup } from '../ui/row';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Path, Svg } from 'react-native-svg';
 
 import { FLAME } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 const BODY =
   'M19 1c1 7 5 10.5 9 15.5 3.2 4 6 8.3 6 14C34 40 27 47 18 47S2 40.5 2 31.5C2 25.5 4.8 21 8.5 17.5c.3 3 1.2 5 3 6C11 14.5 13 6 19 1Z';

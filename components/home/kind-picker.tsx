@@ -12,7 +12,7 @@ import { TAP_KIND_LOOK } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
 
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 type Props = { onChoose: (kind: TapKind) => void; onDismiss: () => void };
 

@@ -10,12 +10,12 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SIZE, SPACE, tint } from '@/constants/theme';
 import { DAY_MS, daySpanAt } from '@/contract/days';
-import { formatInstant, isKnownZone } from '@/hooks/use-dates';
-import { HOUR_MS, MINUTE_MS, useNow } from '@/hooks/use-now';
-import { usePartnerName } from '@/hooks/use-partner-name';
-import { useColors } from '@/hooks/use-theme';
+import { formatInstant, isKnownZone } from '@/hooks/time/use-dates';
+import { HOUR_MS, MINUTE_MS, useNow } from '@/hooks/time/use-now';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useColors } from '@/hooks/ui/use-theme';
 import { useAppSelector } from '@/store/hooks';
-import { selectPartner } from '@/store/session';
+import { selectPartner } from '@/store/account/session';
 
 const SKIES = {
   morning: { icon: 'partly-sunny', tone: 'amber' },

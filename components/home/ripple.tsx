@@ -4,7 +4,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withDelay, withTimi
 
 import { HEART, RADIUS } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
-import { selectLastTapArrivalId } from '@/store/arrivals';
+import { selectLastTapArrivalId } from '@/store/alerts/arrivals';
 
 /** A ring that leaves the button when a tap arrives. With reduced motion, Reanimated skips to its invisible end. */
 export function Ripple({ delayMs }: { delayMs: number }): ReactElement {

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 type Props = { icon: IconName; emoji?: string; caption: string; label?: string; onPress: () => void };
 

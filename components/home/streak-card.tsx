@@ -7,10 +7,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACE, type Tone } from '@/constants/theme';
 import type { Streak } from '@/contract/records';
-import { useDates } from '@/hooks/use-dates';
-import { usePartnerName } from '@/hooks/use-partner-name';
+import { useDates } from '@/hooks/time/use-dates';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { useAppSelector } from '@/store/hooks';
-import { selectStreak } from '@/store/session';
+import { selectStreak } from '@/store/account/session';
 
 import { Flame } from './flame';
 

@@ -14,7 +14,7 @@ import { HeartDisc } from '@/components/heart-disc';
 import { HEART_PATH } from '@/constants/mark';
 import { HEART, RADIUS } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
-import { usePartnerName } from '@/hooks/use-partner-name';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
 
 import { Ripple } from './ripple';
 

@@ -8,10 +8,10 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
 import type { TapKind } from '@/contract/records';
-import { pulse } from '@/services/feedback';
+import { pulse } from '@/services/alerts/feedback';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
-import { selectRestUntil, sendTap } from '@/store/taps';
+import { selectUser } from '@/store/account/session';
+import { selectRestUntil, sendTap } from '@/store/space/taps';
 
 import { KindPicker } from './kind-picker';
 import { Shortcut } from './shortcut';

@@ -6,10 +6,10 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { TAP_LIMIT } from '@/contract/limits';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { SECOND_MS, useDeviceNow } from '@/hooks/use-now';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { SECOND_MS, useDeviceNow } from '@/hooks/time/use-now';
 import { useAppSelector } from '@/store/hooks';
-import { selectLastTap, selectQueuedCount } from '@/store/taps';
+import { selectLastTap, selectQueuedCount } from '@/store/space/taps';
 
 const LOOKS = {
   queued: { icon: 'time-outline', tone: 'quiet' },

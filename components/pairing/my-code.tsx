@@ -9,13 +9,13 @@ import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE, faintTint } from '@/constants/theme';
 import { invitationLink } from '@/contract/invitation';
 import type { PairingCodeReply } from '@/contract/replies';
-import { SECOND_MS, useNow } from '@/hooks/use-now';
-import { useAttempt } from '@/hooks/use-problem';
-import { themedStyles } from '@/hooks/use-theme';
-import { useToast } from '@/hooks/use-toast';
-import { usePairingCodeQuery, useRegenerateCodeMutation, useServerConfigQuery } from '@/store/account-api';
+import { SECOND_MS, useNow } from '@/hooks/time/use-now';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { useToast } from '@/hooks/ui/use-toast';
+import { usePairingCodeQuery, useRegenerateCodeMutation, useServerConfigQuery } from '@/store/account/account-api';
 import { useAppSelector } from '@/store/hooks';
-import { selectServerUrl } from '@/store/session';
+import { selectServerUrl } from '@/store/account/session';
 
 import { ShareButton } from './share-button';
 

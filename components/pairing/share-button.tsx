@@ -4,7 +4,7 @@ import type { Svg } from 'react-native-svg';
 
 import { Button } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/dialog';
-import { shareInvitationPicture } from '@/services/invitation-share';
+import { shareInvitationPicture } from '@/services/invitations/invitation-share';
 
 import { InvitationPicture } from './invitation-picture';
 import type { ShareButtonProps } from './share-button-props';

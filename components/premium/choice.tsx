@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RADIUS } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from '../ui/icon';
 import { Row } from '../ui/row';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import type { PlanId } from '@/contract/replies';
-import { useProblemText } from '@/hooks/use-problem';
-import { useToast } from '@/hooks/use-toast';
-import { usePlansQuery, usePurchaseMutation } from '@/store/billing-api';
+import { useProblemText } from '@/hooks/forms/use-problem';
+import { useToast } from '@/hooks/ui/use-toast';
+import { usePlansQuery, usePurchaseMutation } from '@/store/account/billing-api';
 
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';

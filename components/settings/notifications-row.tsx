@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/row';
 import { Toggle } from '@/components/ui/toggle';
-import { useAttempt } from '@/hooks/use-problem';
-import { ALERT_REACH } from '@/services/background';
-import { useUpdateMeMutation } from '@/store/account-api';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { ALERT_REACH } from '@/services/alerts/background';
+import { useUpdateMeMutation } from '@/store/account/account-api';
 
 export function NotificationsRow({ on }: { on: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
-import { signOut } from '@/store/account';
+import { signOut } from '@/store/account/account';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectQueuedCount } from '@/store/taps';
+import { selectQueuedCount } from '@/store/space/taps';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();

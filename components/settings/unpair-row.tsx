@@ -8,9 +8,9 @@ import { Row } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { PAST_SPACE_DAYS } from '@/contract/limits';
-import { usePartnerName } from '@/hooks/use-partner-name';
-import { useAttempt } from '@/hooks/use-problem';
-import { useUnpairMutation } from '@/store/account-api';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useAttempt } from '@/hooks/forms/use-problem';
+import { useUnpairMutation } from '@/store/account/account-api';
 
 const CONSEQUENCES = [
   { name: 'closes', icon: 'close-circle-outline' },

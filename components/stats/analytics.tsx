@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Month } from '@/contract/days';
-import { useAdvancedStatsQuery } from '@/store/stats-api';
+import { useAdvancedStatsQuery } from '@/store/space/stats-api';
 
 import { MonthStepper } from '../month-stepper';
 import { Card } from '../ui/card';

@@ -6,9 +6,9 @@ import type { IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
 import { dayOf, daysBetween } from '@/contract/days';
 import type { Stats } from '@/contract/replies';
-import { formatDay, useTimeZone, useToday } from '@/hooks/use-days';
+import { formatDay, useTimeZone, useToday } from '@/hooks/time/use-days';
 import { useAppSelector } from '@/store/hooks';
-import { selectStreak } from '@/store/session';
+import { selectStreak } from '@/store/account/session';
 
 import { Card } from '../ui/card';
 import { Icon, IconTile } from '../ui/icon';

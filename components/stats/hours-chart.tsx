@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdvancedStats } from '@/contract/replies';
-import { formatInstant } from '@/hooks/use-dates';
-import { formatDay } from '@/hooks/use-days';
-import { HOUR_MS } from '@/hooks/use-now';
+import { formatInstant } from '@/hooks/time/use-dates';
+import { formatDay } from '@/hooks/time/use-days';
+import { HOUR_MS } from '@/hooks/time/use-now';
 
 import { Text } from '../ui/text';
 import { BarChart } from './bar-chart';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdvancedStats } from '@/contract/replies';
-import { formatDay } from '@/hooks/use-days';
-import { usePartnerName } from '@/hooks/use-partner-name';
+import { formatDay } from '@/hooks/time/use-days';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
 
 import { Fact } from './fact';
 

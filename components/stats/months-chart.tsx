@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Month } from '@/contract/days';
 import type { AdvancedStats } from '@/contract/replies';
-import { formatDay } from '@/hooks/use-days';
-import { usePartnerName } from '@/hooks/use-partner-name';
+import { formatDay } from '@/hooks/time/use-days';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
 
 import { Legend } from '../partner-marks';
 import { BarChart } from './bar-chart';

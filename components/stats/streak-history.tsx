@@ -5,8 +5,8 @@ import Svg, { Rect } from 'react-native-svg';
 
 import { SPACE, tint } from '@/constants/theme';
 import type { AdvancedStats } from '@/contract/replies';
-import { formatDay } from '@/hooks/use-days';
-import { useColors } from '@/hooks/use-theme';
+import { formatDay } from '@/hooks/time/use-days';
+import { useColors } from '@/hooks/ui/use-theme';
 
 import { Button } from '../ui/button';
 import { Text } from '../ui/text';

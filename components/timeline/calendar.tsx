@@ -5,10 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SIZE, SPACE, tint } from '@/constants/theme';
 import { monthOf, type Day } from '@/contract/days';
 import type { TimelineEvent } from '@/contract/records';
-import { useDayMarks, type DayMark } from '@/hooks/use-day-marks';
-import { formatDay } from '@/hooks/use-days';
-import { themedStyles } from '@/hooks/use-theme';
-import type { TimelineScope } from '@/hooks/use-timeline';
+import { useDayMarks, type DayMark } from '@/hooks/space/use-day-marks';
+import { formatDay } from '@/hooks/time/use-days';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import type { TimelineScope } from '@/hooks/space/use-timeline';
 
 import { MonthStepper } from '../month-stepper';
 import { Legend, Mark, MARK_SIZE } from '../partner-marks';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { addDays, type Day } from '@/contract/days';
-import { formatDay } from '@/hooks/use-days';
+import { formatDay } from '@/hooks/time/use-days';
 
 import { Text } from '../ui/text';
 

@@ -7,7 +7,7 @@ import { TAP_KIND_LOOK, type IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
 import { dayOf } from '@/contract/days';
 import type { Memory, TimelineEvent } from '@/contract/records';
-import { formatInstant } from '@/hooks/use-dates';
+import { formatInstant } from '@/hooks/time/use-dates';
 
 import { IconButton } from '../ui/button';
 import { Card } from '../ui/card';

@@ -4,9 +4,9 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
-import { Photo } from '../photo';
+import { Photo } from './photo';
 import { IconButton } from '../ui/button';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';

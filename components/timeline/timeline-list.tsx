@@ -6,12 +6,12 @@ import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { dayOf, type Day } from '@/contract/days';
 import type { EventType, Memory, TimelineEvent } from '@/contract/records';
-import { formatDay, useTimeZone, useToday } from '@/hooks/use-days';
-import { useIsShort } from '@/hooks/use-is-short';
-import { useTimeline } from '@/hooks/use-timeline';
-import { selectOffline } from '@/store/connection';
+import { formatDay, useTimeZone, useToday } from '@/hooks/time/use-days';
+import { useIsShort } from '@/hooks/ui/use-is-short';
+import { useTimeline } from '@/hooks/space/use-timeline';
+import { selectOffline } from '@/store/space/connection';
 import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
+import { selectUser } from '@/store/account/session';
 
 import { Notice } from '../ui/notice';
 import { EmptyState, ErrorState, LoadingState } from '../ui/states';

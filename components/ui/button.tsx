@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, faintTint, tint, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { Text } from './text';

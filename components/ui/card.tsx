@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 export function Card({ style, ...props }: ViewProps): ReactElement {
   return <View {...props} style={[useStyles().card, style]} />;

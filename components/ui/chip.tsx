@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Icon } from './icon';
 import { Text } from './text';

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
-import { useIsShort } from '@/hooks/use-is-short';
-import { themedStyles } from '@/hooks/use-theme';
+import { useIsShort } from '@/hooks/ui/use-is-short';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Button } from './button';
 import { Intro } from './panel';

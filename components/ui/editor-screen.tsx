@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnloadGuard } from '@/hooks/use-unload-guard';
+import { useUnloadGuard } from '@/hooks/forms/use-unload-guard';
 
 import { Dialog } from './dialog';
 import { Screen, type ScreenFrameProps } from './screen';

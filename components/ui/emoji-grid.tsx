@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, tint } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Text } from './text';
 import { Touchable } from './touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useAnnouncement } from '@/hooks/use-announcement';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 
 import { Text } from './text';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, tint, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 type IconProps = { name: IconName; size?: number; tone?: Tone | 'onFill'; color?: string };
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
-import { useIsShort } from '@/hooks/use-is-short';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 
 import { Card } from './card';
 import { IconDisc } from './icon';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Card } from './card';
 import { Icon, IconTile } from './icon';

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
-import { useProblemText } from '@/hooks/use-problem';
-import { useColors } from '@/hooks/use-theme';
+import { useProblemText } from '@/hooks/forms/use-problem';
+import { useColors } from '@/hooks/ui/use-theme';
 
 import { Button } from './button';
 import { IconDisc } from './icon';

@@ -5,7 +5,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { countCharacters } from '@/contract/text';
-import { themedStyles, useColors } from '@/hooks/use-theme';
+import { themedStyles, useColors } from '@/hooks/ui/use-theme';
 
 import { ErrorText } from './error-text';
 import { Text } from './text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { TYPE, type Tone } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 type Props = TextProps & { variant?: keyof typeof TYPE; tone?: Tone | 'onFill'; centered?: boolean };
 

@@ -5,9 +5,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { themedStyles } from '@/hooks/use-theme';
-import { ShowToastContext, useToast, type Toast } from '@/hooks/use-toast';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { ShowToastContext, useToast, type Toast } from '@/hooks/ui/use-toast';
 
 import { Text } from './text';
 import { Touchable } from './touchable';

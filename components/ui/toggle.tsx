@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 
 import { HEART, SPACE } from '@/constants/theme';
-import { useColors } from '@/hooks/use-theme';
+import { useColors } from '@/hooks/ui/use-theme';
 
 /** react-native-web colours the thumb teal when on, unless told otherwise. */
 const WEB_THUMB = { activeThumbColor: HEART.glyph };

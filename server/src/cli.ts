@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { SetupError } from './lib/refusal';
-import { readSettings, type Settings } from './lib/settings';
+import { readSettings, type Settings } from './lib/hosting/settings';
 import { VERSION } from './lib/version';
 
 const HELP = `Couples Private Connection ${VERSION}: a private space for two.
@@ -50,7 +50,7 @@ async function serve(settings: Settings): Promise<void> {
 }
 
 async function backUpInto(target: string): Promise<void> {
-  const { backUp } = await import('./lib/backup');
+  const { backUp } = await import('./lib/hosting/backup');
   await backUp(loadSettings(), path.resolve(target));
   console.log(`Backed up to ${path.resolve(target)}. To restore, start the server with DATA_DIR set to a copy of it.`);
   console.log('The backup is useless without the key (KEY_FILE or SECRET_KEY), which is not in it. Keep that apart.');

@@ -1,7 +1,7 @@
 import express, { type Express } from 'express';
 
 import { Refusal } from './lib/refusal';
-import type { Services } from './lib/services';
+import type { Services } from './lib/resources';
 import { sendRefusal } from './middleware/refusals';
 import { securityHeaders } from './middleware/security-headers';
 import { webApp } from './middleware/web-app';

@@ -8,9 +8,9 @@ import path from 'node:path';
 import { createHttpApp } from './http-app';
 import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
-import type { Settings } from './lib/settings';
+import type { Settings } from './lib/hosting/settings';
 import { TapCommitter } from './lib/taps/committer';
-import { openServices } from './open-services';
+import { openServices } from './open-resources';
 import { SocketServer } from './socket/socket-server';
 
 export type RunningServer = { url: string; stop: () => Promise<void> };

@@ -1,7 +1,7 @@
 import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
 
 import { Database } from './lib/database/database';
-import type { Settings } from './lib/settings';
+import type { Settings } from './lib/hosting/settings';
 import { commitGroup, type Group } from './lib/taps/group';
 
 const port = parentPort as MessagePort;

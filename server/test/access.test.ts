@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { appFrameSchema } from '../../contract/frames';
 import { createHttpApp } from '../src/http-app';
-import { readSettings } from '../src/lib/settings';
+import { readSettings } from '../src/lib/hosting/settings';
 import {
   Person,
   TestSocket,

@@ -1,11 +1,11 @@
-import { toProblem } from '@/services/problem';
-import { accountApi } from '@/store/account-api';
-import { refreshMe, signOut } from '@/store/account';
-import { selectOnline } from '@/store/connection';
-import { deleteAccount } from '@/store/delete-account';
+import { toProblem } from '@/services/api/problem';
+import { accountApi } from '@/store/account/account-api';
+import { refreshMe, signOut } from '@/store/account/account';
+import { selectOnline } from '@/store/space/connection';
+import { deleteAccount } from '@/store/account/delete-account';
 import { readCached, writeCached } from '@/store/offline-cache';
-import { selectCouple, selectPartner, selectPhase, selectSessionExpired, selectUser } from '@/store/session';
-import { selectLastTap, selectQueuedCount } from '@/store/taps';
+import { selectCouple, selectPartner, selectPhase, selectSessionExpired, selectUser } from '@/store/account/session';
+import { selectLastTap, selectQueuedCount } from '@/store/space/taps';
 
 import { launchApp, until } from './app';
 import { phone } from './phone';

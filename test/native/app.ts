@@ -1,9 +1,9 @@
 import { type AppStore, createStore } from '@/store';
-import { accountApi } from '@/store/account-api';
-import { openSession } from '@/store/account';
+import { accountApi } from '@/store/account/account-api';
+import { openSession } from '@/store/account/account';
 import { api } from '@/store/api';
-import { selectOnline } from '@/store/connection';
-import { selectPhase } from '@/store/session';
+import { selectOnline } from '@/store/space/connection';
+import { selectPhase } from '@/store/account/session';
 import { startApp } from '@/store/start';
 
 import { cleanUp } from './clean-up';

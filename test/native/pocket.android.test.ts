@@ -1,9 +1,9 @@
 import { PACKS } from '@/contract/packs';
-import { accountApi } from '@/store/account-api';
-import { selectArrivals } from '@/store/arrivals';
-import { selectOnline } from '@/store/connection';
-import { askForNotifications, selectNotificationPermission } from '@/store/notifications';
-import { selectUser } from '@/store/session';
+import { accountApi } from '@/store/account/account-api';
+import { selectArrivals } from '@/store/alerts/arrivals';
+import { selectOnline } from '@/store/space/connection';
+import { askForNotifications, selectNotificationPermission } from '@/store/alerts/notifications';
+import { selectUser } from '@/store/account/session';
 
 import { launchApp, until } from './app';
 import { phone } from './phone';

@@ -1,5 +1,5 @@
-import { selectArrivals } from '@/store/arrivals';
-import { selectOffline, selectOnline } from '@/store/connection';
+import { selectArrivals } from '@/store/alerts/arrivals';
+import { selectOffline, selectOnline } from '@/store/space/connection';
 
 import { until } from './app';
 import { phone } from './phone';

@@ -2,10 +2,10 @@ import { Platform } from 'react-native';
 
 import { PACKS } from '@/contract/packs';
 import { api } from '@/store/api';
-import { selectArrivals } from '@/store/arrivals';
-import { selectOnline } from '@/store/connection';
-import { selectPartner, selectStreak } from '@/store/session';
-import { selectLastTap } from '@/store/taps';
+import { selectArrivals } from '@/store/alerts/arrivals';
+import { selectOnline } from '@/store/space/connection';
+import { selectPartner, selectStreak } from '@/store/account/session';
+import { selectLastTap } from '@/store/space/taps';
 
 import { launchApp, until } from './app';
 import { phone } from './phone';

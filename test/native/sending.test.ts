@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/contract/days';
 import { TAP_KINDS } from '@/contract/records';
-import { selectOffline, selectOnline } from '@/store/connection';
-import { selectPartner, selectPhase, selectStreak, selectUser } from '@/store/session';
-import { selectLastTap, selectQueuedCount, selectRestUntil } from '@/store/taps';
+import { selectOffline, selectOnline } from '@/store/space/connection';
+import { selectPartner, selectPhase, selectStreak, selectUser } from '@/store/account/session';
+import { selectLastTap, selectQueuedCount, selectRestUntil } from '@/store/space/taps';
 
 import { launchApp, until } from './app';
 import { phone } from './phone';

@@ -1,8 +1,8 @@
 import type { TapKind } from '@/contract/records';
 import type { RootState } from '@/store';
-import { accountApi } from '@/store/account-api';
-import { selectOnline } from '@/store/connection';
-import { selectLastTap, sendTap } from '@/store/taps';
+import { accountApi } from '@/store/account/account-api';
+import { selectOnline } from '@/store/space/connection';
+import { selectLastTap, sendTap } from '@/store/space/taps';
 
 import { type App, launchSignedIn, until } from './app';
 import { cleanUp } from './clean-up';

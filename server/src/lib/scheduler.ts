@@ -3,7 +3,7 @@ import { expireSignInCodes } from './accounts/sign-in-codes';
 import { log } from './log';
 import { forgetOldPairingCodes } from './pairing/codes';
 import { removeDueFiles } from './photos/photo-files';
-import type { Services } from './services';
+import type { Services } from './resources';
 import { destroyExpiredSpaces, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
 
 const INTERVAL_MS = 5000;

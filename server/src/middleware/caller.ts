@@ -3,7 +3,7 @@ import ipaddr from 'ipaddr.js';
 
 import { identify, type Caller } from '../lib/accounts/sessions';
 import { signedOut } from '../lib/refusal';
-import type { Services } from '../lib/services';
+import type { Services } from '../lib/resources';
 
 export async function requireCaller(services: Services, request: Request): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1];

@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-import type { Settings } from '../lib/settings';
+import type { Settings } from '../lib/hosting/settings';
 
 export function securityHeaders({ sentryDsn }: Settings): RequestHandler[] {
   const self = "'self'";

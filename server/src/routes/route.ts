@@ -1,7 +1,7 @@
 import type { Request, Response } from 'express';
 
 import type { Caller } from '../lib/accounts/sessions';
-import type { Services } from '../lib/services';
+import type { Services } from '../lib/resources';
 import { requireCaller } from '../middleware/caller';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';

@@ -11,9 +11,9 @@ import {
 
 import { addPhoto, readPhoto } from '../lib/photos/photos';
 import { readSpace } from '../lib/space/access';
-import { readAdvancedStats, readStats } from '../lib/stats';
+import { readAdvancedStats, readStats } from '../lib/stats/stats';
 import { readCalendar } from '../lib/timeline/calendar';
-import { addMemory, deleteMemory, editMemory } from '../lib/timeline/memories';
+import { addMemory, deleteMemory, editMemory } from '../lib/memories/memories';
 import { readTimeline } from '../lib/timeline/page';
 import { sendMessage, setStatus } from '../lib/timeline/posts';
 import { receivePhoto } from '../middleware/photo-upload';

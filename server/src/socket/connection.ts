@@ -9,7 +9,7 @@ import { RETRY_UNAVAILABLE_MS } from '../lib/taps/group';
 import { randomId } from '../lib/values';
 import type { SocketContext } from './context';
 import { Feed } from './feed';
-import type { Link } from './link';
+import type { Link } from './guarded-socket';
 import type { Roster } from './roster';
 
 const BEATS_TO_SAY_HELLO = 2;

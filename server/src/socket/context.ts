@@ -1,6 +1,6 @@
 import { identify, type Caller } from '../lib/accounts/sessions';
 import { Batcher } from '../lib/batcher';
-import type { Services } from '../lib/services';
+import type { Services } from '../lib/resources';
 import { loadOverviews, loadSessionStates, type Overview, type SessionState } from '../lib/space/overview';
 import type { TapCommitter } from '../lib/taps/committer';
 

@@ -2,13 +2,13 @@ import { CLOSE_CODE } from '@couples/contract/frames';
 import type { Me, Tap } from '@couples/contract/records';
 
 import type { Caller } from '../lib/accounts/sessions';
-import type { Notice } from '../lib/events/notices';
+import type { Notice } from '../lib/broadcasts/broadcasts';
 import { log } from '../lib/log';
 import { loadUnseenTaps, type Overview, type SessionState } from '../lib/space/overview';
 import { toTap, type TapRow } from '../lib/space/tap-rows';
 import { deliveryOf } from '../lib/taps/group';
 import type { SocketContext } from './context';
-import type { Link } from './link';
+import type { Link } from './guarded-socket';
 
 const BACKLOG_PAGE = 200;
 const MAX_HELD_NOTICES = 2000;

@@ -1,4 +1,4 @@
-import type { Notice } from '../lib/events/notices';
+import type { Notice } from '../lib/broadcasts/broadcasts';
 import type { Feed } from './feed';
 
 const MAX_SOCKETS_PER_USER = 10;

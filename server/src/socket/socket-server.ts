@@ -4,12 +4,12 @@ import { CLOSE_CODE, SOCKET_PATH } from '@couples/contract/frames';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import { log } from '../lib/log';
-import type { Services } from '../lib/services';
+import type { Services } from '../lib/resources';
 import type { TapCommitter } from '../lib/taps/committer';
 import { auditFeeds } from './audit';
 import { Connection } from './connection';
 import { createSocketContext, type SocketContext } from './context';
-import { BEAT_MS, Link } from './link';
+import { BEAT_MS, Link } from './guarded-socket';
 import { Roster } from './roster';
 
 const MAX_FRAME_BYTES = 64 * 1024;

@@ -1,5 +1,5 @@
 import { removeDueFiles } from '../photos/photo-files';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { dissolveCouple, leaveEverySpace } from '../space/lifecycle';
 import { lockAccount } from './account';
 import { closeSockets, deleteSessions } from './sessions';

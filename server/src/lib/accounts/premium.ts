@@ -2,7 +2,7 @@ import { PLAN_IDS, type Plan, type PlanId } from '@couples/contract/replies';
 import { addMonths } from 'date-fns/addMonths';
 
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { lockAccount } from './account';
 
 type Entitlement = { premiumUntil: number | null };

@@ -1,7 +1,7 @@
 import { PACKS } from '@couples/contract/packs';
 import type { UpdateMe } from '@couples/contract/requests';
 
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { findPartnerId } from '../space/access';
 import { lockAccount, sealProfile } from './account';
 import { requirePremium } from './premium';

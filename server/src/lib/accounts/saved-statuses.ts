@@ -5,7 +5,7 @@ import type { SaveStatus, StatusInput } from '@couples/contract/requests';
 import type { SavedStatusModel } from '../../generated/sqlite/models';
 import type { SealingKey } from '../crypto/sealing-key';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { orderedId } from '../values';
 import { lockAccount, readAccount } from './account';
 import { requirePremium } from './premium';

@@ -9,7 +9,7 @@ import type { Database, Store } from '../database/database';
 import { marks } from '../database/sql';
 import { log } from '../log';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { randomId, toIso } from '../values';
 import { readAccount, type Account } from './account';
 

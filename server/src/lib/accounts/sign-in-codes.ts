@@ -6,7 +6,7 @@ import type { Keyring } from '../crypto/keyring';
 import type { Store } from '../database/database';
 import { log } from '../log';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 
 export type EmailedCode = { email: string; code: string };
 

@@ -5,7 +5,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { Keyring } from '../crypto/keyring';
 import type { Store } from '../database/database';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { lockAccount, newUser } from './account';
 import { closeSockets, deleteSessions, newSession } from './sessions';
 import { redeemSignInCode } from './sign-in-codes';

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import type { Database } from '../database/database';
 import { SetupError } from '../refusal';
-import type { Settings } from '../settings';
+import type { Settings } from '../hosting/settings';
 import { Keyring } from './keyring';
 
 const MIN_KEY_LENGTH = 32;

@@ -3,7 +3,7 @@ import { inspect } from 'node:util';
 
 import type { SqlDriverAdapter, SqlQuery, SqlQueryable, Transaction } from '@prisma/driver-adapter-utils';
 
-import type { Settings } from '../settings';
+import type { Settings } from '../hosting/settings';
 import type { Engine, Orm } from './engine';
 import { applyMigrations } from './migrations';
 import { Sql } from './sql';

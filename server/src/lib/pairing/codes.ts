@@ -7,7 +7,7 @@ import type { PairingCodeReply } from '@couples/contract/replies';
 
 import { lockAccount, readAccount, type Account } from '../accounts/account';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { toIso } from '../values';
 
 const VALID_MS = DAY_MS;

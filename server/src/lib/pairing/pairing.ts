@@ -2,7 +2,7 @@ import { lockAccount, lockAccounts, requireAccount } from '../accounts/account';
 import type { Keyring } from '../crypto/keyring';
 import type { Store } from '../database/database';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { createCouple, dissolveCouple } from '../space/lifecycle';
 import { requireUnpaired } from './codes';
 

@@ -6,7 +6,7 @@ import type { PhotoSize } from '@couples/contract/requests';
 import type { SealingKey } from '../crypto/sealing-key';
 import type { Sql } from '../database/sql';
 import { log } from '../log';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 
 export type Renditions = Record<PhotoSize, Buffer>;
 

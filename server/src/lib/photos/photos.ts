@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@couples/contract/requests';
 
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { changeSpace, noAccess, readSpaceOfPhoto, type LockedSpace, type Space } from '../space/access';
 import { randomId } from '../values';
 import { cancelFileRemoval, queueFileRemoval, readPhotoFile, writePhotoFiles } from './photo-files';

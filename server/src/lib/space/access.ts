@@ -4,9 +4,9 @@ import type { SealingKey } from '../crypto/sealing-key';
 import type { Store } from '../database/database';
 import type { Orm } from '../database/engine';
 import type { Sql } from '../database/sql';
-import type { Pairing } from '../milestones';
+import type { Pairing } from '../streak/milestones';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import { lockLedger, type Ledger, type PartnerState } from './ledger';
 
 const MODELS = ['membership', 'post', 'memory', 'photo', 'milestone'] as const;

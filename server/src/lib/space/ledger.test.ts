@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { actionsArbitrary, recount } from '../../../test/streak-model';
-import { recordOf } from '../streak';
+import { recordOf } from '../streak/streak';
 import { Ledger, emptyLedger } from './ledger';
 
 test('the streak equals a naive recount after every action, over random histories, zones and late taps', () => {

@@ -2,8 +2,8 @@ import { dayOf, daySpanAt, type Day } from '@couples/contract/days';
 import type { Streak } from '@couples/contract/records';
 
 import { marks, type Sql } from '../database/sql';
-import { streakMilestonesPassed, type DatedMilestone, type Pairing } from '../milestones';
-import { NO_STREAK, recordOf, streakOn, type StreakRecord } from '../streak';
+import { streakMilestonesPassed, type DatedMilestone, type Pairing } from '../streak/milestones';
+import { NO_STREAK, recordOf, streakOn, type StreakRecord } from '../streak/streak';
 
 export type PartnerState = {
   userId: string;

@@ -5,7 +5,7 @@ import type { PhotoWhereInput } from '../../generated/sqlite/models';
 import { lockAccounts, type Account } from '../accounts/account';
 import type { Keyring } from '../crypto/keyring';
 import type { Store } from '../database/database';
-import { milestonesAt } from '../milestones';
+import { milestonesAt } from '../streak/milestones';
 import { queueFileRemoval } from '../photos/photo-files';
 import { randomId } from '../values';
 import { emptyLedger, insertMilestones, lockLedger, type CoupleMilestone } from './ledger';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@couples/contract/days';
 
-import { milestoneNotices } from '../events/notices';
-import type { Services } from '../services';
+import { milestoneNotices } from '../broadcasts/broadcasts';
+import type { Services } from '../resources';
 import { catchUpMilestones, deletePhotos, destroySpace } from './lifecycle';
 
 /** Long enough for someone to finish writing the memory that an upload was for. */

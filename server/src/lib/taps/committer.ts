@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { Services } from '../services';
+import type { Services } from '../resources';
 import type { Job } from '../space/tap-transaction';
 import type { Group, GroupReport, JobResult } from './group';
 

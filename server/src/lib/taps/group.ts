@@ -2,7 +2,7 @@ import type { ServerFrame, ServerFrameOf } from '@couples/contract/frames';
 import type { Tap } from '@couples/contract/records';
 
 import type { Database } from '../database/database';
-import { frameNotices, milestoneNotices, type Notice } from '../events/notices';
+import { frameNotices, milestoneNotices, type Notice } from '../broadcasts/broadcasts';
 import { log } from '../log';
 import { toTap } from '../space/tap-rows';
 import { storeGroup, type Job, type TapJob, type TapOutcome } from '../space/tap-transaction';

@@ -8,7 +8,7 @@ import type { Space } from '../space/access';
 import { findPostsIn, findTapsIn, type Position, type Window } from '../space/history';
 import { toTap } from '../space/tap-rows';
 import { clamp, toIso } from '../values';
-import { toMemory } from './memories';
+import { toMemory } from '../memories/memories';
 import { toMessage, toStatus } from './posts';
 
 /** A place in the timeline. It is unsealed only if it makes the page. */

@@ -2,8 +2,8 @@ import type { Message, Status } from '@couples/contract/records';
 import type { SendMessage, StatusInput } from '@couples/contract/requests';
 
 import type { PostModel } from '../../generated/sqlite/models';
-import { milestoneNotices } from '../events/notices';
-import type { Services } from '../services';
+import { milestoneNotices } from '../broadcasts/broadcasts';
+import type { Services } from '../resources';
 import { changeSpace, type LockedSpace, type Space } from '../space/access';
 import { saveLedgers } from '../space/ledger';
 import { openMemberField, sealMemberField } from '../space/member-fields';

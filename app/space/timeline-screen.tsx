@@ -1,0 +1,75 @@
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TimelineList } from '@/components/timeline/timeline-list';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { EmptyState } from '@/components/ui/states';
+import { useDates } from '@/hooks/time/use-dates';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useAppSelector } from '@/store/hooks';
+import { selectPastCouples } from '@/store/account/session';
+
+import type { StackParams, TabParams } from '../routes';
+
+function CurrentSpace(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const partnerName = usePartnerName();
+  const goHome = { label: t('timeline.emptyAction'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
+  return (
+    <Screen
+      title={t('timeline.title')}
+      scroll={false}
+      action={
+        <Button
+          variant="plain"
+          icon="add"
+          label={t('timeline.add')}
+          onPress={() => navigation.navigate('MemoryEditor')}
+        />
+      }
+    >
+      <TimelineList
+        partnerName={partnerName}
+        empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
+      />
+    </Screen>
+  );
+}
+
+function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const space = useAppSelector((state) => selectPastCouples(state).find(({ id }) => id === coupleId));
+  const partnerName = space?.partnerName ?? t('common.formerPartner');
+  return (
+    <Screen title={partnerName} leave="back" scroll={false}>
+      {space ? (
+        <TimelineList
+          // The name goes when the partner deletes their account, and what was loaded of theirs must go with it.
+          key={partnerName}
+          pastCoupleId={coupleId}
+          partnerName={partnerName}
+          notice={
+            <Notice
+              tone="blue"
+              icon="lock-closed-outline"
+              message={t('timeline.past.readOnly', { date: dates.date(space.deleteAt) })}
+            />
+          }
+          empty={<EmptyState icon="archive-outline" message={t('timeline.past.empty')} />}
+        />
+      ) : (
+        <EmptyState icon="archive-outline" message={t('timeline.past.gone')} />
+      )}
+    </Screen>
+  );
+}
+
+export function TimelineScreen(): ReactElement {
+  const { params } = useRoute<RouteProp<TabParams, 'Timeline'> | RouteProp<StackParams, 'PastSpace'>>();
+  return params?.coupleId ? <PastSpace coupleId={params.coupleId} /> : <CurrentSpace />;
+}

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { CodeForm } from '@/components/account/code-form';
+import { PasswordField } from '@/components/account/password-field';
+import { Button } from '@/components/ui/button';
+import { Intro, Panel } from '@/components/ui/panel';
+import { Screen } from '@/components/ui/screen';
+import { FormField } from '@/components/ui/text-field';
+import { emailSchema, passwordSchema } from '@/contract/text';
+import { useSubmit } from '@/hooks/forms/use-submit';
+import { CAN_CHOOSE_SERVER } from '@/services/api/server-address';
+import { usePasswordSignInMutation, useRequestCodeMutation, useServerConfigQuery } from '@/store/account/account-api';
+import { useAppSelector } from '@/store/hooks';
+import { selectServerUrl, selectSessionExpired } from '@/store/account/session';
+
+import type { ScreenProps } from '../routes';
+
+type Method = 'code' | 'password' | 'reset';
+
+const emailOnlySchema = z.object({ email: emailSchema, password: z.string() });
+const withPasswordSchema = emailOnlySchema.extend({ password: passwordSchema });
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const expired = useAppSelector(selectSessionExpired);
+  const host = useAppSelector(selectServerUrl)?.replace(/^https?:\/\//, '') ?? '';
+  const [method, setMethod] = useState<Method>('code');
+  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const [requestCode, requesting] = useRequestCodeMutation();
+  const [signIn, signingIn] = usePasswordSignInMutation();
+  // Fetched ahead, so that the next step opens knowing where the code went.
+  useServerConfigQuery();
+
+  const byPassword = method === 'password';
+  const form = useForm({
+    resolver: zodResolver(byPassword ? withPasswordSchema : emailOnlySchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = useSubmit(form, byPassword ? 'password' : 'email', async ({ email, password }) => {
+    if (byPassword) return signIn({ email, password }).unwrap();
+    await requestCode({ email }).unwrap();
+    setCodeSentTo(email);
+  });
+
+  function switchTo(next: Method): void {
+    form.clearErrors();
+    setMethod(next);
+  }
+
+  if (codeSentTo) {
+    return (
+      <Screen>
+        <Panel
+          below={<Button variant="plain" label={t('account.signIn.otherEmail')} onPress={() => setCodeSentTo(null)} />}
+        >
+          <CodeForm email={codeSentTo} setsPassword={method === 'reset'} />
+        </Panel>
+      </Screen>
+    );
+  }
+
+  const alternatives = (
+    <>
+      <Button
+        variant="plain"
+        label={method === 'code' ? t('account.signIn.usePassword') : t('account.signIn.useCode')}
+        onPress={() => switchTo(method === 'code' ? 'password' : 'code')}
+      />
+      {CAN_CHOOSE_SERVER && (
+        <Button
+          variant="plain"
+          tone="quiet"
+          label={t('account.server.change', { host })}
+          onPress={() => navigation.navigate('ServerAddress')}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen>
+      <Panel below={alternatives}>
+        <Intro
+          icon={method === 'code' ? 'mail' : 'key'}
+          title={method === 'reset' ? t('account.signIn.resetTitle') : t('account.signIn.title')}
+          message={expired && method !== 'reset' ? t('account.signIn.expired') : t(`account.signIn.intro.${method}`)}
+        />
+        <FormField
+          control={form.control}
+          name="email"
+          label={t('account.signIn.email')}
+          placeholder={t('account.signIn.emailPlaceholder')}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint={byPassword ? 'next' : 'send'}
+          onSubmitEditing={byPassword ? () => form.setFocus('password') : submit}
+        />
+        {byPassword && (
+          <PasswordField
+            control={form.control}
+            name="password"
+            label={t('account.signIn.password')}
+            autoComplete="current-password"
+            onSubmitEditing={submit}
+          />
+        )}
+        <Button
+          label={byPassword ? t('account.signIn.submit') : t('account.signIn.sendCode')}
+          busy={requesting.isLoading || signingIn.isLoading}
+          onPress={submit}
+        />
+        {byPassword && <Button variant="plain" label={t('account.signIn.forgot')} onPress={() => switchTo('reset')} />}
+      </Panel>
+    </Screen>
+  );
+}

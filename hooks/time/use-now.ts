@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useAppSelector } from '@/store/hooks';
+import { selectClockOffset } from '@/store/account/session';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+/** This device's clock, read again at each full `stepMs` of a clock that is `offsetMs` ahead of it. */
+export function useDeviceNow(stepMs: number, offsetMs = 0): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    function tick(): void {
+      clearTimeout(timer);
+      setNow(Date.now());
+      timer = setTimeout(tick, stepMs - ((Date.now() + offsetMs) % stepMs));
+    }
+    tick();
+    // Timers stand still in the background.
+    const subscription = AppState.addEventListener('change', tick);
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, [stepMs, offsetMs]);
+  return now;
+}
+
+/** The server's clock, which is right when the phone's is not. */
+export function useNow(stepMs = MINUTE_MS): number {
+  const offset = useAppSelector(selectClockOffset);
+  return useDeviceNow(stepMs, offset) + offset;
+}

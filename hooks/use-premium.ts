@@ -1,6 +1,0 @@
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
-
-export function useIsPremium(): boolean {
-  return useAppSelector((state) => selectUser(state)?.isPremium ?? false);
-}

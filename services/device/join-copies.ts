@@ -1,0 +1,14 @@
+import { createSerial } from '../serial';
+import type { TabGroup } from './app-copies';
+
+/** A phone runs one copy of the app, so there is nobody to tell. */
+export function joinTabs(): TabGroup {
+  let inFront = false;
+  return {
+    exclusively: createSerial(),
+    tell: () => undefined,
+    listen: () => () => undefined,
+    setInFront: (value) => void (inFront = value),
+    isAnyInFront: async () => inFront,
+  };
+}

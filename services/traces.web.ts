@@ -1,6 +1,0 @@
-import { clearNotifications } from './notifier';
-
-/** Photos are served as `no-store`, so the browser keeps none. */
-export function wipeTraces(): Promise<void> {
-  return clearNotifications();
-}

@@ -1,0 +1,151 @@
+import type { Me } from '@/contract/records';
+import { reportError } from '@/services/crash-reports';
+import { callServer } from '@/services/api/http';
+import { type SavedAccount, ownerOf } from '@/services/storage/device-storage';
+import { readSecret, removeSecret, writeSecret } from '@/services/storage/secrets';
+import { builtInServerUrl } from '@/services/device/this-device';
+import { wipeTraces } from '@/services/device/traces';
+
+import { api } from '../api';
+import {
+  accountUpdated,
+  ownerChanged,
+  selectAccount,
+  selectOwner,
+  selectPhase,
+  selectServerUrl,
+  selectToken,
+  serverChosen,
+  storageFailed,
+  tokenChanged,
+} from './session';
+import type { AppThunk } from '../thunk';
+
+/** Makes this the running app's account. If its owner is another, nothing of the last one stays in memory. */
+function become(account: SavedAccount | null, token: string | null, expired = false): AppThunk {
+  return (dispatch, getState, { clock, link }) => {
+    const previous = selectOwner(getState());
+    if (account && ownerOf(account.me) === previous) return void dispatch(tokenChanged(token));
+    if (account) clock.offset = account.clockOffset;
+    link.enter(account?.me ?? null);
+    dispatch(ownerChanged({ account, token, expired }));
+    if (!previous) return;
+    dispatch(api.util.resetApiState());
+    wipeTraces().catch(reportError);
+  };
+}
+
+/** Takes up what the device has stored: at launch, once a locked phone is unlocked, and after another tab's change. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return (dispatch, getState, { link, storage, tabs }) =>
+    tabs
+      .exclusively(async () => {
+        dispatch(serverChosen((await storage.readSetting('serverUrl')) ?? builtInServerUrl()));
+        const account = await storage.readAccount();
+        // A phone that won't give the token now is locked, which is not the same as signed out.
+        const token = await readSecret('session-token').catch(() => undefined);
+        if (account && token !== null) {
+          const otherCouple = token === selectToken(getState()) && ownerOf(account.me) !== selectOwner(getState());
+          dispatch(become(account, token ?? null));
+          if (otherCouple) link.socket.reconnect();
+          return;
+        }
+        if (selectPhase(getState()) !== 'signedOut') dispatch(become(null, null));
+        if (account) await storage.eraseReadable();
+        // The iOS keychain outlives the app, so this token is from before a reinstall.
+        if (token) await removeSecret('session-token');
+      })
+      .catch((error: unknown) => {
+        dispatch(storageFailed());
+        reportError(error);
+      });
+}
+
+export function openSession(token: string, me: Me): AppThunk<Promise<void>> {
+  return (dispatch, _, { clock, storage, tabs }) =>
+    tabs.exclusively(async () => {
+      clock.sync(me.serverTime);
+      const account = { me, clockOffset: clock.offset, signedInAt: me.serverTime };
+      // In this order, a crash never leaves one user's token beside another's data.
+      await removeSecret('session-token');
+      await storage.handTo(account);
+      await writeSecret('session-token', token);
+      dispatch(become(account, token));
+      dispatch(accountUpdated(account));
+      tabs.tell({ about: 'account' });
+    });
+}
+
+/** The server no longer knows the token. The outbox stays, for the same user's next sign-in. */
+export function expireSession(token: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { storage, tabs }) =>
+    tabs
+      .exclusively(async () => {
+        // Another tab may have signed out or in meanwhile, and its note is on the way.
+        const stored = await readSecret('session-token').catch(() => token);
+        if (selectToken(getState()) !== token || (stored !== null && stored !== token)) return;
+        dispatch(become(null, null, stored !== null));
+        await Promise.all([storage.eraseReadable(), removeSecret('session-token')]);
+        tabs.tell({ about: 'account' });
+      })
+      .catch(reportError);
+}
+
+/** Leaves nothing of the account on this device. */
+export function wipeAccount(): AppThunk<Promise<void>> {
+  return (dispatch, _, { storage, tabs }) =>
+    tabs.exclusively(async () => {
+      dispatch(become(null, null));
+      await Promise.all([storage.eraseAll().catch(reportError), removeSecret('session-token').catch(reportError)]);
+      tabs.tell({ about: 'account' });
+    });
+}
+
+/** Works offline too. The server then keeps a token that nobody holds, until it expires or is signed out in Devices. */
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const serverUrl = selectServerUrl(getState());
+    const token = selectToken(getState());
+    const wiped = dispatch(wipeAccount());
+    if (serverUrl && token) {
+      callServer({ serverUrl, token }, { url: '/auth/signout', method: 'POST' }).catch(() => undefined);
+    }
+    await wiped;
+  };
+}
+
+/** Takes the server's word for the signed-in user, and moves on to another couple if it names one. */
+export function adoptMe(me: Me): AppThunk {
+  return (dispatch, getState, { clock, storage, tabs }) => {
+    const current = selectAccount(getState());
+    if (current?.me.user.id !== me.user.id) return;
+    const account = { ...current, me, clockOffset: clock.offset };
+    if (ownerOf(me) === ownerOf(current.me)) return void dispatch(accountUpdated(account));
+    storage.handTo(account, ownerOf(current.me)).then(() => tabs.tell({ about: 'account' }), reportError);
+    dispatch(become(account, selectToken(getState())));
+  };
+}
+
+/** For a Me from an HTTP reply, which may be older than what the socket has brought meanwhile. */
+export function applyMe(me: Me): AppThunk {
+  return (dispatch, getState, { clock, link }) => {
+    const current = selectAccount(getState())?.me;
+    if (current?.user.id !== me.user.id) return;
+    clock.sync(me.serverTime);
+    const sameCouple = ownerOf(me) === ownerOf(current);
+    // A day that differs was worked out from the phone's clock, and the server's word is better.
+    const sameDay = me.couple?.streak.dayEndsAt === current.couple?.streak.dayEndsAt;
+    const socketKnowsBetter = sameCouple && sameDay && link.socket.state === 'online';
+    dispatch(adoptMe(socketKnowsBetter ? { ...me, couple: current.couple } : me));
+    // Frames about the former couple may still be on their way.
+    if (!sameCouple) link.socket.reconnect();
+  };
+}
+
+export function refreshMe(): AppThunk<Promise<Me>> {
+  return async (dispatch, _, { http }) => {
+    const me = await http.request<Me>({ url: '/me' });
+    dispatch(applyMe(me));
+    return me;
+  };
+}

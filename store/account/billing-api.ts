@@ -1,0 +1,35 @@
+import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
+
+import type { Me } from '@/contract/records';
+import type { Plan, PlanId } from '@/contract/replies';
+import { createLocalBilling, type BillingService } from '@/services/api/billing';
+
+import { applyMe } from './account';
+import { api, attempt, servicesOf } from '../api';
+
+type Entitlement = { isPremium: boolean };
+
+function billingOf(queryApi: BaseQueryApi): BillingService {
+  return createLocalBilling(servicesOf(queryApi).http);
+}
+
+async function adopt(answer: Promise<Me>, { dispatch }: BaseQueryApi): Promise<Entitlement> {
+  const me = await answer;
+  dispatch(applyMe(me));
+  return { isPremium: me.user.isPremium };
+}
+
+export const { usePlansQuery, usePurchaseMutation, useRestorePurchasesMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    plans: build.query<Plan[], void>({
+      queryFn: (_, queryApi) => attempt(() => billingOf(queryApi).getPlans()),
+      providesTags: ['Config'],
+    }),
+    purchase: build.mutation<Entitlement, PlanId>({
+      queryFn: (planId, queryApi) => attempt(() => adopt(billingOf(queryApi).purchase(planId), queryApi)),
+    }),
+    restorePurchases: build.mutation<Entitlement, void>({
+      queryFn: (_, queryApi) => attempt(() => adopt(billingOf(queryApi).restore(), queryApi)),
+    }),
+  }),
+});

@@ -1,0 +1,31 @@
+import { type PayloadAction, createSlice } from '@reduxjs/toolkit';
+
+import { reportError } from '@/services/crash-reports';
+import type { NotificationPermission } from '@/services/alerts/system-notification';
+
+import type { AppThunk } from '../thunk';
+
+const initialState: { permission: NotificationPermission | null } = { permission: null };
+
+export const notificationsSlice = createSlice({
+  name: 'notifications',
+  initialState,
+  reducers: {
+    permissionRead(state, { payload }: PayloadAction<NotificationPermission>) {
+      state.permission = payload;
+    },
+  },
+  selectors: { selectNotificationPermission: (state) => state.permission },
+});
+
+const { permissionRead } = notificationsSlice.actions;
+export const { selectNotificationPermission } = notificationsSlice.selectors;
+
+export function readNotificationPermission(): AppThunk<Promise<void>> {
+  return (dispatch, _, { push }) =>
+    push.permission().then((found) => void dispatch(permissionRead(found)), reportError);
+}
+
+export function askForNotifications(): AppThunk<Promise<void>> {
+  return (dispatch, _, { push }) => push.register().then((given) => void dispatch(permissionRead(given)), reportError);
+}
