@@ -1,14 +1,14 @@
 import * as z from 'zod';
 
-import { PAIRING_CODE_LENGTH } from './limits';
+import { SYMBOLS_PER_INVITATION } from './limits';
 import { bareCode } from './text';
 
-export const PAIRING_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
+export const INVITATION_SYMBOLS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 
-const CODE = new RegExp(`^[${PAIRING_ALPHABET}]{${PAIRING_CODE_LENGTH}}$`);
-const CODE_IN_LINK = new RegExp(`/join/?#([a-z0-9]{${PAIRING_CODE_LENGTH}})\\b`, 'i');
-const CODE_IN_SENTENCE = new RegExp(`\\b[A-Z0-9]{${PAIRING_CODE_LENGTH}}\\b`, 'g');
-const CODE_HINT = `A code has ${PAIRING_CODE_LENGTH} characters: Latin letters A to Z and digits 2 to 9`;
+const CODE = new RegExp(`^[${INVITATION_SYMBOLS}]{${SYMBOLS_PER_INVITATION}}$`);
+const CODE_IN_LINK = new RegExp(`/join/?#([a-z0-9]{${SYMBOLS_PER_INVITATION}})\\b`, 'i');
+const CODE_IN_SENTENCE = new RegExp(`\\b[A-Z0-9]{${SYMBOLS_PER_INVITATION}}\\b`, 'g');
+const CODE_HINT = `A code has ${SYMBOLS_PER_INVITATION} characters: Latin letters A to Z and digits 2 to 9`;
 
 /** The code rides in the fragment, which browsers never send, so no proxy logs it. */
 export function invitationLink(serverUrl: string, code: string): string {

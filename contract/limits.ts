@@ -10,7 +10,7 @@ export const MAX_LENGTH = {
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const SIGN_IN_CODE_LENGTH = 6;
-export const PAIRING_CODE_LENGTH = 6;
+export const SYMBOLS_PER_INVITATION = 6;
 
 export const TAP_LIMIT = { count: 30, windowMs: 60_000, restMs: 10_000 } as const;
 export const MAX_RECEIPT_IDS = 1000;

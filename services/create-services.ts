@@ -6,8 +6,8 @@ import { Link, type LinkEvents } from './sync/sync';
 import { LocalPushService } from './alerts/push-service';
 import { DeviceStorage } from './storage/device-storage';
 import { openDatabase } from './storage/open-database';
-import type { TabGroup } from './device/app-copies';
-import { joinTabs } from './device/join-copies';
+import type { AppCopies } from './device/app-copies';
+import { joinCopies } from './device/join-copies';
 
 export type Services = {
   clock: Clock;
@@ -15,7 +15,7 @@ export type Services = {
   link: Link;
   push: LocalPushService;
   storage: DeviceStorage;
-  tabs: TabGroup;
+  copies: AppCopies;
 };
 
 /** What the services need from whoever holds the app's state. */
@@ -26,8 +26,8 @@ export function createServices(host: Host): Services {
   const clock = new Clock();
   const http = new Http(host);
   const storage = new DeviceStorage(openDatabase());
-  const tabs = joinTabs();
-  const push = new LocalPushService({ http, storage, tabs, me: host.me });
-  const events = { ...host, onStored: () => tabs.tell({ about: 'outbox' }) };
-  return { clock, http, link: new Link({ storage, clock, audience: push, events }), push, storage, tabs };
+  const copies = joinCopies();
+  const push = new LocalPushService({ http, storage, copies, me: host.me });
+  const events = { ...host, onStored: () => copies.tell({ about: 'outbox' }) };
+  return { clock, http, link: new Link({ storage, clock, audience: push, events }), push, storage, copies };
 }

@@ -25,16 +25,16 @@ function selectAlertsWanted(state: RootState): boolean {
 }
 
 /** Holds the socket while it is of use: in front, for alerts, or to get the last taps out. */
-function aimSocket(state: RootState, { link, push }: Services): void {
+function connectWhileUseful(state: RootState, { link, push }: Services): void {
   const serverUrl = selectServerUrl(state);
   const token = selectToken(state);
   const flushing = selectOnline(state) && selectQueuedCount(state) > 0;
   const wanted = isInFront() || push.listensInBackground() || flushing;
-  link.socket.aim(wanted && serverUrl && token ? { serverUrl, token } : null);
+  link.socket.connectTo(wanted && serverUrl && token ? { serverUrl, token } : null);
 }
 
 function followPresence(store: AppStore, services: Services): Stop[] {
-  const { link, push, tabs } = services;
+  const { link, push, copies } = services;
 
   function cameToFront(): void {
     if (!selectToken(store.getState())) void store.dispatch(restoreSession());
@@ -48,12 +48,12 @@ function followPresence(store: AppStore, services: Services): Stop[] {
     link.space?.inbox.catchUp();
   }
 
-  tabs.setInFront(isInFront());
+  copies.setInFront(isInFront());
   return [
     onFrontChange((inFront) => {
-      tabs.setInFront(inFront);
+      copies.setInFront(inFront);
       if (inFront) cameToFront();
-      aimSocket(store.getState(), services);
+      connectWhileUseful(store.getState(), services);
     }),
     onNetworkChange((connected) => (connected ? link.socket.wake() : link.socket.loseNetwork())),
     watch(store, selectAlertsWanted, (wanted) => push.setEnabled(wanted)),
@@ -62,18 +62,18 @@ function followPresence(store: AppStore, services: Services): Stop[] {
       (state) => selectAlertsWanted(state) && selectOnline(state),
       (reachable) => void (reachable && push.storeToken()),
     ),
-    store.subscribe(() => aimSocket(store.getState(), services)),
-    () => link.socket.aim(null),
+    store.subscribe(() => connectWhileUseful(store.getState(), services)),
+    () => link.socket.connectTo(null),
   ];
 }
 
-function followTabs({ dispatch, getState }: AppStore, { link, push, tabs }: Services): Stop[] {
+function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: Services): Stop[] {
   return [
     push.onReceive((arrival) => {
       dispatch(arrived(arrival));
-      tabs.tell({ about: 'arrival', owner: selectOwner(getState()), arrival });
+      copies.tell({ about: 'arrival', owner: selectOwner(getState()), arrival });
     }),
-    tabs.listen((note) => {
+    copies.listen((note) => {
       if (note.about === 'account') void dispatch(restoreSession());
       if (note.about === 'outbox') void link.space?.outbox.load();
       // One tab makes the sound, and every tab in view shows the banner.
@@ -108,7 +108,7 @@ export function startApp(store: AppStore): Stop {
   const services = store.dispatch((_dispatch, _getState, extra) => extra);
   const stops = [
     ...followPresence(store, services),
-    ...followTabs(store, services),
+    ...followCopies(store, services),
     ...followCrashSetting(store),
     ...watchDeadlines(store),
     watch(store, selectAccount, (account) => {

@@ -1,28 +1,28 @@
 import { Attempts } from './lib/limits/attempts';
 import { unlockDatabase } from './lib/crypto/server-key';
 import { Database } from './lib/database/database';
-import { Notices } from './lib/broadcasts/broadcasts';
-import type { RedisLink } from './lib/broadcasts/redis-relay';
+import { Broadcasts } from './lib/broadcasts/broadcasts';
+import type { RedisRelay } from './lib/broadcasts/redis-relay';
 import { createMailer } from './lib/mail/mailer';
-import type { Services } from './lib/resources';
+import type { Resources } from './lib/resources';
 import type { Settings } from './lib/hosting/settings';
 
-export type OpenServices = { services: Services; redisLink?: RedisLink; close: () => Promise<void> };
+export type OpenResources = { resources: Resources; redisRelay?: RedisRelay; close: () => Promise<void> };
 
-export async function openServices(settings: Settings, migrationsDir: string): Promise<OpenServices> {
+export async function openResources(settings: Settings, migrationsDir: string): Promise<OpenResources> {
   const db = await Database.open(settings);
   try {
     const keys = await unlockDatabase(settings, db, migrationsDir);
-    const notices = new Notices();
-    const redisLink = settings.redisUrl
-      ? await (await import('./lib/broadcasts/redis-relay')).linkThroughRedis(settings.redisUrl, keys, notices)
+    const broadcasts = new Broadcasts();
+    const redisRelay = settings.redisUrl
+      ? await (await import('./lib/broadcasts/redis-relay')).relayThroughRedis(settings.redisUrl, keys, broadcasts)
       : undefined;
-    const attempts = new Attempts(redisLink?.redis);
+    const attempts = new Attempts(redisRelay?.redis);
     return {
-      services: { settings, db, keys, notices, attempts, mailer: createMailer(settings.mail) },
-      redisLink,
+      resources: { settings, db, keys, broadcasts, attempts, mailer: createMailer(settings.mail) },
+      redisRelay,
       async close() {
-        await redisLink?.close();
+        await redisRelay?.close();
         await db.close();
       },
     };

@@ -10,7 +10,7 @@ import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
 import type { Settings } from './lib/hosting/settings';
 import { TapCommitter } from './lib/taps/committer';
-import { openServices } from './open-resources';
+import { openResources } from './open-resources';
 import { SocketServer } from './socket/socket-server';
 
 export type RunningServer = { url: string; stop: () => Promise<void> };
@@ -45,12 +45,12 @@ async function listen(listener: http.Server, { host, port, tls }: Settings): Pro
 /** `buildDir` holds the server's bundle, the web app and the migrations. */
 export async function startServer(settings: Settings, buildDir: string): Promise<RunningServer> {
   const listener = createListener(settings);
-  const { services, redisLink, close } = await openServices(settings, path.join(buildDir, 'migrations'));
-  listener.on('request', createHttpApp(services, path.join(buildDir, 'web')));
-  const taps = await TapCommitter.start(services, path.join(buildDir, 'server/tap-thread.mjs'));
-  const sockets = new SocketServer(listener, services, taps);
-  redisLink?.onGap(() => sockets.refreshEveryone());
-  const stopScheduler = await startScheduler(services);
+  const { resources, redisRelay, close } = await openResources(settings, path.join(buildDir, 'migrations'));
+  listener.on('request', createHttpApp(resources, path.join(buildDir, 'web')));
+  const taps = await TapCommitter.start(resources, path.join(buildDir, 'server/tap-thread.mjs'));
+  const sockets = new SocketServer(listener, resources, taps);
+  redisRelay?.onGap(() => sockets.refreshEveryone());
+  const stopScheduler = await startScheduler(resources);
 
   const stop = async (): Promise<void> => {
     const closed = new Promise((resolve) => listener.close(resolve));

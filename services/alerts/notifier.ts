@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 
 import type { Pack } from '@/contract/packs';
 
-import type { Notice, NotificationPermission } from './system-notification';
+import type { SystemNotification, NotificationPermission } from './system-notification';
 
 // Notifications are raised only while the app is out of sight, but the system takes a moment longer to notice.
 Notifications.setNotificationHandler({
@@ -45,7 +45,7 @@ export async function requestPermission(pack: Pack): Promise<void> {
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
 }
 
-export async function raiseNotification({ topic, title, pack }: Notice): Promise<void> {
+export async function showNotification({ topic, title, pack }: SystemNotification): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: topic,
     content: { title, sound: pack.soundFile },

@@ -1,4 +1,4 @@
-import type { Notice, NotificationPermission } from './system-notification';
+import type { SystemNotification, NotificationPermission } from './system-notification';
 
 /** No page may open the browser's settings. */
 export const openNotificationSettings = null;
@@ -15,7 +15,7 @@ export async function requestPermission(): Promise<void> {
   await Notification.requestPermission();
 }
 
-export async function raiseNotification({ topic, title }: Notice): Promise<void> {
+export async function showNotification({ topic, title }: SystemNotification): Promise<void> {
   raised.get(topic)?.close();
   const notification = new Notification(title);
   notification.onclick = () => window.focus();

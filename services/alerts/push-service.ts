@@ -10,10 +10,10 @@ import { playPack } from './feedback';
 import type { Http } from '../api/http';
 import type { Audience, News } from '../sync/inbox';
 import type { NotificationPermission } from './system-notification';
-import { raiseNotification, readPermission, requestPermission } from './notifier';
+import { showNotification, readPermission, requestPermission } from './notifier';
 import { isInFront } from '../device/presence';
 import type { DeviceStorage } from '../storage/device-storage';
-import type { TabGroup } from '../device/app-copies';
+import type { AppCopies } from '../device/app-copies';
 
 export interface PushService {
   /** Asks for permission if nobody has yet, and tells the server how to reach this device. */
@@ -24,7 +24,7 @@ export interface PushService {
   setEnabled(enabled: boolean): void;
 }
 
-type Ports = { http: Http; storage: DeviceStorage; tabs: TabGroup; me(): Me | null };
+type Ports = { http: Http; storage: DeviceStorage; copies: AppCopies; me(): Me | null };
 
 /** No vendor is involved, so the token only says that alerts come over the socket. */
 const PUSH_TOKEN = `local:${Platform.OS}`;
@@ -76,7 +76,7 @@ export class LocalPushService implements PushService, Audience {
   }
 
   async canNotify(): Promise<boolean> {
-    return this.enabled && !(await this.ports.tabs.isAnyInFront());
+    return this.enabled && !(await this.ports.copies.isAnyInFront());
   }
 
   show(news: News, audible: boolean): void {
@@ -87,7 +87,7 @@ export class LocalPushService implements PushService, Audience {
 
   notify(news: News): Promise<void> {
     const title = headlineOf(arrivalOf(news), this.ports.me()?.couple?.partner.displayName ?? null);
-    return raiseNotification({ topic: news.type, title, pack: this.pack() });
+    return showNotification({ topic: news.type, title, pack: this.pack() });
   }
 
   private pack(): Pack {

@@ -1,15 +1,15 @@
 import type { PartnerArrival } from '../alerts/arrival';
 import type { Serial } from '../serial';
 
-export type TabNote =
+export type CopyNote =
   { about: 'account' | 'outbox' } | { about: 'arrival'; owner: string | null; arrival: PartnerArrival };
 
 /** The running copies of the app that share one storage. */
-export type TabGroup = {
+export type AppCopies = {
   /** Runs work that no copy, this one included, may overlap. */
   exclusively: Serial;
-  tell(note: TabNote): void;
-  listen(listener: (note: TabNote) => void): () => void;
+  tell(note: CopyNote): void;
+  listen(listener: (note: CopyNote) => void): () => void;
   setInFront(inFront: boolean): void;
   isAnyInFront(): Promise<boolean>;
 };

@@ -1,8 +1,8 @@
 import { createSerial } from '../serial';
-import type { TabGroup } from './app-copies';
+import type { AppCopies } from './app-copies';
 
 /** A phone runs one copy of the app, so there is nobody to tell. */
-export function joinTabs(): TabGroup {
+export function joinCopies(): AppCopies {
   let inFront = false;
   return {
     exclusively: createSerial(),

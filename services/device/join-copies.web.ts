@@ -1,15 +1,15 @@
-import type { TabGroup, TabNote } from './app-copies';
+import type { AppCopies, CopyNote } from './app-copies';
 
 const IN_FRONT = 'in-front';
 
-export function joinTabs(): TabGroup {
+export function joinCopies(): AppCopies {
   const channel = new BroadcastChannel('couples');
   let leaveFront: (() => void) | undefined;
   return {
     exclusively: async (work) => await navigator.locks.request('account', work),
     tell: (note) => channel.postMessage(note),
     listen(listener) {
-      const receive = ({ data }: MessageEvent<TabNote>): void => listener(data);
+      const receive = ({ data }: MessageEvent<CopyNote>): void => listener(data);
       channel.addEventListener('message', receive);
       return () => channel.removeEventListener('message', receive);
     },

@@ -13,8 +13,8 @@ async function connectedSocket() {
   cleanUp(() => jest.useRealTimers());
   const events = { onFrame: jest.fn(), onState: jest.fn(), onOffline: jest.fn(), onTokenRefused: jest.fn() };
   const socket = new Socket(events);
-  cleanUp(() => socket.aim(null));
-  socket.aim({ serverUrl: proxy.url, token });
+  cleanUp(() => socket.connectTo(null));
+  socket.connectTo({ serverUrl: proxy.url, token });
   const untilState = (state: string) => until(() => socket.state === state, state);
   await untilState('online');
   return { socket, events, proxy, untilState };
@@ -67,7 +67,7 @@ test('retries back off with jitter, up to 15 seconds', async () => {
 
 test('a dead token is not the same as being offline', async () => {
   const { socket, events, proxy, untilState } = await connectedSocket();
-  socket.aim({ serverUrl: proxy.url, token: 'revoked' });
+  socket.connectTo({ serverUrl: proxy.url, token: 'revoked' });
   await untilState('needs-sign-in');
   jest.advanceTimersByTime(60_000);
   expect(events.onTokenRefused.mock.calls).toEqual([['revoked']]);

@@ -40,7 +40,7 @@ export class Socket {
   constructor(private readonly events: SocketEvents) {}
 
   /** Stays connected to the target, or closed without one. */
-  aim(target: SocketTarget | null): void {
+  connectTo(target: SocketTarget | null): void {
     if (target?.token === this.target?.token && target?.serverUrl === this.target?.serverUrl) return;
     this.target = target;
     if (target) return this.reconnect();

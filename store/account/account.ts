@@ -22,7 +22,7 @@ import {
 import type { AppThunk } from '../thunk';
 
 /** Makes this the running app's account. If its owner is another, nothing of the last one stays in memory. */
-function become(account: SavedAccount | null, token: string | null, expired = false): AppThunk {
+function switchAccount(account: SavedAccount | null, token: string | null, expired = false): AppThunk {
   return (dispatch, getState, { clock, link }) => {
     const previous = selectOwner(getState());
     if (account && ownerOf(account.me) === previous) return void dispatch(tokenChanged(token));
@@ -37,8 +37,8 @@ function become(account: SavedAccount | null, token: string | null, expired = fa
 
 /** Takes up what the device has stored: at launch, once a locked phone is unlocked, and after another tab's change. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { link, storage, tabs }) =>
-    tabs
+  return (dispatch, getState, { link, storage, copies }) =>
+    copies
       .exclusively(async () => {
         dispatch(serverChosen((await storage.readSetting('serverUrl')) ?? builtInServerUrl()));
         const account = await storage.readAccount();
@@ -46,11 +46,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
         const token = await readSecret('session-token').catch(() => undefined);
         if (account && token !== null) {
           const otherCouple = token === selectToken(getState()) && ownerOf(account.me) !== selectOwner(getState());
-          dispatch(become(account, token ?? null));
+          dispatch(switchAccount(account, token ?? null));
           if (otherCouple) link.socket.reconnect();
           return;
         }
-        if (selectPhase(getState()) !== 'signedOut') dispatch(become(null, null));
+        if (selectPhase(getState()) !== 'signedOut') dispatch(switchAccount(null, null));
         if (account) await storage.eraseReadable();
         // The iOS keychain outlives the app, so this token is from before a reinstall.
         if (token) await removeSecret('session-token');
@@ -62,42 +62,42 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 export function openSession(token: string, me: Me): AppThunk<Promise<void>> {
-  return (dispatch, _, { clock, storage, tabs }) =>
-    tabs.exclusively(async () => {
+  return (dispatch, _, { clock, storage, copies }) =>
+    copies.exclusively(async () => {
       clock.sync(me.serverTime);
       const account = { me, clockOffset: clock.offset, signedInAt: me.serverTime };
       // In this order, a crash never leaves one user's token beside another's data.
       await removeSecret('session-token');
       await storage.handTo(account);
       await writeSecret('session-token', token);
-      dispatch(become(account, token));
+      dispatch(switchAccount(account, token));
       dispatch(accountUpdated(account));
-      tabs.tell({ about: 'account' });
+      copies.tell({ about: 'account' });
     });
 }
 
 /** The server no longer knows the token. The outbox stays, for the same user's next sign-in. */
 export function expireSession(token: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { storage, tabs }) =>
-    tabs
+  return (dispatch, getState, { storage, copies }) =>
+    copies
       .exclusively(async () => {
         // Another tab may have signed out or in meanwhile, and its note is on the way.
         const stored = await readSecret('session-token').catch(() => token);
         if (selectToken(getState()) !== token || (stored !== null && stored !== token)) return;
-        dispatch(become(null, null, stored !== null));
+        dispatch(switchAccount(null, null, stored !== null));
         await Promise.all([storage.eraseReadable(), removeSecret('session-token')]);
-        tabs.tell({ about: 'account' });
+        copies.tell({ about: 'account' });
       })
       .catch(reportError);
 }
 
 /** Leaves nothing of the account on this device. */
 export function wipeAccount(): AppThunk<Promise<void>> {
-  return (dispatch, _, { storage, tabs }) =>
-    tabs.exclusively(async () => {
-      dispatch(become(null, null));
+  return (dispatch, _, { storage, copies }) =>
+    copies.exclusively(async () => {
+      dispatch(switchAccount(null, null));
       await Promise.all([storage.eraseAll().catch(reportError), removeSecret('session-token').catch(reportError)]);
-      tabs.tell({ about: 'account' });
+      copies.tell({ about: 'account' });
     });
 }
 
@@ -116,13 +116,13 @@ export function signOut(): AppThunk<Promise<void>> {
 
 /** Takes the server's word for the signed-in user, and moves on to another couple if it names one. */
 export function adoptMe(me: Me): AppThunk {
-  return (dispatch, getState, { clock, storage, tabs }) => {
+  return (dispatch, getState, { clock, storage, copies }) => {
     const current = selectAccount(getState());
     if (current?.me.user.id !== me.user.id) return;
     const account = { ...current, me, clockOffset: clock.offset };
     if (ownerOf(me) === ownerOf(current.me)) return void dispatch(accountUpdated(account));
-    storage.handTo(account, ownerOf(current.me)).then(() => tabs.tell({ about: 'account' }), reportError);
-    dispatch(become(account, selectToken(getState())));
+    storage.handTo(account, ownerOf(current.me)).then(() => copies.tell({ about: 'account' }), reportError);
+    dispatch(switchAccount(account, selectToken(getState())));
   };
 }
 

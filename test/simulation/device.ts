@@ -72,13 +72,13 @@ export class Device {
     });
     await storage.handTo({ me: this.me, clockOffset: offset, signedInAt: this.me.serverTime });
     link.enter(this.me);
-    link.socket.aim({ serverUrl: this.proxy.url, token: this.token });
+    link.socket.connectTo({ serverUrl: this.proxy.url, token: this.token });
     const kill = () => {
       alive = false;
       void connection.closeAsync();
       this.proxy.cut();
       link.enter(null);
-      link.socket.aim(null);
+      link.socket.connectTo(null);
     };
     this.app = { link, clock, kill };
   }

@@ -1,16 +1,16 @@
 import type { Attempts } from './limits/attempts';
 import type { Keyring } from './crypto/keyring';
 import type { Database } from './database/database';
-import type { Notices } from './broadcasts/broadcasts';
+import type { Broadcasts } from './broadcasts/broadcasts';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './hosting/settings';
 
 /** What the rules run on. */
-export type Services = {
+export type Resources = {
   settings: Settings;
   db: Database;
   keys: Keyring;
-  notices: Notices;
+  broadcasts: Broadcasts;
   attempts: Attempts;
   mailer: Mailer;
 };

@@ -3,7 +3,7 @@ import { expireSignInCodes } from './accounts/sign-in-codes';
 import { log } from './log';
 import { forgetOldPairingCodes } from './pairing/codes';
 import { removeDueFiles } from './photos/photo-files';
-import type { Services } from './resources';
+import type { Resources } from './resources';
 import { destroyExpiredSpaces, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
 
 const INTERVAL_MS = 5000;
@@ -19,17 +19,17 @@ const JOBS = {
   forgetOldPairingCodes,
 };
 
-async function runJobs(services: Services): Promise<void> {
+async function runJobs(resources: Resources): Promise<void> {
   for (const [job, run] of Object.entries(JOBS))
-    await run(services).catch((error: unknown) => log.error({ error, job }, 'A scheduled job failed'));
+    await run(resources).catch((error: unknown) => log.error({ error, job }, 'A scheduled job failed'));
 }
 
 /** Catches up on what fell due while the server was off, then keeps up. Returns how to stop. */
-export async function startScheduler(services: Services): Promise<() => Promise<void>> {
-  await runJobs(services);
+export async function startScheduler(resources: Resources): Promise<() => Promise<void>> {
+  await runJobs(resources);
   let round: Promise<void> | undefined;
   const timer = setInterval(() => {
-    round ??= runJobs(services).finally(() => (round = undefined));
+    round ??= runJobs(resources).finally(() => (round = undefined));
   }, INTERVAL_MS);
   return async () => {
     clearInterval(timer);

@@ -3,18 +3,18 @@ import ipaddr from 'ipaddr.js';
 
 import { identify, type Caller } from '../lib/accounts/sessions';
 import { signedOut } from '../lib/refusal';
-import type { Services } from '../lib/resources';
+import type { Resources } from '../lib/resources';
 
-export async function requireCaller(services: Services, request: Request): Promise<Caller> {
+export async function requireCaller(resources: Resources, request: Request): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
-  const [caller] = token ? await identify(services, [token]) : [];
+  const [caller] = token ? await identify(resources, [token]) : [];
   if (!caller) throw signedOut();
-  if (request.method !== 'GET') await services.attempts.count({ writesByUser: caller.userId });
+  if (request.method !== 'GET') await resources.attempts.count({ writesByUser: caller.userId });
   return caller;
 }
 
 /** The caller's address for limits, as a keyed hash. One IPv6 subscriber holds a whole /64. */
-export function networkOf({ keys }: Services, { ip = '' }: Request): string {
+export function networkOf({ keys }: Resources, { ip = '' }: Request): string {
   const bytes = ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8) : [];
   return keys.hash('network', bytes.join('.'));
 }

@@ -8,26 +8,26 @@ import { loadMe } from '../lib/space/overview';
 import { userRoute, type Route } from './route';
 
 export const accountRoutes: Route[] = [
-  userRoute('get', '/me', ({ services, userId }) => loadMe(services, userId)),
-  userRoute('put', '/me', async ({ services, userId, request }) => {
-    await updateProfile(services, userId, updateMeSchema.parse(request.body));
-    return loadMe(services, userId);
+  userRoute('get', '/me', ({ resources, userId }) => loadMe(resources, userId)),
+  userRoute('put', '/me', async ({ resources, userId, request }) => {
+    await updateProfile(resources, userId, updateMeSchema.parse(request.body));
+    return loadMe(resources, userId);
   }),
-  userRoute('delete', '/me', ({ services, userId }) => deleteAccount(services, userId)),
+  userRoute('delete', '/me', ({ resources, userId }) => deleteAccount(resources, userId)),
 
-  userRoute('get', '/saved-statuses', async ({ services, userId }) => ({
-    items: await listSavedStatuses(services, userId),
+  userRoute('get', '/saved-statuses', async ({ resources, userId }) => ({
+    items: await listSavedStatuses(resources, userId),
   })),
-  userRoute('post', '/saved-statuses', ({ services, userId, request }) =>
-    saveStatus(services, userId, saveStatusSchema.parse(request.body)),
+  userRoute('post', '/saved-statuses', ({ resources, userId, request }) =>
+    saveStatus(resources, userId, saveStatusSchema.parse(request.body)),
   ),
-  userRoute('delete', '/saved-statuses/:id', ({ services, userId, request }) =>
-    removeSavedStatus(services, userId, request.params.id),
+  userRoute('delete', '/saved-statuses/:id', ({ resources, userId, request }) =>
+    removeSavedStatus(resources, userId, request.params.id),
   ),
 
-  userRoute('get', '/billing/plans', ({ services }) => ({ plans: plansOnSale(services) })),
-  userRoute('post', '/billing/test-purchase', async ({ services, userId, request }) => {
-    await grantTestPurchase(services, userId, purchaseSchema.parse(request.body).planId);
-    return loadMe(services, userId);
+  userRoute('get', '/billing/plans', ({ resources }) => ({ plans: plansOnSale(resources) })),
+  userRoute('post', '/billing/test-purchase', async ({ resources, userId, request }) => {
+    await grantTestPurchase(resources, userId, purchaseSchema.parse(request.body).planId);
+    return loadMe(resources, userId);
   }),
 ];

@@ -7,20 +7,20 @@ import { networkOf } from '../middleware/caller';
 import { openRoute, userRoute, type Route } from './route';
 
 export const authRoutes: Route[] = [
-  openRoute('post', '/auth/request-code', ({ services, request }) =>
-    sendSignInCode(services, requestCodeSchema.parse(request.body).email, networkOf(services, request)),
+  openRoute('post', '/auth/request-code', ({ resources, request }) =>
+    sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
   ),
-  openRoute('post', '/auth/verify-code', ({ services, request }) =>
-    signInWithCode(services, verifyCodeSchema.parse(request.body), networkOf(services, request)),
+  openRoute('post', '/auth/verify-code', ({ resources, request }) =>
+    signInWithCode(resources, verifyCodeSchema.parse(request.body), networkOf(resources, request)),
   ),
-  openRoute('post', '/auth/password', ({ services, request }) =>
-    signInWithPassword(services, passwordSignInSchema.parse(request.body), networkOf(services, request)),
+  openRoute('post', '/auth/password', ({ resources, request }) =>
+    signInWithPassword(resources, passwordSignInSchema.parse(request.body), networkOf(resources, request)),
   ),
-  userRoute('post', '/auth/signout', ({ services, userId, sessionId }) => signOutDevice(services, userId, sessionId)),
+  userRoute('post', '/auth/signout', ({ resources, userId, sessionId }) => signOutDevice(resources, userId, sessionId)),
 
-  userRoute('get', '/devices', async (call) => ({ items: await listDevices(call.services, call) })),
-  userRoute('delete', '/devices', (call) => signOutOtherDevices(call.services, call)),
-  userRoute('delete', '/devices/:id', ({ services, userId, request }) =>
-    signOutDevice(services, userId, request.params.id),
+  userRoute('get', '/devices', async (call) => ({ items: await listDevices(call.resources, call) })),
+  userRoute('delete', '/devices', (call) => signOutOtherDevices(call.resources, call)),
+  userRoute('delete', '/devices/:id', ({ resources, userId, request }) =>
+    signOutDevice(resources, userId, request.params.id),
   ),
 ];

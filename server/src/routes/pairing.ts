@@ -7,14 +7,14 @@ import { networkOf } from '../middleware/caller';
 import { userRoute, type Route } from './route';
 
 export const pairingRoutes: Route[] = [
-  userRoute('get', '/pairing/code', ({ services, userId }) => currentPairingCode(services, userId)),
-  userRoute('post', '/pairing/code', ({ services, userId }) => createPairingCode(services, userId)),
-  userRoute('post', '/pairing/join', async ({ services, userId, request }) => {
-    await joinWithCode(services, userId, joinSchema.parse(request.body).code, networkOf(services, request));
-    return loadMe(services, userId);
+  userRoute('get', '/pairing/code', ({ resources, userId }) => currentPairingCode(resources, userId)),
+  userRoute('post', '/pairing/code', ({ resources, userId }) => createPairingCode(resources, userId)),
+  userRoute('post', '/pairing/join', async ({ resources, userId, request }) => {
+    await joinWithCode(resources, userId, joinSchema.parse(request.body).code, networkOf(resources, request));
+    return loadMe(resources, userId);
   }),
-  userRoute('post', '/unpair', async ({ services, userId }) => {
-    await unpair(services, userId);
-    return loadMe(services, userId);
+  userRoute('post', '/unpair', async ({ resources, userId }) => {
+    await unpair(resources, userId);
+    return loadMe(resources, userId);
   }),
 ];

@@ -4,12 +4,12 @@ import { VERSION } from '../lib/version';
 import { openRoute, type Route } from './route';
 
 export const serverInfoRoutes: Route[] = [
-  openRoute('get', '/health', async ({ services }) => {
-    await services.db.read.sql.rows('SELECT id FROM KeyCheck');
+  openRoute('get', '/health', async ({ resources }) => {
+    await resources.db.read.sql.rows('SELECT id FROM KeyCheck');
     return { status: 'ok' };
   }),
 
-  openRoute('get', '/config', ({ services: { settings } }): ServerConfig => ({
+  openRoute('get', '/config', ({ resources: { settings } }): ServerConfig => ({
     app: APP_ID,
     version: VERSION,
     codesGoTo: settings.mail ? 'email' : 'terminal',

@@ -20,45 +20,45 @@ import { receivePhoto } from '../middleware/photo-upload';
 import { userRoute, type Route } from './route';
 
 export const spaceRoutes: Route[] = [
-  userRoute('get', '/timeline', async ({ services, userId, request }) => {
+  userRoute('get', '/timeline', async ({ resources, userId, request }) => {
     const query = timelineQuerySchema.parse(request.query);
-    return readTimeline(await readSpace(services, userId, query.coupleId), query);
+    return readTimeline(await readSpace(resources, userId, query.coupleId), query);
   }),
-  userRoute('get', '/timeline/calendar', async ({ services, userId, request }) => {
+  userRoute('get', '/timeline/calendar', async ({ resources, userId, request }) => {
     const query = calendarQuerySchema.parse(request.query);
-    return readCalendar(await readSpace(services, userId, query.coupleId), query);
+    return readCalendar(await readSpace(resources, userId, query.coupleId), query);
   }),
 
-  userRoute('put', '/status', ({ services, userId, request }) =>
-    setStatus(services, userId, statusInputSchema.parse(request.body)),
+  userRoute('put', '/status', ({ resources, userId, request }) =>
+    setStatus(resources, userId, statusInputSchema.parse(request.body)),
   ),
-  userRoute('post', '/messages', ({ services, userId, request }) =>
-    sendMessage(services, userId, sendMessageSchema.parse(request.body)),
-  ),
-
-  userRoute('post', '/memories', ({ services, userId, request }) =>
-    addMemory(services, userId, addMemorySchema.parse(request.body)),
-  ),
-  userRoute('patch', '/memories/:id', ({ services, userId, request }) =>
-    editMemory(services, userId, request.params.id, editMemorySchema.parse(request.body)),
-  ),
-  userRoute('delete', '/memories/:id', ({ services, userId, request }) =>
-    deleteMemory(services, userId, request.params.id),
+  userRoute('post', '/messages', ({ resources, userId, request }) =>
+    sendMessage(resources, userId, sendMessageSchema.parse(request.body)),
   ),
 
-  userRoute('post', '/photos', async ({ services, userId, request, response }) => {
-    const space = await readSpace(services, userId);
-    await services.attempts.count({ photosByUser: userId });
-    return addPhoto(services, space, await receivePhoto(request, response));
+  userRoute('post', '/memories', ({ resources, userId, request }) =>
+    addMemory(resources, userId, addMemorySchema.parse(request.body)),
+  ),
+  userRoute('patch', '/memories/:id', ({ resources, userId, request }) =>
+    editMemory(resources, userId, request.params.id, editMemorySchema.parse(request.body)),
+  ),
+  userRoute('delete', '/memories/:id', ({ resources, userId, request }) =>
+    deleteMemory(resources, userId, request.params.id),
+  ),
+
+  userRoute('post', '/photos', async ({ resources, userId, request, response }) => {
+    const space = await readSpace(resources, userId);
+    await resources.attempts.count({ photosByUser: userId });
+    return addPhoto(resources, space, await receivePhoto(request, response));
   }),
-  userRoute('get', '/photos/:id', async ({ services, userId, request, response }) => {
+  userRoute('get', '/photos/:id', async ({ resources, userId, request, response }) => {
     const { size } = photoQuerySchema.parse(request.query);
-    const jpeg = await readPhoto(services, userId, request.params.id, size);
+    const jpeg = await readPhoto(resources, userId, request.params.id, size);
     response.type('jpeg').send(jpeg);
   }),
 
-  userRoute('get', '/stats', async ({ services, userId }) => readStats(await readSpace(services, userId))),
-  userRoute('get', '/stats/advanced', async ({ services, userId, request }) =>
-    readAdvancedStats(await readSpace(services, userId), advancedStatsQuerySchema.parse(request.query).month),
+  userRoute('get', '/stats', async ({ resources, userId }) => readStats(await readSpace(resources, userId))),
+  userRoute('get', '/stats/advanced', async ({ resources, userId, request }) =>
+    readAdvancedStats(await readSpace(resources, userId), advancedStatsQuerySchema.parse(request.query).month),
   ),
 ];

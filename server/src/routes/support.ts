@@ -18,8 +18,8 @@ const deletionSchema = verifyCodeSchema
 /** Shows the next step, or this one again with what went wrong. */
 function step(current: SupportStep, next: SupportStep, act: (call: Call) => Promise<void>): Route['handle'] {
   return async (call) => {
-    const { services, request, response } = call;
-    const page = { ...formSchema.parse(Object(request.body)), codesGoToTerminal: !services.settings.mail };
+    const { resources, request, response } = call;
+    const page = { ...formSchema.parse(Object(request.body)), codesGoToTerminal: !resources.settings.mail };
     try {
       await act(call);
       response.send(renderSupportPage({ ...page, step: next }));
@@ -39,15 +39,15 @@ export const supportRoutes: Route[] = [
   openRoute(
     'post',
     '/support/code',
-    step('email', 'confirm', ({ services, request }) =>
-      sendSignInCode(services, requestCodeSchema.parse(request.body).email, networkOf(services, request)),
+    step('email', 'confirm', ({ resources, request }) =>
+      sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
     ),
   ),
   openRoute(
     'post',
     '/support/delete',
-    step('confirm', 'deleted', ({ services, request }) =>
-      deleteAccountByCode(services, deletionSchema.parse(request.body), networkOf(services, request)),
+    step('confirm', 'deleted', ({ resources, request }) =>
+      deleteAccountByCode(resources, deletionSchema.parse(request.body), networkOf(resources, request)),
     ),
   ),
 ];

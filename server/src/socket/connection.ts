@@ -9,7 +9,7 @@ import { RETRY_UNAVAILABLE_MS } from '../lib/taps/group';
 import { randomId } from '../lib/values';
 import type { SocketContext } from './context';
 import { Feed } from './feed';
-import type { Link } from './guarded-socket';
+import type { GuardedSocket } from './guarded-socket';
 import type { Roster } from './roster';
 
 const BEATS_TO_SAY_HELLO = 2;
@@ -36,20 +36,20 @@ export class Connection {
   constructor(
     private readonly context: SocketContext,
     private readonly roster: Roster,
-    readonly link: Link,
+    readonly socket: GuardedSocket,
   ) {}
 
   receive(text: string): void {
     if (!this.early) return this.read(text);
     this.early.texts.push(text);
     this.early.length += text.length;
-    if (this.early.length > MAX_EARLY_TEXT) this.link.close(CLOSE_CODE.overLimit, 'Too many frames');
+    if (this.early.length > MAX_EARLY_TEXT) this.socket.close(CLOSE_CODE.overLimit, 'Too many frames');
   }
 
   beat(): void {
-    this.link.beat();
+    this.socket.beat();
     if (!this.feed && !this.early && ++this.beatsWithoutHello >= BEATS_TO_SAY_HELLO)
-      this.link.close(CLOSE_CODE.timedOut, 'No hello');
+      this.socket.close(CLOSE_CODE.timedOut, 'No hello');
   }
 
   closed(): void {
@@ -61,38 +61,42 @@ export class Connection {
     const frame = appFrameSchema.safeParse(json).data;
     this.answer(frame, json)?.catch((error: unknown) => {
       log.error({ error }, "Couldn't answer a frame");
-      this.link.close(CLOSE_CODE.tryAgain, 'Try again');
+      this.socket.close(CLOSE_CODE.tryAgain, 'Try again');
     });
   }
 
   private answer(frame: AppFrame | undefined, json: unknown): Promise<void> | void {
-    const { feed, link } = this;
+    const { feed, socket } = this;
     if (!feed)
-      return frame?.type === 'hello' ? this.greet(frame.token) : link.close(CLOSE_CODE.unauthenticated, 'Say hello');
+      return frame?.type === 'hello' ? this.greet(frame.token) : socket.close(CLOSE_CODE.unauthenticated, 'Say hello');
     if (!frame) return this.refuseIfTap(json);
     if (frame.type === 'tap') return this.tap(feed, frame);
     if (frame.type === 'tap.received') return this.receipt({ ...frame, userId: feed.caller.userId });
-    if (frame.type === 'ping') link.send({ type: 'pong' });
+    if (frame.type === 'ping') socket.send({ type: 'pong' });
   }
 
   /** Other frames that can't be read are ignored, since a newer app may send types that this server lacks. */
   private refuseIfTap(json: unknown): void {
     const { type, clientId } = Object(json) as { type?: unknown; clientId?: unknown };
     if (type === 'tap')
-      this.link.send({ type: 'tap.refused', clientId: typeof clientId === 'string' ? clientId : '', code: 'invalid' });
+      this.socket.send({
+        type: 'tap.refused',
+        clientId: typeof clientId === 'string' ? clientId : '',
+        code: 'invalid',
+      });
   }
 
   private async greet(token: string): Promise<void> {
     const { texts } = (this.early = { texts: [] as string[], length: 0 });
     const caller = await this.context.callers.add(token);
-    if (!caller) return this.link.close(CLOSE_CODE.unauthenticated, 'Sign in again');
-    if (!this.link.isOpen) return;
+    if (!caller) return this.socket.close(CLOSE_CODE.unauthenticated, 'Sign in again');
+    if (!this.socket.isOpen) return;
 
-    this.feed = new Feed(this.context, this.link, caller, randomId());
+    this.feed = new Feed(this.context, this.socket, caller, randomId());
     this.roster.add(this.feed);
     await this.feed.catchUp();
     this.early = undefined;
-    for (const text of texts) if (this.link.isOpen) this.read(text);
+    for (const text of texts) if (this.socket.isOpen) this.read(text);
   }
 
   private async tap({ caller, origin }: Feed, { clientId, coupleId, kind, ageMs }: AppFrameOf<'tap'>): Promise<void> {
@@ -109,7 +113,7 @@ export class Connection {
       kind,
       madeAt,
     });
-    for (const reply of replies) this.link.send(reply);
+    for (const reply of replies) this.socket.send(reply);
   }
 
   /** Nothing answers a receipt, so the server retries it. If the socket closes first, the tap is sent again. */
@@ -118,7 +122,7 @@ export class Connection {
       const job = { ...receipt, ids: receipt.ids.slice(done, done + MAX_IDS_PER_JOB) };
       while (!(await this.context.taps.submit(job)).stored) {
         await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
-        if (!this.link.isOpen) return;
+        if (!this.socket.isOpen) return;
       }
     }
   }

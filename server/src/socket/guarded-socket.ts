@@ -10,7 +10,7 @@ const BEATS_TO_PING = 4;
 const BEATS_TO_DROP = 8;
 
 /** A socket that can't be flooded, can't pile up frames that it never reads, and is dropped when it falls silent. */
-export class Link {
+export class GuardedSocket {
   private allowance = FRAME_BURST;
   private refilledAt = 0;
   private silentBeats = 0;

@@ -1,4 +1,4 @@
-import type { Notice } from '../lib/broadcasts/broadcasts';
+import type { Broadcast } from '../lib/broadcasts/broadcasts';
 import type { Feed } from './feed';
 
 const MAX_SOCKETS_PER_USER = 10;
@@ -21,8 +21,8 @@ export class Roster {
     else this.feeds.delete(userId);
   }
 
-  deliver(notice: Notice): void {
-    this.feeds.get(notice.userId)?.forEach((feed) => feed.offer(notice));
+  deliver(broadcast: Broadcast): void {
+    this.feeds.get(broadcast.userId)?.forEach((feed) => feed.offer(broadcast));
   }
 
   refreshEveryone(): void {

@@ -4,12 +4,12 @@ import { CLOSE_CODE, SOCKET_PATH } from '@couples/contract/frames';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import { log } from '../lib/log';
-import type { Services } from '../lib/resources';
+import type { Resources } from '../lib/resources';
 import type { TapCommitter } from '../lib/taps/committer';
 import { auditFeeds } from './audit';
 import { Connection } from './connection';
 import { createSocketContext, type SocketContext } from './context';
-import { BEAT_MS, Link } from './guarded-socket';
+import { BEAT_MS, GuardedSocket } from './guarded-socket';
 import { Roster } from './roster';
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -33,9 +33,9 @@ export class SocketServer {
   private beats = 0;
   private draining = false;
 
-  constructor(http: Server, services: Services, taps: TapCommitter) {
-    this.context = createSocketContext(services, taps);
-    services.notices.deliverHere = (notice) => this.roster.deliver(notice);
+  constructor(http: Server, resources: Resources, taps: TapCommitter) {
+    this.context = createSocketContext(resources, taps);
+    resources.broadcasts.deliverHere = (broadcast) => this.roster.deliver(broadcast);
     http.on('upgrade', (request, socket, head) => this.server.handleUpgrade(request, socket, head, this.accept));
   }
 
@@ -51,31 +51,31 @@ export class SocketServer {
     this.server.close();
     await this.context.taps.idle();
     await new Promise(setImmediate);
-    this.eachLink((link) => link.close(CLOSE_CODE.tryAgain, 'Restarting'));
+    this.eachSocket((socket) => socket.close(CLOSE_CODE.tryAgain, 'Restarting'));
   }
 
   terminateAll(): void {
-    this.eachLink((link) => link.terminate());
+    this.eachSocket((socket) => socket.terminate());
   }
 
-  private eachLink(action: (link: Link) => void): void {
-    for (const shift of this.shifts) for (const { link } of shift) action(link);
+  private eachSocket(action: (socket: GuardedSocket) => void): void {
+    for (const shift of this.shifts) for (const { socket } of shift) action(socket);
   }
 
-  private readonly accept = (socket: WebSocket): void => {
-    const link = new Link(socket);
-    const connection = new Connection(this.context, this.roster, link);
+  private readonly accept = (wire: WebSocket): void => {
+    const socket = new GuardedSocket(wire);
+    const connection = new Connection(this.context, this.roster, socket);
     const shift = this.shifts[this.accepted++ % SHIFTS];
     shift?.add(connection);
 
-    const admit = (): boolean => link.admit();
-    socket.on('message', (data: Buffer) => {
+    const admit = (): boolean => socket.admit();
+    wire.on('message', (data: Buffer) => {
       if (admit() && !this.draining) connection.receive(data.toString());
     });
-    socket.on('ping', admit).on('pong', admit);
+    wire.on('ping', admit).on('pong', admit);
     // ws closes the socket itself, with the code that says what was wrong.
-    socket.on('error', ignore);
-    socket.on('close', () => {
+    wire.on('error', ignore);
+    wire.on('close', () => {
       shift?.delete(connection);
       connection.closed();
     });
@@ -84,7 +84,7 @@ export class SocketServer {
   private beatNextShift(): void {
     const shift = [...(this.shifts[this.beats++ % SHIFTS] ?? [])];
     for (const connection of shift) connection.beat();
-    if (!this.context.services.settings.databaseUrl) return;
+    if (!this.context.resources.settings.databaseUrl) return;
     auditFeeds(
       this.context,
       shift.flatMap(({ feed }) => feed ?? []),

@@ -3,7 +3,7 @@ import { DEFAULT_PACK_ID } from '@couples/contract/packs';
 import type { UserModel } from '../../generated/sqlite/models';
 import type { Keyring } from '../crypto/keyring';
 import type { SealingKey } from '../crypto/sealing-key';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import { marks } from '../database/sql';
 import { signedOut } from '../refusal';
 import { randomId } from '../values';
@@ -50,7 +50,7 @@ export function newUser(keys: Keyring, email: string): UserModel {
   };
 }
 
-async function selectAccounts({ sql }: Store, keys: Keyring, ids: string[], lock: string): Promise<Account[]> {
+async function selectAccounts({ sql }: Queries, keys: Keyring, ids: string[], lock: string): Promise<Account[]> {
   const rows = await sql.rows<UserRow>(
     `SELECT id, wrappedKey, sealedProfile, coupleId, premiumUntil FROM User WHERE id IN ${marks(ids)}
      ORDER BY id ${lock}`,
@@ -65,15 +65,15 @@ export function requireAccount(accounts: Account[], userId: string): Account {
   return account;
 }
 
-export async function readAccount(store: Store, keys: Keyring, userId: string): Promise<Account> {
-  return requireAccount(await selectAccounts(store, keys, [userId], ''), userId);
+export async function readAccount(queries: Queries, keys: Keyring, userId: string): Promise<Account> {
+  return requireAccount(await selectAccounts(queries, keys, [userId], ''), userId);
 }
 
 /** In id order, so that two transactions never wait for each other. */
-export function lockAccounts(store: Store, keys: Keyring, userIds: string[]): Promise<Account[]> {
-  return selectAccounts(store, keys, userIds, store.sql.dialect.lockRows);
+export function lockAccounts(queries: Queries, keys: Keyring, userIds: string[]): Promise<Account[]> {
+  return selectAccounts(queries, keys, userIds, queries.sql.dialect.lockRows);
 }
 
-export async function lockAccount(store: Store, keys: Keyring, userId: string): Promise<Account> {
-  return requireAccount(await lockAccounts(store, keys, [userId]), userId);
+export async function lockAccount(queries: Queries, keys: Keyring, userId: string): Promise<Account> {
+  return requireAccount(await lockAccounts(queries, keys, [userId]), userId);
 }

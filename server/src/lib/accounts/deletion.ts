@@ -1,33 +1,33 @@
 import { removeDueFiles } from '../photos/photo-files';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { dissolveCouple, leaveEverySpace } from '../space/lifecycle';
 import { lockAccount } from './account';
 import { closeSockets, deleteSessions } from './sessions';
 import { redeemSignInCode, type EmailedCode } from './sign-in-codes';
 
-export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  const { db, keys, notices } = services;
-  const { revoked, formerPartnerIds } = await db.write(async (store) => {
-    const account = await lockAccount(store, keys, userId);
-    await dissolveCouple(store, keys, account);
+export async function deleteAccount(resources: Resources, userId: string): Promise<void> {
+  const { db, keys, broadcasts } = resources;
+  const { revoked, formerPartnerIds } = await db.write(async (queries) => {
+    const account = await lockAccount(queries, keys, userId);
+    await dissolveCouple(queries, keys, account);
     const outcome = {
-      formerPartnerIds: await leaveEverySpace(store, userId),
-      revoked: await deleteSessions(store, { userId }),
+      formerPartnerIds: await leaveEverySpace(queries, userId),
+      revoked: await deleteSessions(queries, { userId }),
     };
-    await store.orm.signInCode.deleteMany({ where: { emailHash: keys.hash('email', account.profile.email) } });
-    await store.orm.user.delete({ where: { id: userId } });
+    await queries.orm.signInCode.deleteMany({ where: { emailHash: keys.hash('email', account.profile.email) } });
+    await queries.orm.user.delete({ where: { id: userId } });
     return outcome;
   });
-  closeSockets(services, revoked);
-  notices.changed(formerPartnerIds);
-  await removeDueFiles(services);
+  closeSockets(resources, revoked);
+  broadcasts.changed(formerPartnerIds);
+  await removeDueFiles(resources);
   await db.eraseJournal();
 }
 
 /** For someone without the app. It ends alike whether or not there was an account. */
-export async function deleteAccountByCode(services: Services, given: EmailedCode, network: string): Promise<void> {
-  await redeemSignInCode(services, given, network);
-  const emailHash = services.keys.hash('email', given.email);
-  const user = await services.db.read.orm.user.findUnique({ where: { emailHash } });
-  if (user) await deleteAccount(services, user.id);
+export async function deleteAccountByCode(resources: Resources, given: EmailedCode, network: string): Promise<void> {
+  await redeemSignInCode(resources, given, network);
+  const emailHash = resources.keys.hash('email', given.email);
+  const user = await resources.db.read.orm.user.findUnique({ where: { emailHash } });
+  if (user) await deleteAccount(resources, user.id);
 }

@@ -1,23 +1,27 @@
 import { PACKS } from '@couples/contract/packs';
 import type { UpdateMe } from '@couples/contract/requests';
 
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { findPartnerId } from '../space/access';
 import { lockAccount, sealProfile } from './account';
 import { requirePremium } from './premium';
 
-export async function updateProfile({ db, keys, notices }: Services, userId: string, update: UpdateMe): Promise<void> {
+export async function updateProfile(
+  { db, keys, broadcasts }: Resources,
+  userId: string,
+  update: UpdateMe,
+): Promise<void> {
   const { packId, notificationsOn, ...sealed } = update;
   const partnerSeesIt = ['displayName', 'avatarEmoji', 'timeZone'].some((field) => field in update);
 
-  const partnerId = await db.write(async (store) => {
-    const account = await lockAccount(store, keys, userId);
+  const partnerId = await db.write(async (queries) => {
+    const account = await lockAccount(queries, keys, userId);
     if (packId && PACKS[packId].premium) requirePremium(account, 'This pack comes with Premium');
-    await store.orm.user.update({
+    await queries.orm.user.update({
       where: { id: userId },
       data: { packId, notificationsOn, sealedProfile: sealProfile(account, { ...account.profile, ...sealed }) },
     });
-    return partnerSeesIt ? findPartnerId(store, account) : undefined;
+    return partnerSeesIt ? findPartnerId(queries, account) : undefined;
   });
-  notices.changed(partnerId ? [userId, partnerId] : [userId]);
+  broadcasts.changed(partnerId ? [userId, partnerId] : [userId]);
 }

@@ -5,7 +5,7 @@ import type { SaveStatus, StatusInput } from '@couples/contract/requests';
 import type { SavedStatusModel } from '../../generated/sqlite/models';
 import type { SealingKey } from '../crypto/sealing-key';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { orderedId } from '../values';
 import { lockAccount, readAccount } from './account';
 import { requirePremium } from './premium';
@@ -14,18 +14,18 @@ function openSavedStatus(key: SealingKey, { id, clientId, sealedStatus }: SavedS
   return { id, clientId, ...key.open<StatusInput>(sealedStatus, `saved-status:${id}`) };
 }
 
-export async function listSavedStatuses({ db, keys }: Services, userId: string): Promise<SavedStatus[]> {
+export async function listSavedStatuses({ db, keys }: Resources, userId: string): Promise<SavedStatus[]> {
   const { key } = await readAccount(db.read, keys, userId);
   const rows = await db.read.orm.savedStatus.findMany({ where: { userId }, orderBy: { id: 'asc' } });
   return rows.map((row) => openSavedStatus(key, row));
 }
 
-export function saveStatus({ db, keys }: Services, userId: string, given: SaveStatus): Promise<SavedStatus> {
+export function saveStatus({ db, keys }: Resources, userId: string, given: SaveStatus): Promise<SavedStatus> {
   const { clientId, ...status } = given;
-  return db.write(async (store) => {
+  return db.write(async (queries) => {
     // The lock makes parallel saves count one another.
-    const account = await lockAccount(store, keys, userId);
-    const { savedStatus } = store.orm;
+    const account = await lockAccount(queries, keys, userId);
+    const { savedStatus } = queries.orm;
     const earlier = await savedStatus.findFirst({ where: { userId, clientId } });
     if (earlier) return openSavedStatus(account.key, earlier);
     if ((await savedStatus.count({ where: { userId } })) >= FREE_SAVED_STATUSES)
@@ -38,7 +38,7 @@ export function saveStatus({ db, keys }: Services, userId: string, given: SaveSt
   });
 }
 
-export async function removeSavedStatus({ db }: Services, userId: string, id: string): Promise<void> {
+export async function removeSavedStatus({ db }: Resources, userId: string, id: string): Promise<void> {
   const { count } = await db.write(({ orm }) => orm.savedStatus.deleteMany({ where: { userId, id } }));
   if (count === 0) throw new Refusal('not_found', 'That shortcut is gone');
 }

@@ -5,11 +5,11 @@ import type { Device } from '@couples/contract/replies';
 
 import type { SessionModel, SessionWhereInput } from '../../generated/sqlite/models';
 import type { Keyring } from '../crypto/keyring';
-import type { Database, Store } from '../database/database';
+import type { Database, Queries } from '../database/database';
 import { marks } from '../database/sql';
 import { log } from '../log';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { randomId, toIso } from '../values';
 import { readAccount, type Account } from './account';
 
@@ -41,7 +41,7 @@ async function recordUse(db: Database, ids: string[], now: number): Promise<void
 }
 
 /** Answers in the tokens' order, with nothing for one that is unknown, revoked or long unused. */
-export async function identify({ db, keys }: Services, tokens: string[]): Promise<(Caller | undefined)[]> {
+export async function identify({ db, keys }: Resources, tokens: string[]): Promise<(Caller | undefined)[]> {
   const now = Date.now();
   const hashes = tokens.map((token) => keys.hash('token', token));
   const rows = await db.read.sql.rows<Caller & { tokenHash: string; lastUsedAt: number }>(
@@ -57,36 +57,36 @@ export async function identify({ db, keys }: Services, tokens: string[]): Promis
   return hashes.map((hash) => callers.get(hash));
 }
 
-export async function deleteSessions({ orm }: Store, where: SessionWhereInput): Promise<Caller[]> {
+export async function deleteSessions({ orm }: Queries, where: SessionWhereInput): Promise<Caller[]> {
   const sessions = await orm.session.findMany({ where, select: { id: true, userId: true } });
   await orm.session.deleteMany({ where: { id: { in: sessions.map(({ id }) => id) } } });
   return sessions.map(({ id, userId }) => ({ userId, sessionId: id }));
 }
 
-export function closeSockets({ notices }: Services, revoked: Caller[]): void {
-  notices.publish(revoked.map((caller) => ({ type: 'revoked', ...caller })));
+export function closeSockets({ broadcasts }: Resources, revoked: Caller[]): void {
+  broadcasts.publish(revoked.map((caller) => ({ type: 'revoked', ...caller })));
 }
 
-async function revoke(services: Services, where: SessionWhereInput): Promise<number> {
-  const revoked = await services.db.write((store) => deleteSessions(store, where));
-  closeSockets(services, revoked);
+async function revoke(resources: Resources, where: SessionWhereInput): Promise<number> {
+  const revoked = await resources.db.write((queries) => deleteSessions(queries, where));
+  closeSockets(resources, revoked);
   return revoked.length;
 }
 
-export async function signOutDevice(services: Services, userId: string, sessionId: string): Promise<void> {
-  if ((await revoke(services, { userId, id: sessionId })) === 0)
+export async function signOutDevice(resources: Resources, userId: string, sessionId: string): Promise<void> {
+  if ((await revoke(resources, { userId, id: sessionId })) === 0)
     throw new Refusal('not_found', 'That device is already signed out');
 }
 
-export async function signOutOtherDevices(services: Services, { userId, sessionId }: Caller): Promise<void> {
-  await revoke(services, { userId, id: { not: sessionId } });
+export async function signOutOtherDevices(resources: Resources, { userId, sessionId }: Caller): Promise<void> {
+  await revoke(resources, { userId, id: { not: sessionId } });
 }
 
-export async function expireSessions(services: Services): Promise<void> {
-  await revoke(services, { lastUsedAt: { lte: Date.now() - UNUSED_LIFETIME_MS } });
+export async function expireSessions(resources: Resources): Promise<void> {
+  await revoke(resources, { lastUsedAt: { lte: Date.now() - UNUSED_LIFETIME_MS } });
 }
 
-export async function listDevices({ db, keys }: Services, { userId, sessionId }: Caller): Promise<Device[]> {
+export async function listDevices({ db, keys }: Resources, { userId, sessionId }: Caller): Promise<Device[]> {
   const { key } = await readAccount(db.read, keys, userId);
   const sessions = await db.read.orm.session.findMany({ where: { userId }, orderBy: { createdAt: 'desc' } });
   return sessions.map(({ id, sealedName, createdAt, lastUsedAt }) => ({

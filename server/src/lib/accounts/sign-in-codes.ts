@@ -3,10 +3,10 @@ import { randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH } from '@couples/contract/limits';
 
 import type { Keyring } from '../crypto/keyring';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import { log } from '../log';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 
 export type EmailedCode = { email: string; code: string };
 
@@ -17,19 +17,19 @@ function hashCode(keys: Keyring, { email, code }: EmailedCode): string {
   return keys.hash('sign-in-code', `${email}:${code}`);
 }
 
-async function mayReceiveCode({ settings, db }: Services, email: string, emailHash: string): Promise<boolean> {
+async function mayReceiveCode({ settings, db }: Resources, email: string, emailHash: string): Promise<boolean> {
   if (!settings.allowedEmails) return true;
   const registered = (await db.read.orm.user.count({ where: { emailHash } })) > 0;
   return registered || settings.allowedEmails.has(email);
 }
 
 /** Behaves alike whether or not the address has an account, or may have one. */
-export async function sendSignInCode(services: Services, email: string, network: string): Promise<void> {
-  const { db, keys, attempts, mailer, settings } = services;
+export async function sendSignInCode(resources: Resources, email: string, network: string): Promise<void> {
+  const { db, keys, attempts, mailer, settings } = resources;
   const emailHash = keys.hash('email', email);
   await attempts.count({ ...(settings.mail && { mailsByNetwork: network }), codesByEmail: emailHash });
 
-  const allowed = await mayReceiveCode(services, email, emailHash);
+  const allowed = await mayReceiveCode(resources, email, emailHash);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const row = {
     emailHash,
@@ -46,7 +46,7 @@ export async function sendSignInCode(services: Services, email: string, network:
   }
 }
 
-async function spendTry({ sql }: Store, emailHash: string, codeHash: string): Promise<boolean> {
+async function spendTry({ sql }: Queries, emailHash: string, codeHash: string): Promise<boolean> {
   const [stored] = await sql.rows<{ codeHash: string }>(
     `SELECT codeHash FROM SignInCode WHERE emailHash = ? AND triesLeft > 0 AND expiresAt > ? ${sql.dialect.lockRows}`,
     [emailHash, Date.now()],
@@ -60,16 +60,20 @@ async function spendTry({ sql }: Store, emailHash: string, codeHash: string): Pr
 }
 
 /** Uses the code up, or refuses. */
-export function redeemSignInCode({ db, keys, attempts }: Services, given: EmailedCode, network: string): Promise<void> {
+export function redeemSignInCode(
+  { db, keys, attempts }: Resources,
+  given: EmailedCode,
+  network: string,
+): Promise<void> {
   const emailHash = keys.hash('email', given.email);
   return attempts.guess({ wrongSignInsByNetwork: network, wrongCodesByEmail: emailHash }, async () => {
-    if (!(await db.write((store) => spendTry(store, emailHash, hashCode(keys, given)))))
+    if (!(await db.write((queries) => spendTry(queries, emailHash, hashCode(keys, given)))))
       throw new Refusal('wrong_credentials', 'That code is wrong or has expired. Check it, or ask for a new one.', {
         field: 'code',
       });
   });
 }
 
-export async function expireSignInCodes({ db }: Services): Promise<void> {
+export async function expireSignInCodes({ db }: Resources): Promise<void> {
   await db.write(({ sql }) => sql.run('DELETE FROM SignInCode WHERE expiresAt <= ?', [Date.now()]));
 }

@@ -3,43 +3,43 @@ import type { PasswordSignIn, VerifyCode } from '@couples/contract/requests';
 import { hash, verify } from '@node-rs/argon2';
 
 import type { Keyring } from '../crypto/keyring';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { lockAccount, newUser } from './account';
 import { closeSockets, deleteSessions, newSession } from './sessions';
 import { redeemSignInCode } from './sign-in-codes';
 
-async function startSession(store: Store, keys: Keyring, userId: string, device?: string): Promise<TokenReply> {
-  const { token, row } = newSession(keys, await lockAccount(store, keys, userId), device);
-  await store.sql.insert('Session', [row]);
+async function startSession(queries: Queries, keys: Keyring, userId: string, device?: string): Promise<TokenReply> {
+  const { token, row } = newSession(keys, await lockAccount(queries, keys, userId), device);
+  await queries.sql.insert('Session', [row]);
   return { token };
 }
 
 /** The only way to create an account or set its password. A new password signs every other device out. */
-export async function signInWithCode(services: Services, given: VerifyCode, network: string): Promise<TokenReply> {
-  const { db, keys } = services;
-  await redeemSignInCode(services, given, network);
+export async function signInWithCode(resources: Resources, given: VerifyCode, network: string): Promise<TokenReply> {
+  const { db, keys } = resources;
+  await redeemSignInCode(resources, given, network);
   // The library's defaults are Argon2id with 19 MiB and two passes.
   const passwordHash = given.password && (await hash(given.password));
 
-  const { reply, revoked } = await db.write(async (store) => {
-    const { user } = store.orm;
+  const { reply, revoked } = await db.write(async (queries) => {
+    const { user } = queries.orm;
     const { id } =
       (await user.findUnique({ where: { emailHash: keys.hash('email', given.email) } })) ??
       (await user.create({ data: newUser(keys, given.email) }));
     if (passwordHash) await user.update({ where: { id }, data: { passwordHash } });
     return {
-      revoked: passwordHash ? await deleteSessions(store, { userId: id }) : [],
-      reply: await startSession(store, keys, id, given.device),
+      revoked: passwordHash ? await deleteSessions(queries, { userId: id }) : [],
+      reply: await startSession(queries, keys, id, given.device),
     };
   });
-  closeSockets(services, revoked);
+  closeSockets(resources, revoked);
   return reply;
 }
 
-export function signInWithPassword(services: Services, given: PasswordSignIn, network: string): Promise<TokenReply> {
-  const { db, keys, attempts } = services;
+export function signInWithPassword(resources: Resources, given: PasswordSignIn, network: string): Promise<TokenReply> {
+  const { db, keys, attempts } = resources;
   const emailHash = keys.hash('email', given.email);
   const refusal = new Refusal('wrong_credentials', "That e-mail and password don't match.", { field: 'password' });
 
@@ -52,10 +52,10 @@ export function signInWithPassword(services: Services, given: PasswordSignIn, ne
     }
     const { id, passwordHash } = user;
     if (!(await verify(passwordHash, given.password))) throw refusal;
-    return db.write(async (store) => {
-      const reply = await startSession(store, keys, id, given.device);
+    return db.write(async (queries) => {
+      const reply = await startSession(queries, keys, id, given.device);
       // A reset during the check must win.
-      if ((await store.orm.user.count({ where: { id, passwordHash } })) === 0) throw refusal;
+      if ((await queries.orm.user.count({ where: { id, passwordHash } })) === 0) throw refusal;
       return reply;
     });
   });

@@ -5,7 +5,7 @@ import type { CoupleMilestone } from '../space/ledger';
 import { toIso } from '../values';
 
 /** What one user's sockets must hear of, on whichever server they are. Published only after the commit. */
-export type Notice = { userId: string } & (
+export type Broadcast = { userId: string } & (
   | { type: 'frame'; coupleId: string; frame: ServerFrame }
   /** `origin` is the socket that sent the tap, which gets `tap.accepted` instead. */
   | { type: 'tap'; coupleId: string; number: number; tap: Tap; streak: Streak; origin: string }
@@ -14,31 +14,34 @@ export type Notice = { userId: string } & (
   | { type: 'revoked'; sessionId: string }
 );
 
-export function frameNotices(userIds: string[], coupleId: string, frame: ServerFrame): Notice[] {
+export function frameBroadcasts(userIds: string[], coupleId: string, frame: ServerFrame): Broadcast[] {
   return userIds.map((userId) => ({ type: 'frame', userId, coupleId, frame }));
 }
 
-export function milestoneNotices(milestones: CoupleMilestone[]): Notice[] {
+export function milestoneBroadcasts(milestones: CoupleMilestone[]): Broadcast[] {
   return milestones.flatMap(({ memberIds, coupleId, kind, value, reachedAt }) =>
-    frameNotices(memberIds, coupleId, { type: 'milestone', milestone: { kind, value, reachedAt: toIso(reachedAt) } }),
+    frameBroadcasts(memberIds, coupleId, {
+      type: 'milestone',
+      milestone: { kind, value, reachedAt: toIso(reachedAt) },
+    }),
   );
 }
 
-export class Notices {
+export class Broadcasts {
   /** This server's sockets. */
-  deliverHere: (notice: Notice) => void = () => {};
+  deliverHere: (broadcast: Broadcast) => void = () => {};
   /** Other servers' sockets. */
-  forward: (notice: Notice) => void = () => {};
+  forward: (broadcast: Broadcast) => void = () => {};
 
-  publish(notices: Notice[]): void {
-    for (const notice of notices) {
-      this.deliverHere(notice);
-      this.forward(notice);
+  publish(broadcasts: Broadcast[]): void {
+    for (const broadcast of broadcasts) {
+      this.deliverHere(broadcast);
+      this.forward(broadcast);
     }
   }
 
   tell(userIds: string[], coupleId: string, frame: ServerFrame): void {
-    this.publish(frameNotices(userIds, coupleId, frame));
+    this.publish(frameBroadcasts(userIds, coupleId, frame));
   }
 
   changed(userIds: string[]): void {

@@ -5,14 +5,14 @@ import type { Keyring } from '../crypto/keyring';
 import { log } from '../log';
 import { SetupError } from '../refusal';
 import { randomId } from '../values';
-import type { Notice, Notices } from './broadcasts';
+import type { Broadcast, Broadcasts } from './broadcasts';
 
-/** `resumed` says that the sender was cut off, and has dropped notices. */
-type Envelope = { sender: string; notices: Notice[]; resumed?: boolean };
+/** `resumed` says that the sender was cut off, and has dropped broadcasts. */
+type Envelope = { sender: string; broadcasts: Broadcast[]; resumed?: boolean };
 
-export type RedisLink = {
+export type RedisRelay = {
   redis: Redis;
-  /** Calls back whenever notices may have been lost, to or from this server. */
+  /** Calls back whenever broadcasts may have been lost, to or from this server. */
   onGap: (listener: () => void) => void;
   close: () => Promise<void>;
 };
@@ -37,8 +37,8 @@ async function connect(url: string): Promise<Redis> {
   return redis;
 }
 
-/** Shares notices among servers. They are sealed, so Redis sees no one's words. */
-export async function linkThroughRedis(url: string, keys: Keyring, notices: Notices): Promise<RedisLink> {
+/** Shares broadcasts among servers. They are sealed, so Redis sees no one's words. */
+export async function relayThroughRedis(url: string, keys: Keyring, broadcasts: Broadcasts): Promise<RedisRelay> {
   const sender = randomId();
   // Named by the key, so that unrelated installations can share a Redis.
   const channel = `couples:${keys.hash('channel', '')}`;
@@ -46,8 +46,8 @@ export async function linkThroughRedis(url: string, keys: Keyring, notices: Noti
   let gapListener = (): void => {};
   let dropped = false;
 
-  const send = async (batch: Notice[]): Promise<void[]> => {
-    const envelope: Envelope = { sender, notices: batch, resumed: dropped };
+  const send = async (batch: Broadcast[]): Promise<void[]> => {
+    const envelope: Envelope = { sender, broadcasts: batch, resumed: dropped };
     try {
       await redis.publish(channel, keys.transit.sealBytes(Buffer.from(JSON.stringify(envelope)), channel));
       dropped = false;
@@ -57,8 +57,8 @@ export async function linkThroughRedis(url: string, keys: Keyring, notices: Noti
     }
     return [];
   };
-  const outgoing = new Batcher<Notice, void>(send, 1024);
-  notices.forward = (notice) => void outgoing.add(notice);
+  const outgoing = new Batcher<Broadcast, void>(send, 1024);
+  broadcasts.forward = (broadcast) => void outgoing.add(broadcast);
   redis.on('ready', () => void send([]));
 
   await subscriber.subscribe(channel);
@@ -68,7 +68,7 @@ export async function linkThroughRedis(url: string, keys: Keyring, notices: Noti
       const envelope = JSON.parse(keys.transit.openBytes(sealed, channel).toString()) as Envelope;
       if (envelope.sender === sender) return;
       if (envelope.resumed) gapListener();
-      for (const notice of envelope.notices) notices.deliverHere(notice);
+      for (const broadcast of envelope.broadcasts) broadcasts.deliverHere(broadcast);
     } catch (error) {
       log.warn({ error }, 'Ignored a Redis message that could not be read');
     }

@@ -9,7 +9,7 @@ import { applyMigrations } from './migrations';
 import { Sql } from './sql';
 
 /** Two ways to the same connection: Prisma's models, and plain SQL for the hot paths. */
-export type Store = { orm: Orm; sql: Sql };
+export type Queries = { orm: Orm; sql: Sql };
 
 const DEADLOCK_TRIES = 5;
 
@@ -22,15 +22,15 @@ function isDeadlock(error: unknown): boolean {
  * The transaction is ours and not Prisma's, so that models and plain SQL share it.
  */
 export class Database {
-  readonly read: Store;
-  private readonly writing: Store;
+  readonly read: Queries;
+  private readonly writing: Queries;
   private transaction: SqlQueryable | undefined;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private turns = 0;
 
   private constructor(private readonly engine: Engine) {
-    this.read = this.storeOn(() => engine.reader);
-    this.writing = this.storeOn(() => {
+    this.read = this.queriesOn(() => engine.reader);
+    this.writing = this.queriesOn(() => {
       if (!this.transaction) throw new Error('The transaction has ended');
       return this.transaction;
     });
@@ -47,8 +47,8 @@ export class Database {
     return this.turns > 1;
   }
 
-  /** `work` may run again after a deadlock, so it must do nothing but use the store. */
-  write<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
+  /** `work` may run again after a deadlock, so it must do nothing but use the queries. */
+  write<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
     return this.takeTurn(async () => {
       for (let tries = 1; ; tries += 1) {
         try {
@@ -85,7 +85,7 @@ export class Database {
     return turn;
   }
 
-  private async transact<Result>(work: (store: Store) => Promise<Result>): Promise<Result> {
+  private async transact<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
     const { connection, release } = await this.engine.begin();
     this.transaction = connection;
     try {
@@ -102,7 +102,7 @@ export class Database {
     }
   }
 
-  private storeOn(connection: () => SqlQueryable): Store {
+  private queriesOn(connection: () => SqlQueryable): Queries {
     const { reader, dialect, createOrm } = this.engine;
     const nothing = async (): Promise<void> => {};
     const queryable: SqlQueryable = {

@@ -7,7 +7,7 @@ import type { MemoryModel } from '../../generated/sqlite/models';
 import { removeDueFiles } from '../photos/photo-files';
 import { claimPhoto, discardPhoto } from '../photos/photos';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { changeSpace, type LockedSpace, type Space } from '../space/access';
 import { orderedId, toIso } from '../values';
 
@@ -39,23 +39,23 @@ async function findOwnMemory({ records, viewer }: LockedSpace, id: string): Prom
 
 /** Commits the change, tells both partners, and removes the files of any photo that it discarded. */
 async function changeMemory(
-  services: Services,
+  resources: Resources,
   member: { userId: string; coupleId?: string },
   work: (space: LockedSpace) => Promise<{ row: MemoryModel; change?: Change }>,
 ): Promise<Memory> {
-  const { space, row, change } = await changeSpace(services, member, async (locked) => ({
+  const { space, row, change } = await changeSpace(resources, member, async (locked) => ({
     space: locked,
     ...(await work(locked)),
   }));
   const memory = toMemory(space, row);
-  if (change) services.notices.tell(space.memberIds, space.coupleId, { type: 'memory', change, memory });
-  await removeDueFiles(services);
+  if (change) resources.broadcasts.tell(space.memberIds, space.coupleId, { type: 'memory', change, memory });
+  await removeDueFiles(resources);
   return memory;
 }
 
-export function addMemory(services: Services, userId: string, given: AddMemory): Promise<Memory> {
+export function addMemory(resources: Resources, userId: string, given: AddMemory): Promise<Memory> {
   const { clientId, coupleId, title, note, date, photoId } = given;
-  return changeMemory(services, { userId, coupleId }, async (space) => {
+  return changeMemory(resources, { userId, coupleId }, async (space) => {
     const earlier = await space.records.memory.findFirst({ where: { authorId: userId, clientId } });
     if (earlier) return { row: earlier };
 
@@ -71,8 +71,8 @@ export function addMemory(services: Services, userId: string, given: AddMemory):
   });
 }
 
-export function editMemory(services: Services, userId: string, id: string, edit: EditMemory): Promise<Memory> {
-  return changeMemory(services, { userId }, async (space) => {
+export function editMemory(resources: Resources, userId: string, id: string, edit: EditMemory): Promise<Memory> {
+  return changeMemory(resources, { userId }, async (space) => {
     const before = await findOwnMemory(space, id);
     const { title, note, date, photoId } = { ...toMemory(space, before), ...edit };
     // An author who has since flown west may still keep the date that they chose.
@@ -88,8 +88,8 @@ export function editMemory(services: Services, userId: string, id: string, edit:
   });
 }
 
-export async function deleteMemory(services: Services, userId: string, id: string): Promise<void> {
-  await changeMemory(services, { userId }, async (space) => {
+export async function deleteMemory(resources: Resources, userId: string, id: string): Promise<void> {
+  await changeMemory(resources, { userId }, async (space) => {
     const row = await findOwnMemory(space, id);
     await space.records.memory.deleteMany({ where: { id } });
     if (row.photoId) await discardPhoto(space, row.photoId);

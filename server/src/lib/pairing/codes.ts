@@ -1,13 +1,13 @@
 import { randomInt } from 'node:crypto';
 
 import { DAY_MS } from '@couples/contract/days';
-import { PAIRING_ALPHABET } from '@couples/contract/invitation';
-import { PAIRING_CODE_LENGTH } from '@couples/contract/limits';
+import { INVITATION_SYMBOLS } from '@couples/contract/invitation';
+import { SYMBOLS_PER_INVITATION } from '@couples/contract/limits';
 import type { PairingCodeReply } from '@couples/contract/replies';
 
 import { lockAccount, readAccount, type Account } from '../accounts/account';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { toIso } from '../values';
 
 const VALID_MS = DAY_MS;
@@ -19,16 +19,17 @@ export function requireUnpaired({ coupleId }: Account): void {
 }
 
 function drawCode(): string {
-  return Array.from({ length: PAIRING_CODE_LENGTH }, () => PAIRING_ALPHABET[randomInt(PAIRING_ALPHABET.length)]).join(
-    '',
-  );
+  return Array.from(
+    { length: SYMBOLS_PER_INVITATION },
+    () => INVITATION_SYMBOLS[randomInt(INVITATION_SYMBOLS.length)],
+  ).join('');
 }
 
-export function createPairingCode({ db, keys }: Services, ownerId: string): Promise<PairingCodeReply> {
-  return db.write(async (store) => {
-    const account = await lockAccount(store, keys, ownerId);
+export function createPairingCode({ db, keys }: Resources, ownerId: string): Promise<PairingCodeReply> {
+  return db.write(async (queries) => {
+    const account = await lockAccount(queries, keys, ownerId);
     requireUnpaired(account);
-    const { pairingCode } = store.orm;
+    const { pairingCode } = queries.orm;
     for (;;) {
       const code = drawCode();
       const codeHash = keys.hash('pairing-code', code);
@@ -42,7 +43,7 @@ export function createPairingCode({ db, keys }: Services, ownerId: string): Prom
   });
 }
 
-export async function currentPairingCode({ db, keys }: Services, ownerId: string): Promise<PairingCodeReply> {
+export async function currentPairingCode({ db, keys }: Resources, ownerId: string): Promise<PairingCodeReply> {
   const { key } = await readAccount(db.read, keys, ownerId);
   const row = await db.read.orm.pairingCode.findFirst({
     where: { ownerId, coupleId: null, expiresAt: { gt: Date.now() } },
@@ -51,6 +52,6 @@ export async function currentPairingCode({ db, keys }: Services, ownerId: string
   return { code: key.open<string>(row.sealedCode, `pairing-code:${row.codeHash}`), expiresAt: toIso(row.expiresAt) };
 }
 
-export async function forgetOldPairingCodes({ db }: Services): Promise<void> {
+export async function forgetOldPairingCodes({ db }: Resources): Promise<void> {
   await db.write(({ sql }) => sql.run('DELETE FROM PairingCode WHERE expiresAt <= ?', [Date.now() - REMEMBERED_MS]));
 }

@@ -1,17 +1,17 @@
 import { lockAccount, lockAccounts, requireAccount } from '../accounts/account';
 import type { Keyring } from '../crypto/keyring';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { createCouple, dissolveCouple } from '../space/lifecycle';
 import { requireUnpaired } from './codes';
 
 /** Returns the new couple's members, or none when this repeats a join that has already happened. */
-async function redeem(store: Store, keys: Keyring, userId: string, codeHash: string): Promise<string[]> {
-  const { pairingCode } = store.orm;
+async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash: string): Promise<string[]> {
+  const { pairingCode } = queries.orm;
   const field = { field: 'code' };
   const found = await pairingCode.findUnique({ where: { codeHash } });
-  const accounts = found ? await lockAccounts(store, keys, [userId, found.ownerId]) : [];
+  const accounts = found ? await lockAccounts(queries, keys, [userId, found.ownerId]) : [];
   // Read again under the locks: a rival or a crossed join may have come first.
   const code = found && (await pairingCode.findUnique({ where: { codeHash } }));
   if (!code) throw new Refusal('code_not_found', 'Code not found', field);
@@ -25,20 +25,22 @@ async function redeem(store: Store, keys: Keyring, userId: string, codeHash: str
 
   const owner = requireAccount(accounts, code.ownerId);
   const memberIds = [owner.id, joiner.id];
-  const coupleId = await createCouple(store, keys, memberIds, owner.profile.timeZone);
+  const coupleId = await createCouple(queries, keys, memberIds, owner.profile.timeZone);
   await pairingCode.updateMany({ where: { ownerId: { in: memberIds }, coupleId: null }, data: { coupleId } });
   await pairingCode.update({ where: { codeHash }, data: { redeemed: true } });
   return memberIds;
 }
 
-export async function joinWithCode(services: Services, userId: string, code: string, network: string): Promise<void> {
-  const { db, keys, attempts, notices } = services;
+export async function joinWithCode(resources: Resources, userId: string, code: string, network: string): Promise<void> {
+  const { db, keys, attempts, broadcasts } = resources;
   const memberIds = await attempts.guess({ wrongJoinsByUser: userId, wrongJoinsByNetwork: network }, () =>
-    db.write((store) => redeem(store, keys, userId, keys.hash('pairing-code', code))),
+    db.write((queries) => redeem(queries, keys, userId, keys.hash('pairing-code', code))),
   );
-  notices.changed(memberIds);
+  broadcasts.changed(memberIds);
 }
 
-export async function unpair({ db, keys, notices }: Services, userId: string): Promise<void> {
-  notices.changed(await db.write(async (store) => dissolveCouple(store, keys, await lockAccount(store, keys, userId))));
+export async function unpair({ db, keys, broadcasts }: Resources, userId: string): Promise<void> {
+  broadcasts.changed(
+    await db.write(async (queries) => dissolveCouple(queries, keys, await lockAccount(queries, keys, userId))),
+  );
 }

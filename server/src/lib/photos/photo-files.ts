@@ -6,7 +6,7 @@ import type { PhotoSize } from '@couples/contract/requests';
 import type { SealingKey } from '../crypto/sealing-key';
 import type { Sql } from '../database/sql';
 import { log } from '../log';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 
 export type Renditions = Record<PhotoSize, Buffer>;
 
@@ -16,26 +16,31 @@ export function photosDir(dataDir: string): string {
   return path.join(dataDir, 'photos');
 }
 
-function fileOf({ settings }: Services, id: string, size: PhotoSize): string {
+function fileOf({ settings }: Resources, id: string, size: PhotoSize): string {
   return path.join(photosDir(settings.dataDir), `${id}.${size}`);
 }
 
 export async function writePhotoFiles(
-  services: Services,
+  resources: Resources,
   key: SealingKey,
   id: string,
   renditions: Renditions,
 ): Promise<void> {
-  await mkdir(photosDir(services.settings.dataDir), { recursive: true, mode: 0o700 });
+  await mkdir(photosDir(resources.settings.dataDir), { recursive: true, mode: 0o700 });
   for (const size of SIZES)
-    await writeFile(fileOf(services, id, size), key.sealBytes(renditions[size], `photo:${id}:${size}`), {
+    await writeFile(fileOf(resources, id, size), key.sealBytes(renditions[size], `photo:${id}:${size}`), {
       mode: 0o600,
       flush: true,
     });
 }
 
-export async function readPhotoFile(services: Services, key: SealingKey, id: string, size: PhotoSize): Promise<Buffer> {
-  return key.openBytes(await readFile(fileOf(services, id, size)), `photo:${id}:${size}`);
+export async function readPhotoFile(
+  resources: Resources,
+  key: SealingKey,
+  id: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  return key.openBytes(await readFile(fileOf(resources, id, size)), `photo:${id}:${size}`);
 }
 
 /** Called in the transaction that deletes the photo's row, so that no crash can leave its files behind. */
@@ -48,14 +53,14 @@ export function cancelFileRemoval(sql: Sql, photoId: string): Promise<void> {
 }
 
 /** What fails stays queued for the next round. */
-export async function removeDueFiles(services: Services): Promise<void> {
-  const { db } = services;
+export async function removeDueFiles(resources: Resources): Promise<void> {
+  const { db } = resources;
   const due = await db.read.sql.rows<{ photoId: string }>('SELECT photoId FROM FileRemoval WHERE dueAt <= ?', [
     Date.now(),
   ]);
   for (const { photoId } of due) {
     try {
-      for (const size of SIZES) await rm(fileOf(services, photoId, size), { force: true });
+      for (const size of SIZES) await rm(fileOf(resources, photoId, size), { force: true });
       await db.write(({ sql }) => cancelFileRemoval(sql, photoId));
     } catch (error) {
       log.warn({ error }, "Couldn't remove a photo's files yet");

@@ -1,7 +1,7 @@
 import type { PhotoSize } from '@couples/contract/requests';
 
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { changeSpace, noAccess, readSpaceOfPhoto, type LockedSpace, type Space } from '../space/access';
 import { randomId } from '../values';
 import { cancelFileRemoval, queueFileRemoval, readPhotoFile, writePhotoFiles } from './photo-files';
@@ -18,7 +18,7 @@ async function requireRoom({ records }: Space, bytes: number): Promise<void> {
     });
 }
 
-export async function addPhoto(services: Services, space: Space, upload: Buffer): Promise<{ id: string }> {
+export async function addPhoto(resources: Resources, space: Space, upload: Buffer): Promise<{ id: string }> {
   const { coupleId, viewer, key } = space;
   const renditions = await renderPhoto(upload);
   const bytes = renditions.full.length + renditions.thumbnail.length;
@@ -26,9 +26,9 @@ export async function addPhoto(services: Services, space: Space, upload: Buffer)
 
   const id = randomId();
   // Queued before the files exist and cancelled with the row, so that a failure in between leaves nothing.
-  await services.db.write(({ sql }) => queueFileRemoval(sql, id, Date.now() + UNFINISHED_UPLOAD_MS));
-  await writePhotoFiles(services, key, id, renditions);
-  await changeSpace(services, { userId: viewer.id, coupleId }, async (locked) => {
+  await resources.db.write(({ sql }) => queueFileRemoval(sql, id, Date.now() + UNFINISHED_UPLOAD_MS));
+  await writePhotoFiles(resources, key, id, renditions);
+  await changeSpace(resources, { userId: viewer.id, coupleId }, async (locked) => {
     await requireRoom(locked, bytes);
     await locked.records.photo.create({ data: { id, coupleId, ownerId: viewer.id, bytes, unusedSince: Date.now() } });
     await cancelFileRemoval(locked.sql, id);
@@ -36,11 +36,11 @@ export async function addPhoto(services: Services, space: Space, upload: Buffer)
   return { id };
 }
 
-export async function readPhoto(services: Services, userId: string, id: string, size: PhotoSize): Promise<Buffer> {
-  const { records, key } = await readSpaceOfPhoto(services, userId, id);
+export async function readPhoto(resources: Resources, userId: string, id: string, size: PhotoSize): Promise<Buffer> {
+  const { records, key } = await readSpaceOfPhoto(resources, userId, id);
   const photo = await records.photo.findFirst({ where: { id } });
   if (!photo) throw noAccess();
-  return readPhotoFile(services, key, photo.id, size);
+  return readPhotoFile(resources, key, photo.id, size);
 }
 
 /** Only the uploader can put a photo in a memory, and only in one. */

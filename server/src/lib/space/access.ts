@@ -1,12 +1,12 @@
 import { readAccount, type Account } from '../accounts/account';
 import type { Keyring } from '../crypto/keyring';
 import type { SealingKey } from '../crypto/sealing-key';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import type { Orm } from '../database/engine';
 import type { Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { Refusal } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { lockLedger, type Ledger, type PartnerState } from './ledger';
 
 const MODELS = ['membership', 'post', 'memory', 'photo', 'milestone'] as const;
@@ -49,12 +49,12 @@ export function noAccess(): Refusal {
   return new Refusal('forbidden', "That isn't part of your space");
 }
 
-async function enter(store: Store, keys: Keyring, userId: string, coupleId?: string): Promise<Space> {
-  const viewer = await readAccount(store, keys, userId);
+async function enter(queries: Queries, keys: Keyring, userId: string, coupleId?: string): Promise<Space> {
+  const viewer = await readAccount(queries, keys, userId);
   const wanted = coupleId ?? viewer.coupleId;
   if (!wanted) throw new Refusal('forbidden', 'Pair with your partner first');
 
-  const members = await store.sql.rows<MemberRow>(
+  const members = await queries.sql.rows<MemberRow>(
     `SELECT id, wrappedKey, pairedAt, timeZone, userId FROM Couple JOIN Membership ON coupleId = id
      WHERE id = ? AND (deleteAt IS NULL OR deleteAt > ?)`,
     [wanted, Date.now()],
@@ -68,41 +68,41 @@ async function enter(store: Store, keys: Keyring, userId: string, coupleId?: str
     viewer,
     memberIds: members.map((member) => member.userId),
     key: keys.keyOf('couple', couple),
-    records: heldToCouple(store.orm, couple.id),
-    sql: store.sql,
+    records: heldToCouple(queries.orm, couple.id),
+    sql: queries.sql,
   };
 }
 
 /** The user's current space, or the named one, which may be a past space within its 30 days. */
-export function readSpace({ db, keys }: Services, userId: string, coupleId?: string): Promise<Space> {
+export function readSpace({ db, keys }: Resources, userId: string, coupleId?: string): Promise<Space> {
   return enter(db.read, keys, userId, coupleId);
 }
 
 /** The space that holds a photo, if the user may read it. */
-export async function readSpaceOfPhoto(services: Services, userId: string, photoId: string): Promise<Space> {
-  const [photo] = await services.db.read.sql.rows<{ coupleId: string }>('SELECT coupleId FROM Photo WHERE id = ?', [
+export async function readSpaceOfPhoto(resources: Resources, userId: string, photoId: string): Promise<Space> {
+  const [photo] = await resources.db.read.sql.rows<{ coupleId: string }>('SELECT coupleId FROM Photo WHERE id = ?', [
     photoId,
   ]);
   if (!photo) throw noAccess();
-  return readSpace(services, userId, photo.coupleId);
+  return readSpace(resources, userId, photo.coupleId);
 }
 
 /** Runs `work` in one transaction that holds the couple's lock, so that it can't overlap their unpairing. */
 export function changeSpace<Result>(
-  { db, keys }: Services,
+  { db, keys }: Resources,
   { userId, coupleId }: { userId: string; coupleId?: string },
   work: (space: LockedSpace) => Promise<Result>,
 ): Promise<Result> {
-  return db.write(async (store) => {
-    const space = await enter(store, keys, userId, coupleId);
-    const ledger = await lockLedger(store.sql, space.coupleId);
+  return db.write(async (queries) => {
+    const space = await enter(queries, keys, userId, coupleId);
+    const ledger = await lockLedger(queries.sql, space.coupleId);
     const actor = ledger?.member(userId);
     if (!ledger || !actor) throw new Refusal('forbidden', 'A past space is read-only');
     return work({ ...space, ledger, actor });
   });
 }
 
-export async function findPartnerId({ orm }: Store, { id, coupleId }: Account): Promise<string | undefined> {
+export async function findPartnerId({ orm }: Queries, { id, coupleId }: Account): Promise<string | undefined> {
   if (!coupleId) return undefined;
   return (await orm.membership.findFirst({ where: { coupleId, userId: { not: id } } }))?.userId;
 }

@@ -4,7 +4,7 @@ import { PAST_SPACE_DAYS } from '@couples/contract/limits';
 import type { PhotoWhereInput } from '../../generated/sqlite/models';
 import { lockAccounts, type Account } from '../accounts/account';
 import type { Keyring } from '../crypto/keyring';
-import type { Store } from '../database/database';
+import type { Queries } from '../database/database';
 import { milestonesAt } from '../streak/milestones';
 import { queueFileRemoval } from '../photos/photo-files';
 import { randomId } from '../values';
@@ -12,7 +12,7 @@ import { emptyLedger, insertMilestones, lockLedger, type CoupleMilestone } from 
 import { sealMemberField } from './member-fields';
 
 export async function createCouple(
-  { orm }: Store,
+  { orm }: Queries,
   keys: Keyring,
   memberIds: string[],
   timeZone: string,
@@ -29,7 +29,7 @@ export async function createCouple(
 }
 
 /** Writes the week, month and year milestones that have fallen due, each dated when it did. */
-export async function catchUpMilestones({ orm, sql }: Store, coupleId: string): Promise<CoupleMilestone[]> {
+export async function catchUpMilestones({ orm, sql }: Queries, coupleId: string): Promise<CoupleMilestone[]> {
   const ledger = await lockLedger(sql, coupleId);
   if (!ledger) return [];
   const { nextMilestoneAt } = await orm.couple.findUniqueOrThrow({ where: { id: coupleId } });
@@ -44,17 +44,17 @@ export async function catchUpMilestones({ orm, sql }: Store, coupleId: string): 
 }
 
 /** Ends the member's current couple, if any, and returns who was in it. */
-export async function dissolveCouple(store: Store, keys: Keyring, { coupleId }: Account): Promise<string[]> {
-  const { orm, sql } = store;
+export async function dissolveCouple(queries: Queries, keys: Keyring, { coupleId }: Account): Promise<string[]> {
+  const { orm, sql } = queries;
   const ledger = coupleId && (await lockLedger(sql, coupleId));
   if (!ledger) return [];
-  await catchUpMilestones(store, coupleId);
+  await catchUpMilestones(queries, coupleId);
   const couple = await orm.couple.update({
     where: { id: coupleId },
     data: { deleteAt: Date.now() + PAST_SPACE_DAYS * DAY_MS, nextMilestoneAt: null },
   });
   const key = keys.keyOf('couple', couple);
-  for (const { id: userId, profile } of await lockAccounts(store, keys, ledger.memberIds)) {
+  for (const { id: userId, profile } of await lockAccounts(queries, keys, ledger.memberIds)) {
     const sealedName = sealMemberField(key, { coupleId, userId }, 'name', profile.displayName);
     await orm.membership.updateMany({ where: { coupleId, userId }, data: { sealedName, sealedStatus: null } });
   }
@@ -63,7 +63,7 @@ export async function dissolveCouple(store: Store, keys: Keyring, { coupleId }: 
   return ledger.memberIds;
 }
 
-export async function deletePhotos({ orm, sql }: Store, where: PhotoWhereInput): Promise<void> {
+export async function deletePhotos({ orm, sql }: Queries, where: PhotoWhereInput): Promise<void> {
   for (const { id } of await orm.photo.findMany({ where, select: { id: true } })) {
     // The condition is checked again, since a memory may have taken the photo meanwhile.
     const { count } = await orm.photo.deleteMany({ where: { ...where, id } });
@@ -72,26 +72,26 @@ export async function deletePhotos({ orm, sql }: Store, where: PhotoWhereInput):
 }
 
 /** Destroys a space's rows, its key with them, and queues its files. Returns who could still read it. */
-export async function destroySpace(store: Store, coupleId: string): Promise<string[]> {
-  const members = await store.orm.membership.findMany({ where: { coupleId } });
-  await deletePhotos(store, { coupleId });
-  await store.orm.couple.deleteMany({ where: { id: coupleId } });
+export async function destroySpace(queries: Queries, coupleId: string): Promise<string[]> {
+  const members = await queries.orm.membership.findMany({ where: { coupleId } });
+  await deletePhotos(queries, { coupleId });
+  await queries.orm.couple.deleteMany({ where: { id: coupleId } });
   return members.map(({ userId }) => userId);
 }
 
 /** Removes all that the user wrote, in every space that they had. Returns their former partners. */
-export async function leaveEverySpace(store: Store, userId: string): Promise<string[]> {
-  const { orm, sql } = store;
+export async function leaveEverySpace(queries: Queries, userId: string): Promise<string[]> {
+  const { orm, sql } = queries;
   const { membership } = orm;
   const formerPartnerIds: string[] = [];
   for (const { coupleId } of await membership.findMany({ where: { userId } })) {
     // If both leave at once, the second must see that the first has gone.
     await sql.rows(`SELECT id FROM Couple WHERE id = ? ${sql.dialect.lockRows}`, [coupleId]);
-    await deletePhotos(store, { coupleId, ownerId: userId });
+    await deletePhotos(queries, { coupleId, ownerId: userId });
     await membership.deleteMany({ where: { coupleId, userId } });
     const remaining = await membership.findFirst({ where: { coupleId } });
     if (remaining) formerPartnerIds.push(remaining.userId);
-    else await destroySpace(store, coupleId);
+    else await destroySpace(queries, coupleId);
   }
   return formerPartnerIds;
 }

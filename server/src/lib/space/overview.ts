@@ -8,7 +8,7 @@ import type { Keyring } from '../crypto/keyring';
 import { marks, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { signedOut } from '../refusal';
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import { toIso, toIsoOrNull } from '../values';
 import { LEDGER_COLUMNS, Ledger, type LedgerRow } from './ledger';
 import { openMemberField } from './member-fields';
@@ -117,7 +117,7 @@ function toPastCouple(keys: Keyring, row: PastRow): PastCouple {
 }
 
 /** Three queries for any number of users, in their order; nothing for one who is gone. */
-export async function loadOverviews({ db, keys }: Services, userIds: string[]): Promise<(Overview | undefined)[]> {
+export async function loadOverviews({ db, keys }: Resources, userIds: string[]): Promise<(Overview | undefined)[]> {
   const { sql } = db.read;
   const now = Date.now();
   const overviews = new Map<string, Overview>();
@@ -142,15 +142,15 @@ export async function loadOverviews({ db, keys }: Services, userIds: string[]): 
   return userIds.map((userId) => overviews.get(userId));
 }
 
-export async function loadMe(services: Services, userId: string): Promise<Me> {
-  const [overview] = await loadOverviews(services, [userId]);
+export async function loadMe(resources: Resources, userId: string): Promise<Me> {
+  const [overview] = await loadOverviews(resources, [userId]);
   if (!overview) throw signedOut();
   return overview.me;
 }
 
 /** The partner's taps that the overview's user has not seen, oldest first, from after tap number `after`. */
 export async function loadUnseenTaps(
-  { db }: Services,
+  { db }: Resources,
   { me: { couple }, tapCount, hasUnseenTaps }: Overview,
   { after, limit }: { after: number; limit: number },
 ): Promise<TapRow[]> {
@@ -165,7 +165,10 @@ export async function loadUnseenTaps(
 export type SessionState = { sessionId: string; coupleId: string | null; tapCount: number | null };
 
 /** Where each session stands, for checking sockets against the database. Nothing for one that is revoked. */
-export async function loadSessionStates({ db }: Services, sessionIds: string[]): Promise<(SessionState | undefined)[]> {
+export async function loadSessionStates(
+  { db }: Resources,
+  sessionIds: string[],
+): Promise<(SessionState | undefined)[]> {
   const rows = await db.read.sql.rows<SessionState>(
     `SELECT Session.id AS sessionId, User.coupleId, tapCount FROM Session JOIN User ON User.id = userId
      LEFT JOIN Ledger ON Ledger.coupleId = User.coupleId WHERE Session.id IN ${marks(sessionIds)}`,
@@ -176,6 +179,6 @@ export async function loadSessionStates({ db }: Services, sessionIds: string[]):
 }
 
 /** For ids that the server itself gave to a member's socket, never ones that a caller sent. */
-export async function loadTaps({ db }: Services, ids: string[]): Promise<Tap[]> {
+export async function loadTaps({ db }: Resources, ids: string[]): Promise<Tap[]> {
   return (await findTaps(db.read.sql, 'id', ids)).map(toTap);
 }

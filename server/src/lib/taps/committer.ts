@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 
-import type { Services } from '../resources';
+import type { Resources } from '../resources';
 import type { Job } from '../space/tap-transaction';
 import type { Group, GroupReport, JobResult } from './group';
 
@@ -22,17 +22,17 @@ export class TapCommitter {
   private answer: (report: GroupReport) => void = () => {};
 
   private constructor(
-    private readonly services: Services,
+    private readonly resources: Resources,
     private readonly thread: Worker,
   ) {
     thread.on('message', (report: GroupReport) => this.answer(report));
   }
 
-  static async start(services: Services, threadFile: string): Promise<TapCommitter> {
+  static async start(resources: Resources, threadFile: string): Promise<TapCommitter> {
     // The thread needs none of what the process was started with: each group brings its time.
-    const thread = new Worker(threadFile, { workerData: services.settings, execArgv: [], env: {} });
+    const thread = new Worker(threadFile, { workerData: resources.settings, execArgv: [], env: {} });
     await once(thread, 'message');
-    return new TapCommitter(services, thread);
+    return new TapCommitter(resources, thread);
   }
 
   submit(job: Job): Promise<JobResult> {
@@ -53,18 +53,18 @@ export class TapCommitter {
   }
 
   private async drain(): Promise<void> {
-    while (this.waiting.length > 0) await this.services.db.takeTurn(() => this.commitUntilOthersWait());
+    while (this.waiting.length > 0) await this.resources.db.takeTurn(() => this.commitUntilOthersWait());
     this.draining = undefined;
   }
 
   private async commitUntilOthersWait(): Promise<void> {
-    const { db, notices } = this.services;
+    const { db, broadcasts } = this.resources;
     let underWay: Promise<Committed> | undefined = this.commitNextGroup();
     while (underWay) {
       const done: Committed = await underWay;
       // The thread starts on the next group before this one is passed on, so that the two overlap.
       underWay = this.waiting.length > 0 && !db.othersAwaitATurn ? this.commitNextGroup() : undefined;
-      notices.publish(done.notices);
+      broadcasts.publish(done.broadcasts);
       done.group.forEach(({ resolve }, index) => resolve(done.results[index] as JobResult));
     }
   }

@@ -2,7 +2,7 @@ import type { ServerFrame, ServerFrameOf } from '@couples/contract/frames';
 import type { Tap } from '@couples/contract/records';
 
 import type { Database } from '../database/database';
-import { frameNotices, milestoneNotices, type Notice } from '../broadcasts/broadcasts';
+import { frameBroadcasts, milestoneBroadcasts, type Broadcast } from '../broadcasts/broadcasts';
 import { log } from '../log';
 import { toTap } from '../space/tap-rows';
 import { storeGroup, type Job, type TapJob, type TapOutcome } from '../space/tap-transaction';
@@ -12,7 +12,7 @@ export type Group = { jobs: Job[]; now: number };
 /** Whether the job was committed, and what the socket that brought it is to be told. */
 export type JobResult = { stored: boolean; replies: ServerFrame[] };
 /** A result for each job, in their order, and what everyone else is to be told. */
-export type GroupReport = { results: JobResult[]; notices: Notice[] };
+export type GroupReport = { results: JobResult[]; broadcasts: Broadcast[] };
 
 export const RETRY_UNAVAILABLE_MS = 2000;
 
@@ -20,8 +20,8 @@ export function deliveryOf({ id, clientId, deliveredAt }: Tap): ServerFrameOf<'t
   return deliveredAt ? [{ type: 'tap.delivered', id, clientId, deliveredAt }] : [];
 }
 
-/** Returns the sender's replies, and adds to `notices`. */
-function answerTap(job: TapJob, outcome: TapOutcome, now: number, notices: Notice[]): ServerFrame[] {
+/** Returns the sender's replies, and adds to `broadcasts`. */
+function answerTap(job: TapJob, outcome: TapOutcome, now: number, broadcasts: Broadcast[]): ServerFrame[] {
   if ('refused' in outcome)
     return [{ type: 'tap.refused', clientId: job.clientId, code: outcome.refused, retryAfterMs: outcome.retryAfterMs }];
 
@@ -31,7 +31,15 @@ function answerTap(job: TapJob, outcome: TapOutcome, now: number, notices: Notic
   // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
   for (const { userId } of ledger.partners) {
     const streak = ledger.streakFor(userId, now);
-    notices.push({ type: 'tap', userId, coupleId: row.coupleId, number: row.number, tap, streak, origin: job.origin });
+    broadcasts.push({
+      type: 'tap',
+      userId,
+      coupleId: row.coupleId,
+      number: row.number,
+      tap,
+      streak,
+      origin: job.origin,
+    });
     if (userId === job.userId) replies.push({ type: 'tap.accepted', tap, streak }, ...deliveryOf(tap));
   }
   return replies;
@@ -43,7 +51,7 @@ async function recover(db: Database, { jobs, now }: Group, error: unknown): Prom
     const half = jobs.length >> 1;
     const first = await commitGroup(db, { jobs: jobs.slice(0, half), now });
     const second = await commitGroup(db, { jobs: jobs.slice(half), now });
-    return { results: [...first.results, ...second.results], notices: [...first.notices, ...second.notices] };
+    return { results: [...first.results, ...second.results], broadcasts: [...first.broadcasts, ...second.broadcasts] };
   }
   log.error({ error, jobs: jobs.length }, "Couldn't store taps: their senders will retry");
   const outcome = { refused: 'unavailable', retryAfterMs: RETRY_UNAVAILABLE_MS } as const;
@@ -51,7 +59,7 @@ async function recover(db: Database, { jobs, now }: Group, error: unknown): Prom
     stored: false,
     replies: job.type === 'tap' ? answerTap(job, outcome, now, []) : [],
   }));
-  return { results, notices: [] };
+  return { results, broadcasts: [] };
 }
 
 /** Commits the group, and only then says what to tell whom. */
@@ -61,15 +69,17 @@ export function commitGroup(db: Database, group: Group): Promise<GroupReport> {
     .write(({ sql }) => storeGroup(sql, jobs, now))
     .then(
       ({ outcomes, delivered, milestones }) => {
-        const notices: Notice[] = [];
+        const broadcasts: Broadcast[] = [];
         const results = jobs.map((job) => ({
           stored: true,
-          replies: job.type === 'tap' ? answerTap(job, outcomes.get(job) as TapOutcome, now, notices) : [],
+          replies: job.type === 'tap' ? answerTap(job, outcomes.get(job) as TapOutcome, now, broadcasts) : [],
         }));
         const deliveredAt = toIso(now);
         for (const { id, clientId, senderId, coupleId } of delivered)
-          notices.push(...frameNotices([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }));
-        return { results, notices: [...notices, ...milestoneNotices(milestones)] };
+          broadcasts.push(
+            ...frameBroadcasts([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }),
+          );
+        return { results, broadcasts: [...broadcasts, ...milestoneBroadcasts(milestones)] };
       },
       (error: unknown) => recover(db, group, error),
     );

@@ -2,8 +2,8 @@ import type { Message, Status } from '@couples/contract/records';
 import type { SendMessage, StatusInput } from '@couples/contract/requests';
 
 import type { PostModel } from '../../generated/sqlite/models';
-import { milestoneNotices } from '../broadcasts/broadcasts';
-import type { Services } from '../resources';
+import { milestoneBroadcasts } from '../broadcasts/broadcasts';
+import type { Resources } from '../resources';
 import { changeSpace, type LockedSpace, type Space } from '../space/access';
 import { saveLedgers } from '../space/ledger';
 import { openMemberField, sealMemberField } from '../space/member-fields';
@@ -31,9 +31,9 @@ function addPost(
   });
 }
 
-export async function sendMessage(services: Services, userId: string, given: SendMessage): Promise<Message> {
+export async function sendMessage(resources: Resources, userId: string, given: SendMessage): Promise<Message> {
   const { clientId, coupleId, text } = given;
-  const { message, added } = await changeSpace(services, { userId, coupleId }, async (space) => {
+  const { message, added } = await changeSpace(resources, { userId, coupleId }, async (space) => {
     const earlier = await space.records.post.findFirst({ where: { authorId: userId, clientId } });
     if (earlier) return { message: toMessage(space, earlier) };
 
@@ -50,16 +50,16 @@ export async function sendMessage(services: Services, userId: string, given: Sen
     const { ledger, milestones } = added;
     for (const memberId of ledger.memberIds) {
       const streak = ledger.streakFor(memberId, Date.now());
-      services.notices.tell([memberId], ledger.coupleId, { type: 'message', message, streak });
+      resources.broadcasts.tell([memberId], ledger.coupleId, { type: 'message', message, streak });
     }
-    services.notices.publish(milestoneNotices(milestones));
+    resources.broadcasts.publish(milestoneBroadcasts(milestones));
   }
   return message;
 }
 
 /** Setting the same status again refreshes its time but adds no entry, so a retry writes once. */
-export async function setStatus(services: Services, userId: string, given: StatusInput): Promise<Status> {
-  const { status, memberIds, coupleId } = await changeSpace(services, { userId }, async (space) => {
+export async function setStatus(resources: Resources, userId: string, given: StatusInput): Promise<Status> {
+  const { status, memberIds, coupleId } = await changeSpace(resources, { userId }, async (space) => {
     const { records, key } = space;
     const member = { coupleId: space.coupleId, userId };
     const membership = await records.membership.findFirst({ where: { userId } });
@@ -72,6 +72,6 @@ export async function setStatus(services: Services, userId: string, given: Statu
     await records.membership.updateMany({ where: { userId }, data: { sealedStatus } });
     return { status: current, memberIds: space.memberIds, coupleId: space.coupleId };
   });
-  services.notices.tell(memberIds, coupleId, { type: 'status', userId, status });
+  resources.broadcasts.tell(memberIds, coupleId, { type: 'status', userId, status });
   return status;
 }
