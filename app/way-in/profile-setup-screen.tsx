@@ -7,7 +7,7 @@ import { Intro, Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { useProfileForm } from '@/hooks/forms/use-profile-form';
 import { deviceTimeZone } from '@/services/device/time-zones';
-import { signOut } from '@/store/account/account';
+import { signOut } from '@/store/account/sign-out';
 import { useAppDispatch } from '@/store/hooks';
 
 export function ProfileSetupScreen(): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
-import { signOut } from '@/store/account/account';
+import { signOut } from '@/store/account/sign-out';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectQueuedCount } from '@/store/space/taps';
 

@@ -1,6 +1,5 @@
 import type { Me } from '@/contract/records';
 import { reportError } from '@/services/crash-reports';
-import { callServer } from '@/services/api/http';
 import { type SavedAccount, ownerOf } from '@/services/storage/device-storage';
 import { readSecret, removeSecret, writeSecret } from '@/services/storage/secrets';
 import { builtInServerUrl } from '@/services/device/this-device';
@@ -99,19 +98,6 @@ export function wipeAccount(): AppThunk<Promise<void>> {
       await Promise.all([storage.eraseAll().catch(reportError), removeSecret('session-token').catch(reportError)]);
       copies.tell({ about: 'account' });
     });
-}
-
-/** Works offline too. The server then keeps a token that nobody holds, until it expires or is signed out in Devices. */
-export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const serverUrl = selectServerUrl(getState());
-    const token = selectToken(getState());
-    const wiped = dispatch(wipeAccount());
-    if (serverUrl && token) {
-      callServer({ serverUrl, token }, { url: '/auth/signout', method: 'POST' }).catch(() => undefined);
-    }
-    await wiped;
-  };
 }
 
 /** Takes the server's word for the signed-in user, and moves on to another couple if it names one. */

@@ -1,6 +1,7 @@
 import { toProblem } from '@/services/api/problem';
 import { accountApi } from '@/store/account/account-api';
-import { refreshMe, signOut } from '@/store/account/account';
+import { refreshMe } from '@/store/account/account';
+import { signOut } from '@/store/account/sign-out';
 import { selectOnline } from '@/store/space/connection';
 import { deleteAccount } from '@/store/account/delete-account';
 import { readCached, writeCached } from '@/store/offline-cache';

@@ -1,6 +1,7 @@
 import { removeDueFiles } from '../photos/photo-files';
 import type { Resources } from '../resources';
-import { dissolveCouple, leaveEverySpace } from '../space/lifecycle';
+import { leaveEverySpace } from '../space/erasure';
+import { dissolveCouple } from '../space/lifecycle';
 import { lockAccount } from './account';
 import { closeSockets, deleteSessions } from './sessions';
 import { redeemSignInCode, type EmailedCode } from './sign-in-codes';

@@ -1,7 +1,7 @@
 import type { ServerFrame } from '@couples/contract/frames';
 import type { Streak, Tap } from '@couples/contract/records';
 
-import type { CoupleMilestone } from '../space/ledger';
+import type { CoupleMilestone } from '../space/activity';
 import { toIso } from '../values';
 
 /** What one user's sockets must hear of, on whichever server they are. Published only after the commit. */

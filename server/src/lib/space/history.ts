@@ -1,9 +1,8 @@
-import type { Day, DaySpan, Month } from '@couples/contract/days';
+import type { Day, DaySpan } from '@couples/contract/days';
 
 import type { PostModel } from '../../generated/sqlite/models';
-import { marks, type SqlValue } from '../database/sql';
+import type { SqlValue } from '../database/sql';
 import type { Space } from './access';
-import type { DayCounts } from './ledger';
 import { SELECT_TAPS, type TapRow } from './tap-rows';
 
 /** The timeline is ordered by time, and by id within a millisecond. */
@@ -11,8 +10,6 @@ export type Position = { at: number; id: string };
 /** The newest `limit` records from `since` up to, but not including, `before`. */
 export type Window = { since: number; before: Position; limit: number };
 export type PostType = 'message' | 'status';
-
-const QUARTER_HOUR_MS = 900_000;
 
 function within(column: string, { since, before, limit }: Window): { clause: string; args: SqlValue[] } {
   return {
@@ -60,33 +57,4 @@ export async function findActiveDays(
      WHERE m.coupleId = ? AND (${types.map((type) => `EXISTS (SELECT 1 FROM ${DID_THAT_DAY[type]})`).join(' OR ')})`,
     [...days.flatMap(({ day, start, end }) => [day, start, end]), coupleId],
   );
-}
-
-export function findDayCounts({ sql, coupleId, memberIds }: Space, first: Day, after: Day): Promise<DayCounts[]> {
-  return sql.rows(
-    `SELECT * FROM DayActivity WHERE coupleId = ? AND userId IN ${marks(memberIds)} AND day >= ? AND day < ? ORDER BY day`,
-    [coupleId, ...memberIds, first, after],
-  );
-}
-
-export function countTapsByMonth({ sql, coupleId }: Space): Promise<{ month: Month; userId: string; taps: number }[]> {
-  return sql.rows(
-    `SELECT SUBSTR(day, 1, 7) AS month, userId, SUM(taps) AS taps FROM DayActivity WHERE coupleId = ?
-     GROUP BY month, userId`,
-    [coupleId],
-  );
-}
-
-/** Every zone's hours begin on a quarter hour, so these can be told in any viewer's time. */
-export async function countTapsByQuarterHour(
-  { sql, coupleId, memberIds }: Space,
-  since: number,
-  until: number,
-): Promise<{ at: number; taps: number }[]> {
-  const rows = await sql.rows<{ slot: number; taps: number }>(
-    `SELECT ${sql.dialect.floor(`sentAt / ${QUARTER_HOUR_MS}`)} AS slot, COUNT(*) AS taps FROM Tap
-     WHERE coupleId = ? AND senderId IN ${marks(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot`,
-    [coupleId, ...memberIds, since, until],
-  );
-  return rows.map(({ slot, taps }) => ({ at: slot * QUARTER_HOUR_MS, taps }));
 }

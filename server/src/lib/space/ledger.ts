@@ -1,34 +1,29 @@
-import { dayOf, daySpanAt, type Day } from '@couples/contract/days';
-import type { Streak } from '@couples/contract/records';
-
 import { marks, type Sql } from '../database/sql';
-import { streakMilestonesPassed, type DatedMilestone, type Pairing } from '../streak/milestones';
-import { NO_STREAK, recordOf, streakOn, type StreakRecord } from '../streak/streak';
+import type { Pairing } from '../streak/milestones';
+import { NO_STREAK, type StreakRecord } from '../streak/streak';
+import {
+  Activity,
+  noActivity,
+  saveActivity,
+  type Action,
+  type CoupleMilestone,
+  type PartnerActivity,
+} from './activity';
 
-export type PartnerState = {
-  userId: string;
-  lastActiveDay: Day | null;
-  /** Taps on that day which DayActivity doesn't count yet. Keeping them here spares each tap a write. */
-  furtherTaps: number;
+export type PartnerState = PartnerActivity & {
   lastTapId: string | null;
   /** When their latest taps arrived, for the limit. */
   arrivals: number[];
 };
 
 export type LedgerRow = StreakRecord & { coupleId: string; tapCount: number; partnersJson: string };
-export type CoupleMilestone = DatedMilestone & { coupleId: string; memberIds: string[] };
-
-type Action = 'taps' | 'messages';
-export type DayCounts = { coupleId: string; userId: string; day: Day } & Record<Action, number>;
 
 export const LEDGER_COLUMNS = `Ledger.coupleId, tapCount, streakLength, streakEndDay, bestStreak, partnersJson,
   Couple.pairedAt, Couple.timeZone`;
 
 export function emptyLedger(coupleId: string, memberIds: string[]): LedgerRow {
   const partners = memberIds.map((userId): PartnerState => ({
-    userId,
-    lastActiveDay: null,
-    furtherTaps: 0,
+    ...noActivity(userId),
     lastTapId: null,
     arrivals: [],
   }));
@@ -41,12 +36,9 @@ export class Ledger {
   readonly pairedAt: number;
   readonly timeZone: string;
   readonly partners: PartnerState[];
-  readonly dayChanges: DayCounts[] = [];
+  readonly activity: Activity;
   tapCount: number;
-  record: StreakRecord;
   changed = false;
-  /** Set when a day may have come to count. */
-  needsRecount = false;
 
   constructor(row: LedgerRow & Pairing) {
     this.coupleId = row.coupleId;
@@ -54,7 +46,7 @@ export class Ledger {
     this.timeZone = row.timeZone;
     this.tapCount = row.tapCount;
     this.partners = JSON.parse(row.partnersJson) as PartnerState[];
-    this.record = { streakLength: row.streakLength, streakEndDay: row.streakEndDay, bestStreak: row.bestStreak };
+    this.activity = new Activity(row, this.partners);
   }
 
   get memberIds(): string[] {
@@ -65,41 +57,14 @@ export class Ledger {
     return this.partners.find((state) => state.userId === userId);
   }
 
-  streakFor(userId: string, now: number): Streak {
-    return streakOn(daySpanAt(now, this.timeZone), this.record, {
-      you: this.member(userId)?.lastActiveDay ?? null,
-      partner: this.partners.find((state) => state.userId !== userId)?.lastActiveDay ?? null,
-    });
-  }
-
-  noteAction(actor: PartnerState, action: Action, at: number): void {
-    const day = dayOf(at, this.timeZone);
-    const sameDay = day === actor.lastActiveDay;
+  noteAction(actor: PartnerState, action: Action, at: number, now: number): void {
     this.changed = true;
-    if (sameDay && action === 'taps') actor.furtherTaps += 1;
-    else this.dayChanges.push(this.counts(actor, day, { [action]: 1 }));
-    if (sameDay) return;
-
-    if (day > (actor.lastActiveDay ?? '')) {
-      this.dayChanges.push(...this.uncounted(actor));
-      actor.furtherTaps = 0;
-      actor.lastActiveDay = day;
-    }
-    if (this.partners.every(({ lastActiveDay }) => day <= (lastActiveDay ?? ''))) this.needsRecount = true;
-  }
-
-  uncounted(partner: PartnerState): DayCounts[] {
-    const { lastActiveDay, furtherTaps } = partner;
-    return lastActiveDay && furtherTaps > 0 ? [this.counts(partner, lastActiveDay, { taps: furtherTaps })] : [];
+    this.activity.noteAction(actor, action, at, now);
   }
 
   toRow(): LedgerRow {
-    const { coupleId, tapCount, record, partners } = this;
-    return { coupleId, tapCount, ...record, partnersJson: JSON.stringify(partners) };
-  }
-
-  private counts({ userId }: PartnerState, day: Day, counts: Partial<DayCounts>): DayCounts {
-    return { coupleId: this.coupleId, userId, day, taps: 0, messages: 0, ...counts };
+    const { coupleId, tapCount, activity, partners } = this;
+    return { coupleId, tapCount, ...activity.record, partnersJson: JSON.stringify(partners) };
   }
 }
 
@@ -126,15 +91,6 @@ export async function readLedger(sql: Sql, coupleId: string): Promise<Ledger | u
   return (await selectLedgers(sql, [coupleId], '')).get(coupleId);
 }
 
-/** The days on which both partners acted. */
-export async function countedDays(sql: Sql, coupleId: string): Promise<Day[]> {
-  const rows = await sql.rows<{ day: Day }>(
-    'SELECT day FROM DayActivity WHERE coupleId = ? GROUP BY day HAVING COUNT(*) = 2',
-    [coupleId],
-  );
-  return rows.map(({ day }) => day);
-}
-
 export function insertMilestones(sql: Sql, milestones: CoupleMilestone[]): Promise<void> {
   return sql.insert(
     'Milestone',
@@ -145,19 +101,11 @@ export function insertMilestones(sql: Sql, milestones: CoupleMilestone[]): Promi
 /** Writes what was noted and brings each streak up to date. Returns the streak milestones that this reached. */
 export async function saveLedgers(sql: Sql, ledgers: Ledger[], now: number): Promise<CoupleMilestone[]> {
   const changed = ledgers.filter((ledger) => ledger.changed);
-  await sql.upsert(
-    'DayActivity',
-    changed.flatMap(({ dayChanges }) => dayChanges),
-    { key: ['coupleId', 'userId', 'day'], add: ['taps', 'messages'] },
+  const milestones = await saveActivity(
+    sql,
+    changed.map(({ activity }) => activity),
+    now,
   );
-
-  const milestones: CoupleMilestone[] = [];
-  for (const ledger of changed.filter(({ needsRecount }) => needsRecount)) {
-    const { coupleId, memberIds, record: before } = ledger;
-    ledger.record = recordOf(await countedDays(sql, coupleId));
-    for (const milestone of streakMilestonesPassed(before.bestStreak, ledger.record.bestStreak, now))
-      milestones.push({ ...milestone, coupleId, memberIds });
-  }
   await insertMilestones(sql, milestones);
   await sql.upsert(
     'Ledger',

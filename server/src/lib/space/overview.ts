@@ -90,7 +90,7 @@ function toCouple(
       pairedAt: toIso(row.pairedAt),
       timeZone: row.timeZone,
       partner: { id: partnerId, displayName, avatarEmoji, timeZone, status: statusOf(partnerId, row.partnerStatus) },
-      streak: ledger.streakFor(row.id, now),
+      streak: ledger.activity.streakFor(row.id, now),
       lastTap: null,
     },
     ownStatus: statusOf(row.id, row.ownStatus),

@@ -3,7 +3,8 @@ import { allowTap } from '@couples/contract/tap-limit';
 
 import { marks, type Sql } from '../database/sql';
 import { clamp, orderedId } from '../values';
-import { lockLedgers, saveLedgers, type CoupleMilestone, type Ledger } from './ledger';
+import type { CoupleMilestone } from './activity';
+import { lockLedgers, saveLedgers, type Ledger } from './ledger';
 import { TAP_COLUMNS, findTaps, type TapRow } from './tap-rows';
 
 export type TapJob = Omit<AppFrameOf<'tap'>, 'ageMs'> & { userId: string; origin: string; madeAt: number };
@@ -53,7 +54,7 @@ async function storeTaps(sql: Sql, ledgers: Ledgers, jobs: TapJob[], now: number
     ledger.tapCount += 1;
     sender.arrivals = allowance.recent;
     const id = (sender.lastTapId = orderedId());
-    ledger.noteAction(sender, 'taps', sentAt);
+    ledger.noteAction(sender, 'taps', sentAt, now);
     const row = {
       id,
       coupleId,

@@ -2,7 +2,8 @@ import { DAY_MS } from '@couples/contract/days';
 
 import { milestoneBroadcasts } from '../broadcasts/broadcasts';
 import type { Resources } from '../resources';
-import { catchUpMilestones, deletePhotos, destroySpace } from './lifecycle';
+import { deletePhotos, destroySpace } from './erasure';
+import { catchUpMilestones } from './lifecycle';
 
 /** Long enough for someone to finish writing the memory that an upload was for. */
 const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;

@@ -5,8 +5,9 @@ import { tzOffset, tzScan } from '@date-fns/tz';
 import { requirePremium } from '../accounts/premium';
 import { milestonesAt } from '../streak/milestones';
 import { noAccess, type Space } from '../space/access';
-import { countTapsByMonth, findDayCounts, countTapsByQuarterHour } from '../space/history';
-import { countedDays, readLedger, type DayCounts, type Ledger } from '../space/ledger';
+import { countTapsByMonth, findDayCounts, countTapsByQuarterHour } from '../space/tallies';
+import { countedDays, type DayCounts } from '../space/activity';
+import { readLedger, type Ledger } from '../space/ledger';
 import { findRuns } from '../streak/streak';
 import { toIso } from '../values';
 
@@ -25,7 +26,7 @@ export async function readStats(space: Space): Promise<Stats> {
 function summarise(space: Space, ledger: Ledger): Stats {
   const { viewer, pairedAt, timeZone } = space;
   const now = Date.now();
-  const { current, best } = ledger.streakFor(viewer.id, now);
+  const { current, best } = ledger.activity.streakFor(viewer.id, now);
   const { kind, value, reachedAt } = milestonesAt(now, space).next;
   return {
     currentStreak: current,
@@ -95,7 +96,7 @@ export async function readAdvancedStats(space: Space, chosenMonth?: Month): Prom
   const thisMonth = monthOf(dayOf(Date.now(), space.timeZone));
   const month = chosenMonth ?? thisMonth;
   const ledger = await requireLedger(space);
-  const uncounted = ledger.partners.flatMap((partner) => ledger.uncounted(partner));
+  const uncounted = ledger.partners.flatMap((partner) => ledger.activity.uncounted(partner));
   const months = await tapsByMonth(space, uncounted, thisMonth);
   const counted = await countedDays(space.sql, space.coupleId);
   const chosen = months.find((counts) => counts.month === month) ?? { month, you: 0, partner: 0 };

@@ -30,7 +30,7 @@ function answerTap(job: TapJob, outcome: TapOutcome, now: number, broadcasts: Br
   const replies: ServerFrame[] = [];
   // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
   for (const { userId } of ledger.partners) {
-    const streak = ledger.streakFor(userId, now);
+    const streak = ledger.activity.streakFor(userId, now);
     broadcasts.push({
       type: 'tap',
       userId,

@@ -39,7 +39,7 @@ export async function sendMessage(resources: Resources, userId: string, given: S
 
     const { ledger, actor, sql } = space;
     const post = await addPost(space, 'message', text, clientId);
-    ledger.noteAction(actor, 'messages', post.at);
+    ledger.noteAction(actor, 'messages', post.at, post.at);
     return {
       message: toMessage(space, post),
       added: { ledger, milestones: await saveLedgers(sql, [ledger], post.at) },
@@ -49,7 +49,7 @@ export async function sendMessage(resources: Resources, userId: string, given: S
   if (added) {
     const { ledger, milestones } = added;
     for (const memberId of ledger.memberIds) {
-      const streak = ledger.streakFor(memberId, Date.now());
+      const streak = ledger.activity.streakFor(memberId, Date.now());
       resources.broadcasts.tell([memberId], ledger.coupleId, { type: 'message', message, streak });
     }
     resources.broadcasts.publish(milestoneBroadcasts(milestones));

@@ -20,18 +20,19 @@ test('the streak equals a naive recount after every action, over random historie
     for (const { who, waitMs, ageMs } of steps) {
       now += waitMs;
       const ledger = new Ledger({ ...row, ...pairing });
-      expect(ledger.streakFor('b', now)).toMatchObject(recount(history, 'b', now, timeZone));
+      expect(ledger.activity.streakFor('b', now)).toMatchObject(recount(history, 'b', now, timeZone));
 
       const at = Math.max(pairedAt, now - ageMs);
       history.push({ who, at });
-      ledger.noteAction(ledger.member(who), 'taps', at);
-      for (const { userId, day, taps } of ledger.dayChanges) {
+      ledger.noteAction(ledger.member(who), 'taps', at, now);
+      for (const { userId, day, taps } of ledger.activity.dayChanges) {
         activeDays[userId].add(day);
         countedTaps += taps;
       }
       expect(ledger.partners.reduce((sum, { furtherTaps }) => sum + furtherTaps, countedTaps)).toBe(history.length);
-      if (ledger.needsRecount) ledger.record = recordOf([...activeDays.a].filter((day) => activeDays.b.has(day)));
-      expect(ledger.streakFor('a', now)).toMatchObject(recount(history, 'a', now, timeZone));
+      if (ledger.activity.needsRecount)
+        ledger.activity.record = recordOf([...activeDays.a].filter((day) => activeDays.b.has(day)));
+      expect(ledger.activity.streakFor('a', now)).toMatchObject(recount(history, 'a', now, timeZone));
       row = ledger.toRow();
     }
   });

@@ -1,0 +1,78 @@
+import { ALERT_REACH } from '@/services/alerts/background';
+import { reportError } from '@/services/crash-reports';
+import type { Services } from '@/services/create-services';
+import { isInFront, onFrontChange, onNetworkChange } from '@/services/device/presence';
+import { ownerOf } from '@/services/storage/device-storage';
+
+import type { AppStore, RootState } from '..';
+import { selectOnline } from './connection';
+import { checkDeadlines, watchDeadlines } from './deadlines';
+import { selectQueuedCount } from './taps';
+import { restoreSession } from '../account/account';
+import { selectAccount, selectOwner, selectServerUrl, selectToken } from '../account/session';
+import { arrived } from '../alerts/arrivals';
+import { type Stop, watch } from '../watch';
+
+/** Holds the socket while it is of use: in front, for alerts, or to get the last taps out. */
+function connectWhileUseful(state: RootState, { link, push }: Services): void {
+  const serverUrl = selectServerUrl(state);
+  const token = selectToken(state);
+  const flushing = selectOnline(state) && selectQueuedCount(state) > 0;
+  const wanted = isInFront() || push.listensInBackground() || flushing;
+  link.socket.connectTo(wanted && serverUrl && token ? { serverUrl, token } : null);
+}
+
+function followPresence(store: AppStore, services: Services): Stop[] {
+  const { link, copies } = services;
+
+  function cameToFront(): void {
+    if (!selectToken(store.getState())) void store.dispatch(restoreSession());
+    checkDeadlines(store);
+    link.socket.wake();
+    // A tab can lie hidden for days while the phone shows every tap.
+    if (ALERT_REACH === 'open-tab') link.recheckUnseenTaps();
+    link.space?.inbox.catchUp();
+  }
+
+  copies.setInFront(isInFront());
+  return [
+    onFrontChange((inFront) => {
+      copies.setInFront(inFront);
+      if (inFront) cameToFront();
+      connectWhileUseful(store.getState(), services);
+    }),
+    onNetworkChange((connected) => (connected ? link.socket.wake() : link.socket.loseNetwork())),
+    store.subscribe(() => connectWhileUseful(store.getState(), services)),
+    () => link.socket.connectTo(null),
+  ];
+}
+
+function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: Services): Stop[] {
+  return [
+    push.onReceive((arrival) => {
+      dispatch(arrived(arrival));
+      copies.tell({ about: 'arrival', owner: selectOwner(getState()), arrival });
+    }),
+    copies.listen((note) => {
+      if (note.about === 'account') void dispatch(restoreSession());
+      if (note.about === 'outbox') void link.space?.outbox.load();
+      // One tab makes the sound, and every tab in view shows the banner.
+      if (note.about === 'arrival' && note.owner === selectOwner(getState()) && isInFront()) {
+        dispatch(arrived(note.arrival));
+      }
+    }),
+  ];
+}
+
+/** Keeps the device's copy of the account and its space in step with the server. */
+export function followSpace(store: AppStore, services: Services): Stop[] {
+  return [
+    ...followPresence(store, services),
+    ...followCopies(store, services),
+    ...watchDeadlines(store),
+    watch(store, selectAccount, (account) => {
+      if (account) services.storage.shelvesOf(ownerOf(account.me)).saveAccount(account).catch(reportError);
+    }),
+    () => services.link.enter(null),
+  ];
+}
