@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { MILESTONE_KINDS, timelineEventSchema } from './records';
+import { MILESTONE_KINDS, savedStatusSchema, timelineEventSchema } from './records';
 
 export const APP_ID = 'couples-private-connection';
 export const PLAN_IDS = ['monthly', 'yearly'] as const;
@@ -31,6 +31,8 @@ export const refusalSchema = z.object({
   field: z.string().optional(),
 });
 
+export const healthSchema = z.object({ status: z.string() });
+
 export const serverConfigSchema = z.object({
   app: z.literal(APP_ID),
   version: z.string(),
@@ -50,6 +52,20 @@ export const deviceSchema = z.object({
   lastUsedAt: z.iso.datetime(),
   current: z.boolean(),
 });
+
+export const devicesSchema = z.object({ items: z.array(deviceSchema) });
+export const savedStatusesSchema = z.object({ items: z.array(savedStatusSchema) });
+export const photoReplySchema = z.object({ id: z.string() });
+/** For a browser, whose own downloads can't carry the token. `bytes` is about the size of the zip. */
+export const exportLinkSchema = z.object({ path: z.string(), bytes: z.int() });
+
+const changeSchema = z.union([
+  z.object({ seq: z.int(), event: timelineEventSchema }),
+  z.object({ seq: z.int(), removedId: z.string() }),
+]);
+
+/** Oldest first. An entry appears once, under its latest number, so the numbers can have gaps. */
+export const changesSchema = z.object({ changes: z.array(changeSchema), more: z.boolean() });
 
 export const timelinePageSchema = z.object({ events: z.array(timelineEventSchema), nextCursor: z.string().nullable() });
 
@@ -94,6 +110,8 @@ export type ServerConfig = z.infer<typeof serverConfigSchema>;
 export type TokenReply = z.infer<typeof tokenReplySchema>;
 export type PairingCodeReply = z.infer<typeof pairingCodeReplySchema>;
 export type Device = z.infer<typeof deviceSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type Changes = z.infer<typeof changesSchema>;
 export type TimelinePage = z.infer<typeof timelinePageSchema>;
 export type Calendar = z.infer<typeof calendarSchema>;
 export type Stats = z.infer<typeof statsSchema>;

@@ -63,18 +63,24 @@ export const deleteConfirmationSchema = z
 
 export const joinSchema = z.object({ code: pairingCodeSchema });
 
+export const coupleScopeSchema = z.object({ coupleId: recordIdSchema.optional() });
+
+/** A write to the space: its id makes a repeat harmless, and it is dated `ageMs` ago. */
+const coupleWrite = { clientId: clientIdSchema, coupleId: recordIdSchema, ageMs: z.coerce.number<number>().optional() };
+
+export const repeatableWriteSchema = z.object(coupleWrite).partial();
+
 export const statusInputSchema = z.object({
   emoji: emojiSchema,
   message: typedText({ label: 'A status', max: MAX_LENGTH.statusMessage }),
 });
 
+export const setStatusSchema = statusInputSchema.extend(repeatableWriteSchema.shape);
 export const saveStatusSchema = statusInputSchema.extend({ clientId: clientIdSchema });
 
 export const messageInputSchema = z.object({
   text: typedText({ label: 'A message', max: MAX_LENGTH.message, required: true, multiline: true }),
 });
-
-const coupleWrite = { clientId: clientIdSchema, coupleId: recordIdSchema };
 
 export const sendMessageSchema = messageInputSchema.extend(coupleWrite);
 
@@ -86,9 +92,16 @@ export const memoryInputSchema = z.object({
 });
 
 export const addMemorySchema = memoryInputSchema.extend(coupleWrite);
-export const editMemorySchema = memoryInputSchema.partial();
+export const editMemorySchema = memoryInputSchema.partial().extend(repeatableWriteSchema.shape);
 
-const timelineScope = z.object({ type: z.enum(EVENT_TYPES).optional(), coupleId: recordIdSchema.optional() });
+const pageSizeSchema = z.coerce.number<number>().int().min(1).max(MAX_TIMELINE_PAGE).optional();
+
+export const changesQuerySchema = coupleScopeSchema.extend({
+  after: z.coerce.number<number>().int().min(0).default(0),
+  limit: pageSizeSchema,
+});
+
+const timelineScope = coupleScopeSchema.extend({ type: z.enum(EVENT_TYPES).optional() });
 
 export const timelineQuerySchema = timelineScope.extend({
   from: daySchema.optional(),
@@ -97,7 +110,7 @@ export const timelineQuerySchema = timelineScope.extend({
     .string()
     .regex(/^-?\d{1,14}~[\w.-]{1,80}$/, 'Use the nextCursor of the previous page')
     .optional(),
-  limit: z.coerce.number<number>().int().min(1).max(MAX_TIMELINE_PAGE).optional(),
+  limit: pageSizeSchema,
 });
 
 export const calendarQuerySchema = timelineScope.extend({ month: monthSchema });
@@ -110,10 +123,13 @@ export type PasswordSignIn = z.infer<typeof passwordSignInSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type UpdateMe = z.infer<typeof updateMeSchema>;
 export type StatusInput = z.infer<typeof statusInputSchema>;
+export type RepeatableWrite = z.infer<typeof repeatableWriteSchema>;
+export type SetStatus = z.infer<typeof setStatusSchema>;
 export type SaveStatus = z.infer<typeof saveStatusSchema>;
 export type SendMessage = z.infer<typeof sendMessageSchema>;
 export type AddMemory = z.infer<typeof addMemorySchema>;
 export type EditMemory = z.infer<typeof editMemorySchema>;
+export type ChangesQuery = z.infer<typeof changesQuerySchema>;
 export type TimelineQuery = z.infer<typeof timelineQuerySchema>;
 export type CalendarQuery = z.infer<typeof calendarQuerySchema>;
 export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -1,7 +1,7 @@
-import { type BaseQueryApi, type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
+import { type BaseQueryApi, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { Services } from '@/services/create-services';
-import type { HttpRequest } from '@/services/api/http';
+import type { Http } from '@/services/api/http';
 import { type Problem, toProblem } from '@/services/api/problem';
 
 export const TAGS = ['Timeline', 'Stats', 'SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
@@ -20,7 +20,11 @@ export async function attempt<Data>(work: () => Promise<Data>): Promise<{ data: 
   }
 }
 
-const baseQuery: BaseQueryFn<HttpRequest, unknown, Problem> = (request, queryApi) =>
-  attempt(() => servicesOf(queryApi).http.request(request));
+/** A `queryFn` that calls the server. */
+export function calling<Data, Argument = void>(
+  call: (http: Http, argument: Argument) => Promise<Data>,
+): (argument: Argument, queryApi: BaseQueryApi) => ReturnType<typeof attempt<Data>> {
+  return (argument, queryApi) => attempt(() => call(servicesOf(queryApi).http, argument));
+}
 
-export const api = createApi({ baseQuery, tagTypes: TAGS, endpoints: () => ({}) });
+export const api = createApi({ baseQuery: fakeBaseQuery<Problem>(), tagTypes: TAGS, endpoints: () => ({}) });

@@ -12,9 +12,7 @@ export function followCrashSetting(store: AppStore): Stop[] {
   async function ask(): Promise<void> {
     const serverUrl = selectServerUrl(store.getState());
     if (!serverUrl || serverUrl === answeredBy) return;
-    const config = await callServer<import('@/contract/replies').ServerConfig>({ serverUrl }, { url: '/config' }).catch(
-      () => null,
-    );
+    const config = await callServer({ serverUrl }, 'GET /config').catch(() => null);
     if (!config || serverUrl !== selectServerUrl(store.getState())) return;
     answeredBy = serverUrl;
     await setCrashReports(config.sentryDsn, config.version);

@@ -2,7 +2,7 @@ import type { Memory } from '@/contract/records';
 import type { AddMemory, EditMemory } from '@/contract/requests';
 import { photoForm } from '@/services/photos/photos-file';
 
-import { api, attempt, servicesOf } from './api';
+import { api, calling } from './api';
 import { removeRecord } from './remove-record';
 
 /** Half a megabyte takes this long on a very slow mobile network. */
@@ -14,18 +14,20 @@ export const { useUploadPhotoMutation, useAddMemoryMutation, useEditMemoryMutati
   api.injectEndpoints({
     endpoints: (build) => ({
       uploadPhoto: build.mutation<{ id: string }, string>({
-        query: (dataUri) => ({ url: '/photos', method: 'POST', data: photoForm(dataUri), timeout: UPLOAD_TIMEOUT_MS }),
+        queryFn: calling((http, dataUri) =>
+          http.call('POST /photos', { query: {}, body: photoForm(dataUri), timeout: UPLOAD_TIMEOUT_MS }),
+        ),
       }),
       addMemory: build.mutation<Memory, AddMemory>({
-        query: (data) => ({ url: '/memories', method: 'POST', data }),
+        queryFn: calling((http, body) => http.call('POST /memories', { body })),
         invalidatesTags,
       }),
       editMemory: build.mutation<Memory, EditMemory & { id: string }>({
-        query: ({ id, ...data }) => ({ url: `/memories/${id}`, method: 'PATCH', data }),
+        queryFn: calling((http, { id, ...body }) => http.call('PATCH /memories/:id', { id, body })),
         invalidatesTags,
       }),
       deleteMemory: build.mutation<void, string>({
-        queryFn: (id, queryApi) => attempt(() => removeRecord(servicesOf(queryApi).http, `/memories/${id}`)),
+        queryFn: calling((http, id) => removeRecord(http.call('DELETE /memories/:id', { id, query: {} }))),
         invalidatesTags,
       }),
     }),

@@ -1,12 +1,12 @@
 import type { Message } from '@/contract/records';
 import type { SendMessage } from '@/contract/requests';
 
-import { api } from './api';
+import { api, calling } from './api';
 
 export const { useSendMessageMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     sendMessage: build.mutation<Message, SendMessage>({
-      query: (data) => ({ url: '/messages', method: 'POST', data }),
+      queryFn: calling((http, body) => http.call('POST /messages', { body })),
       invalidatesTags: ['Timeline', 'Stats'],
     }),
   }),

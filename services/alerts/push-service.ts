@@ -53,7 +53,7 @@ export class LocalPushService implements PushService, Audience {
   /** A failure is made up for at the next connection. */
   storeToken(): void {
     if (this.ports.me()?.user.pushToken !== null) return;
-    this.ports.http.request({ url: '/me', method: 'PUT', data: { pushToken: PUSH_TOKEN } }).catch(() => undefined);
+    this.ports.http.call('PUT /me', { body: { pushToken: PUSH_TOKEN } }).catch(() => undefined);
   }
 
   onReceive(handler: (arrival: PartnerArrival) => void): () => void {

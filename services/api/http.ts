@@ -1,9 +1,22 @@
 import { type AxiosRequestConfig, create, isAxiosError } from 'axios';
 
+import {
+  ROUTES,
+  splitRoute,
+  type RouteInput,
+  type RouteName,
+  type RouteReply,
+  type RouteSpec,
+} from '@/contract/routes';
+
 import { reportFailedCall } from '../crash-reports';
 import { STALE, UNREACHABLE, toProblem } from './problem';
 
-export type HttpRequest = Pick<AxiosRequestConfig, 'method' | 'data' | 'params' | 'timeout'> & { url: string };
+type Transfer = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'onUploadProgress'>;
+
+/** A route's input, which can be left out where it takes none. */
+export type CallInput<Name extends RouteName> =
+  object extends RouteInput<Name> ? [input?: Transfer] : [input: RouteInput<Name> & Transfer];
 export type Access = { serverUrl: string; token?: string };
 
 export type HttpSession = {
@@ -21,21 +34,35 @@ export function bearer(token: string): Record<string, string> {
 }
 
 /** One call with the given access, whoever is signed in by the time it returns. Throws a Problem. */
-export async function callServer<Reply>({ serverUrl, token }: Access, request: HttpRequest): Promise<Reply> {
+export async function callServer<Name extends RouteName>(
+  { serverUrl, token }: Access,
+  name: Name,
+  ...[input]: CallInput<Name>
+): Promise<RouteReply<Name>> {
+  const { method, path } = splitRoute(name);
+  const { reply }: RouteSpec = ROUTES[name];
+  const {
+    id = '',
+    body,
+    query,
+    ...transfer
+  }: Transfer & { id?: string; body?: unknown; query?: unknown } = input ?? {};
   try {
-    const { status, data } = await client.request<Reply>({
-      ...request,
+    const { status, data } = await client.request<unknown>({
+      ...transfer,
+      method,
       baseURL: serverUrl,
+      url: path.replace(':id', encodeURIComponent(id)),
+      data: body,
+      params: query,
       headers: token ? bearer(token) : {},
     });
     // A Wi-Fi login page answers 200 too.
-    if (status !== 204 && typeof data !== 'object') throw UNREACHABLE;
-    return data;
+    if (!reply && status !== 204) throw UNREACHABLE;
+    return reply?.parse(data) as RouteReply<Name>;
   } catch (error) {
     const problem = toProblem(error);
-    if (problem.kind === 'unreachable') {
-      reportFailedCall(request.method ?? 'GET', request.url, isAxiosError(error) ? error.status : undefined);
-    }
+    if (problem.kind === 'unreachable') reportFailedCall(method, path, isAxiosError(error) ? error.status : undefined);
     throw problem;
   }
 }
@@ -53,9 +80,9 @@ export async function peek(url: string): Promise<unknown> {
 export class Http {
   constructor(private readonly session: HttpSession) {}
 
-  async request<Reply>(request: HttpRequest): Promise<Reply> {
+  async call<Name extends RouteName>(name: Name, ...input: CallInput<Name>): Promise<RouteReply<Name>> {
     const owner = this.session.owner();
-    const reply = await this.requestRegardless<Reply>(request).catch((problem: unknown) => {
+    const reply = await this.callRegardless(name, ...input).catch((problem: unknown) => {
       throw this.session.owner() === owner ? problem : STALE;
     });
     if (this.session.owner() !== owner) throw STALE;
@@ -63,11 +90,11 @@ export class Http {
   }
 
   /** For a call that itself ends the account or changes the couple, whose news may come by socket first. */
-  async requestRegardless<Reply>(request: HttpRequest): Promise<Reply> {
+  async callRegardless<Name extends RouteName>(name: Name, ...input: CallInput<Name>): Promise<RouteReply<Name>> {
     const access = this.session.access();
     if (!access) throw UNREACHABLE;
     try {
-      return await callServer<Reply>(access, request);
+      return await callServer(access, name, ...input);
     } catch (error) {
       const problem = toProblem(error);
       if (problem.kind !== 'refused' || problem.code !== 'unauthenticated' || !access.token) throw problem;

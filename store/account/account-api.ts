@@ -3,39 +3,40 @@ import type { BaseQueryApi } from '@reduxjs/toolkit/query/react';
 import type { Me } from '@/contract/records';
 import type { Device, PairingCodeReply, ServerConfig } from '@/contract/replies';
 import type { PasswordSignIn, UpdateMe, VerifyCode } from '@/contract/requests';
-import type { HttpRequest } from '@/services/api/http';
+import type { Http } from '@/services/api/http';
 import { toProblem } from '@/services/api/problem';
 import { probeServer } from '@/services/api/server-address';
 
 import { applyMe, wipeAccount } from './account';
-import { api, attempt, servicesOf } from '../api';
+import { api, attempt, calling, servicesOf } from '../api';
 import { type SessionRoot, selectOwner, serverChosen } from './session';
 import { signIn } from './sign-in';
 
-const NEW_CODE: HttpRequest = { url: '/pairing/code', method: 'POST' };
-
 /** The call succeeds even if the socket brought its outcome first, but then its reply is old news. */
-async function changeMe(request: HttpRequest, queryApi: BaseQueryApi): Promise<void> {
+async function changeMe(call: (http: Http) => Promise<Me>, queryApi: BaseQueryApi): Promise<void> {
   const owner = (): string | null => selectOwner(queryApi.getState() as SessionRoot);
   const before = owner();
-  const me = await servicesOf(queryApi).http.requestRegardless<Me>(request);
+  const me = await call(servicesOf(queryApi).http);
   if (owner() === before) queryApi.dispatch(applyMe(me));
 }
 
 async function currentOrNewCode(queryApi: BaseQueryApi): Promise<PairingCodeReply> {
   const { http } = servicesOf(queryApi);
   try {
-    return await http.request({ url: NEW_CODE.url });
+    return await http.call('GET /pairing/code');
   } catch (error) {
     const problem = toProblem(error);
-    if (problem.kind === 'refused' && problem.code === 'code_not_found') return http.request(NEW_CODE);
+    if (problem.kind === 'refused' && problem.code === 'code_not_found') return http.call('POST /pairing/code');
     throw problem;
   }
 }
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
-    serverConfig: build.query<ServerConfig, void>({ query: () => ({ url: '/config' }), providesTags: ['Config'] }),
+    serverConfig: build.query<ServerConfig, void>({
+      queryFn: calling((http) => http.call('GET /config')),
+      providesTags: ['Config'],
+    }),
     chooseServer: build.mutation<void, string>({
       queryFn: (address, queryApi) =>
         attempt(async () => {
@@ -48,41 +49,46 @@ export const accountApi = api.injectEndpoints({
       invalidatesTags: ['Config'],
     }),
     requestCode: build.mutation<void, { email: string }>({
-      query: (data) => ({ url: '/auth/request-code', method: 'POST', data }),
+      queryFn: calling((http, body) => http.call('POST /auth/request-code', { body })),
     }),
     verifyCode: build.mutation<void, Omit<VerifyCode, 'device'>>({
       queryFn: (credentials, { dispatch }) =>
-        attempt(async () => void (await dispatch(signIn('/auth/verify-code', credentials)))),
+        attempt(async () => void (await dispatch(signIn('POST /auth/verify-code', credentials)))),
     }),
     passwordSignIn: build.mutation<void, Omit<PasswordSignIn, 'device'>>({
       queryFn: (credentials, { dispatch }) =>
-        attempt(async () => void (await dispatch(signIn('/auth/password', credentials)))),
+        attempt(async () => void (await dispatch(signIn('POST /auth/password', credentials)))),
     }),
     updateMe: build.mutation<void, UpdateMe>({
-      queryFn: (data, queryApi) => attempt(() => changeMe({ url: '/me', method: 'PUT', data }, queryApi)),
+      queryFn: (body, queryApi) =>
+        attempt(() => changeMe((http) => http.callRegardless('PUT /me', { body }), queryApi)),
     }),
     pairingCode: build.query<PairingCodeReply, void>({
       queryFn: (_, queryApi) => attempt(() => currentOrNewCode(queryApi)),
       providesTags: ['PairingCode'],
     }),
-    regenerateCode: build.mutation<PairingCodeReply, void>({ query: () => NEW_CODE, invalidatesTags: ['PairingCode'] }),
+    regenerateCode: build.mutation<PairingCodeReply, void>({
+      queryFn: calling((http) => http.call('POST /pairing/code')),
+      invalidatesTags: ['PairingCode'],
+    }),
     join: build.mutation<void, { code: string }>({
-      queryFn: (data, queryApi) => attempt(() => changeMe({ url: '/pairing/join', method: 'POST', data }, queryApi)),
+      queryFn: (body, queryApi) =>
+        attempt(() => changeMe((http) => http.callRegardless('POST /pairing/join', { body }), queryApi)),
     }),
     unpair: build.mutation<void, void>({
-      queryFn: (_, queryApi) => attempt(() => changeMe({ url: '/unpair', method: 'POST' }, queryApi)),
+      queryFn: (_, queryApi) =>
+        attempt(() => changeMe((http) => http.callRegardless('POST /unpair', { body: {} }), queryApi)),
     }),
     devices: build.query<Device[], void>({
-      query: () => ({ url: '/devices' }),
-      transformResponse: ({ items }: { items: Device[] }) => items,
+      queryFn: calling(async (http) => (await http.call('GET /devices')).items),
       providesTags: ['Devices'],
     }),
     signOutDevice: build.mutation<void, string>({
-      query: (id) => ({ url: `/devices/${id}`, method: 'DELETE' }),
+      queryFn: calling((http, id) => http.call('DELETE /devices/:id', { id })),
       invalidatesTags: ['Devices'],
     }),
     signOutOthers: build.mutation<void, void>({
-      query: () => ({ url: '/devices', method: 'DELETE' }),
+      queryFn: calling((http) => http.call('DELETE /devices')),
       invalidatesTags: ['Devices'],
     }),
   }),

@@ -12,7 +12,6 @@ import {
   selectAccount,
   selectOwner,
   selectPhase,
-  selectServerUrl,
   selectToken,
   serverChosen,
   storageFailed,
@@ -130,7 +129,7 @@ export function applyMe(me: Me): AppThunk {
 
 export function refreshMe(): AppThunk<Promise<Me>> {
   return async (dispatch, _, { http }) => {
-    const me = await http.request<Me>({ url: '/me' });
+    const me = await http.call('GET /me');
     dispatch(applyMe(me));
     return me;
   };

@@ -14,7 +14,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
     // Deleting revokes the token, which must not look like being signed out.
     dispatch(tokenChanged(null));
     try {
-      await callServer({ serverUrl, token }, { url: '/me', method: 'DELETE' });
+      await callServer({ serverUrl, token }, 'DELETE /me');
     } catch (error) {
       await dispatch(restoreSession());
       throw error;

@@ -11,7 +11,7 @@ export function signOut(): AppThunk<Promise<void>> {
     const token = selectToken(getState());
     const wiped = dispatch(wipeAccount());
     if (serverUrl && token) {
-      callServer({ serverUrl, token }, { url: '/auth/signout', method: 'POST' }).catch(() => undefined);
+      callServer({ serverUrl, token }, 'POST /auth/signout').catch(() => undefined);
     }
     await wiped;
   };

@@ -1,12 +1,18 @@
 import type { ServerFrame } from '@/contract/frames';
-import type { TimelinePage } from '@/contract/replies';
 import { toProblem } from '@/services/api/problem';
 
 import { adoptMe } from '../account/account';
 import { TAGS, type Tag } from '../api';
 import { arrived } from '../alerts/arrivals';
 import { outdated } from '../refetch';
-import { ownTapStored, selectAccount, selectUser, statusChanged, streakChanged, tapDelivered } from '../account/session';
+import {
+  ownTapStored,
+  selectAccount,
+  selectUser,
+  statusChanged,
+  streakChanged,
+  tapDelivered,
+} from '../account/session';
 import type { AppThunk } from '../thunk';
 
 const HISTORY: Tag[] = ['Timeline', 'Stats'];
@@ -19,8 +25,7 @@ function announceMissedMessages(): AppThunk<Promise<void>> {
     const account = selectAccount(getState());
     if (!space || !account || link.socket.state !== 'online') return;
     try {
-      const params = { type: 'message' };
-      const { events } = await http.request<TimelinePage>({ url: '/timeline', params });
+      const { events } = await http.call('GET /timeline', { query: { type: 'message' } });
       const messages = events
         .flatMap((event) => (event.type === 'message' ? [event.message] : []))
         .filter(({ senderId, sentAt }) => senderId !== space.userId && sentAt >= account.signedInAt);

@@ -1,13 +1,13 @@
 import type { Month } from '@/contract/days';
 import type { AdvancedStats, Stats } from '@/contract/replies';
 
-import { api } from '../api';
+import { api, calling } from '../api';
 
 export const { useStatsQuery, useAdvancedStatsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    stats: build.query<Stats, void>({ query: () => ({ url: '/stats' }), providesTags: ['Stats'] }),
+    stats: build.query<Stats, void>({ queryFn: calling((http) => http.call('GET /stats')), providesTags: ['Stats'] }),
     advancedStats: build.query<AdvancedStats, { month?: Month }>({
-      query: (params) => ({ url: '/stats/advanced', params }),
+      queryFn: calling((http, query) => http.call('GET /stats/advanced', { query })),
       providesTags: ['Stats'],
     }),
   }),

@@ -1,7 +1,7 @@
-import type { SavedStatus, Status } from '@/contract/records';
+import type { SavedStatus } from '@/contract/records';
 import type { SaveStatus, StatusInput } from '@/contract/requests';
 
-import { api, attempt, servicesOf } from '../api';
+import { api, attempt, calling, servicesOf } from '../api';
 import { removeRecord } from '../remove-record';
 import { selectUser, statusChanged, type SessionRoot } from '../account/session';
 
@@ -11,23 +11,22 @@ export const { useSetStatusMutation, useSavedStatusesQuery, useSaveStatusMutatio
       setStatus: build.mutation<void, StatusInput>({
         queryFn: (data, queryApi) =>
           attempt(async () => {
-            const status = await servicesOf(queryApi).http.request<Status>({ url: '/status', method: 'PUT', data });
+            const status = await servicesOf(queryApi).http.call('PUT /status', { body: data });
             const user = selectUser(queryApi.getState() as SessionRoot);
             if (user) queryApi.dispatch(statusChanged({ userId: user.id, status }));
           }),
         invalidatesTags: ['Timeline'],
       }),
       savedStatuses: build.query<SavedStatus[], void>({
-        query: () => ({ url: '/saved-statuses' }),
-        transformResponse: ({ items }: { items: SavedStatus[] }) => items,
+        queryFn: calling(async (http) => (await http.call('GET /saved-statuses')).items),
         providesTags: ['SavedStatuses'],
       }),
       saveStatus: build.mutation<SavedStatus, SaveStatus>({
-        query: (data) => ({ url: '/saved-statuses', method: 'POST', data }),
+        queryFn: calling((http, body) => http.call('POST /saved-statuses', { body })),
         invalidatesTags: ['SavedStatuses'],
       }),
       removeSavedStatus: build.mutation<void, string>({
-        queryFn: (id, queryApi) => attempt(() => removeRecord(servicesOf(queryApi).http, `/saved-statuses/${id}`)),
+        queryFn: calling((http, id) => removeRecord(http.call('DELETE /saved-statuses/:id', { id }))),
         invalidatesTags: ['SavedStatuses'],
       }),
     }),

@@ -1,26 +1,19 @@
-import { passwordSignInSchema, requestCodeSchema, verifyCodeSchema } from '@couples/contract/requests';
-
 import { listDevices, signOutDevice, signOutOtherDevices } from '../lib/accounts/sessions';
 import { signInWithCode, signInWithPassword } from '../lib/accounts/sign-in';
 import { sendSignInCode } from '../lib/accounts/sign-in-codes';
 import { networkOf } from '../middleware/caller';
-import { openRoute, userRoute, type Route } from './route';
+import type { Handlers } from './route';
 
-export const authRoutes: Route[] = [
-  openRoute('post', '/auth/request-code', ({ resources, request }) =>
-    sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
-  ),
-  openRoute('post', '/auth/verify-code', ({ resources, request }) =>
-    signInWithCode(resources, verifyCodeSchema.parse(request.body), networkOf(resources, request)),
-  ),
-  openRoute('post', '/auth/password', ({ resources, request }) =>
-    signInWithPassword(resources, passwordSignInSchema.parse(request.body), networkOf(resources, request)),
-  ),
-  userRoute('post', '/auth/signout', ({ resources, userId, sessionId }) => signOutDevice(resources, userId, sessionId)),
+export const authRoutes = {
+  'POST /auth/request-code': ({ resources, request, body }) =>
+    sendSignInCode(resources, body.email, networkOf(resources, request)),
+  'POST /auth/verify-code': ({ resources, request, body }) =>
+    signInWithCode(resources, body, networkOf(resources, request)),
+  'POST /auth/password': ({ resources, request, body }) =>
+    signInWithPassword(resources, body, networkOf(resources, request)),
+  'POST /auth/signout': ({ resources, userId, sessionId }) => signOutDevice(resources, userId, sessionId),
 
-  userRoute('get', '/devices', async (call) => ({ items: await listDevices(call.resources, call) })),
-  userRoute('delete', '/devices', (call) => signOutOtherDevices(call.resources, call)),
-  userRoute('delete', '/devices/:id', ({ resources, userId, request }) =>
-    signOutDevice(resources, userId, request.params.id),
-  ),
-];
+  'GET /devices': async (call) => ({ items: await listDevices(call.resources, call) }),
+  'DELETE /devices': (call) => signOutOtherDevices(call.resources, call),
+  'DELETE /devices/:id': ({ resources, userId, id }) => signOutDevice(resources, userId, id),
+} satisfies Partial<Handlers>;

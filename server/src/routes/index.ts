@@ -1,16 +1,20 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
 import { pairingRoutes } from './pairing';
-import type { Route } from './route';
+import { photoRoutes } from './photos';
 import { serverInfoRoutes } from './server-info';
 import { spaceRoutes } from './space';
+import { statsRoutes } from './stats';
 import { supportRoutes } from './support';
+import type { Handlers } from './route';
 
-export const ROUTES: Route[] = [
-  ...serverInfoRoutes,
-  ...authRoutes,
+export const HANDLERS: Partial<Handlers> = {
   ...accountRoutes,
+  ...authRoutes,
   ...pairingRoutes,
+  ...photoRoutes,
+  ...serverInfoRoutes,
   ...spaceRoutes,
+  ...statsRoutes,
   ...supportRoutes,
-];
+};

@@ -1,19 +1,19 @@
-import { APP_ID, type ServerConfig } from '@couples/contract/replies';
+import { APP_ID } from '@couples/contract/replies';
 
 import { VERSION } from '../lib/version';
-import { openRoute, type Route } from './route';
+import type { Handlers } from './route';
 
-export const serverInfoRoutes: Route[] = [
-  openRoute('get', '/health', async ({ resources }) => {
-    await resources.db.read.sql.rows('SELECT id FROM KeyCheck');
+export const serverInfoRoutes = {
+  'GET /health': async ({ resources }) => {
+    await resources.db.read.orm.keyCheck.count();
     return { status: 'ok' };
-  }),
+  },
 
-  openRoute('get', '/config', ({ resources: { settings } }): ServerConfig => ({
+  'GET /config': ({ resources: { settings } }) => ({
     app: APP_ID,
     version: VERSION,
     codesGoTo: settings.mail ? 'email' : 'terminal',
     publicUrl: settings.publicUrl ?? null,
     sentryDsn: settings.sentryDsn ?? null,
-  })),
-];
+  }),
+} satisfies Partial<Handlers>;

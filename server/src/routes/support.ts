@@ -5,7 +5,7 @@ import { deleteAccountByCode } from '../lib/accounts/deletion';
 import { sendSignInCode } from '../lib/accounts/sign-in-codes';
 import { networkOf } from '../middleware/caller';
 import { applyStatus, toRefusal } from '../middleware/refusals';
-import { openRoute, type Call, type Route } from './route';
+import type { Exchange, Handlers } from './route';
 import { renderSupportPage, type SupportStep } from './support-page';
 
 const typed = z.string().max(400).catch('');
@@ -16,7 +16,7 @@ const deletionSchema = verifyCodeSchema
   .extend({ confirmation: deleteConfirmationSchema });
 
 /** Shows the next step, or this one again with what went wrong. */
-function step(current: SupportStep, next: SupportStep, act: (call: Call) => Promise<void>): Route['handle'] {
+function step(current: SupportStep, next: SupportStep, act: (call: Exchange) => Promise<void>): typeof act {
   return async (call) => {
     const { resources, request, response } = call;
     const page = { ...formSchema.parse(Object(request.body)), codesGoToTerminal: !resources.settings.mail };
@@ -30,24 +30,12 @@ function step(current: SupportStep, next: SupportStep, act: (call: Call) => Prom
   };
 }
 
-export const supportRoutes: Route[] = [
-  openRoute(
-    'get',
-    '/support',
-    step('email', 'email', async () => {}),
+export const supportRoutes = {
+  'GET /support': step('email', 'email', async () => {}),
+  'POST /support/code': step('email', 'confirm', ({ resources, request }) =>
+    sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
   ),
-  openRoute(
-    'post',
-    '/support/code',
-    step('email', 'confirm', ({ resources, request }) =>
-      sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
-    ),
+  'POST /support/delete': step('confirm', 'deleted', ({ resources, request }) =>
+    deleteAccountByCode(resources, deletionSchema.parse(request.body), networkOf(resources, request)),
   ),
-  openRoute(
-    'post',
-    '/support/delete',
-    step('confirm', 'deleted', ({ resources, request }) =>
-      deleteAccountByCode(resources, deletionSchema.parse(request.body), networkOf(resources, request)),
-    ),
-  ),
-];
+} satisfies Partial<Handlers>;

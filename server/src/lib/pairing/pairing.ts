@@ -39,8 +39,11 @@ export async function joinWithCode(resources: Resources, userId: string, code: s
   broadcasts.changed(memberIds);
 }
 
-export async function unpair({ db, keys, broadcasts }: Resources, userId: string): Promise<void> {
-  broadcasts.changed(
-    await db.write(async (queries) => dissolveCouple(queries, keys, await lockAccount(queries, keys, userId))),
-  );
+/** A device that names a couple which has already ended must not end the next one. */
+export async function unpair({ db, keys, broadcasts }: Resources, userId: string, coupleId?: string): Promise<void> {
+  const memberIds = await db.write(async (queries) => {
+    const account = await lockAccount(queries, keys, userId);
+    return coupleId && coupleId !== account.coupleId ? [] : dissolveCouple(queries, keys, account);
+  });
+  broadcasts.changed(memberIds);
 }
