@@ -1,0 +1,10 @@
+export const time = {
+  today: 'today at {{time}}',
+  tomorrow: 'tomorrow at {{time}}',
+  yesterday: 'yesterday at {{time}}',
+  onDate: '{{date}} at {{time}}',
+  justNow: 'just now',
+  minutesAgo: '{{count}} min ago',
+  hoursAgo: '{{count}} h ago',
+  daysAgo: '{{count}} days ago',
+} as const;
