@@ -12,6 +12,7 @@ export const account = {
     label: 'Address',
     placeholder: 'https://us.example.com',
     change: 'Change server ({{host}})',
+    proxyLimit: 'A proxy in front of the server refused this as too large. Its host needs to raise the upload limit.',
   },
   signIn: {
     title: 'Sign in',

@@ -7,12 +7,12 @@ import { toProblem } from '@/services/api/problem';
 
 import { useToast, type Toast } from '../ui/use-toast';
 
-/** Puts a failed call into words: the server's own for a refusal. */
+/** Puts a failed call into words: the server's own, where it gave any. */
 export function useProblemText(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
     const problem = toProblem(error);
-    return problem.kind === 'refused' ? problem.message : t('common.unreachable');
+    return (problem.kind !== 'stale' && problem.message) || t('common.unreachable');
   };
 }
 

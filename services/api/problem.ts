@@ -1,11 +1,15 @@
-import { isAxiosError } from 'axios';
+import { type AxiosResponse, isAxiosError } from 'axios';
 
-import { refusalSchema } from '@/contract/replies';
+import { account } from '@/constants/text/account';
+import { REFUSAL_STATUS, refusalSchema } from '@/contract/replies';
 
 export type Problem =
-  /** No answer, or a fault on the server's side: the same call may work later. */
-  | { kind: 'unreachable' }
-  | { kind: 'refused'; status: number; code: string; message: string; field?: string }
+  /**
+   * No answer, or a fault on the server's side: the same call may work later. Without the server's own `message`,
+   * nobody knows whether the call took effect.
+   */
+  | { kind: 'unreachable'; message?: string; retryAfterMs?: number }
+  | { kind: 'refused'; status: number; code: string; message: string; field?: string; retryAfterMs?: number }
   /** The account or the couple changed while the call was under way. There is nothing to show. */
   | { kind: 'stale' };
 
@@ -16,15 +20,26 @@ function isProblem(error: object): error is Problem {
   return 'kind' in error && ['unreachable', 'refused', 'stale'].includes(String(error.kind));
 }
 
+function fromResponse({ status, data, headers }: AxiosResponse<unknown>): Problem {
+  const retryAfterMs = Number(headers['retry-after']) * 1000 || undefined;
+  const refusal = refusalSchema.safeParse(data).data;
+  if (refusal && status < 500) return { kind: 'refused', status, ...refusal, retryAfterMs };
+  // A reply that is not one of our refusals comes from a proxy or a Wi-Fi login page.
+  if (status === REFUSAL_STATUS.too_large) {
+    return { kind: 'refused', status, code: 'too_large', message: account.server.proxyLimit };
+  }
+  return { kind: 'unreachable', message: refusal?.message, retryAfterMs };
+}
+
 /** The one place where failures are classified. */
 export function toProblem(error: unknown): Problem {
-  if (isAxiosError(error) && error.response && error.response.status < 500) {
-    const { status, data } = error.response;
-    // A reply that is not one of our refusals comes from a proxy or a Wi-Fi login page.
-    const refusal = refusalSchema.safeParse(data);
-    return refusal.success ? { kind: 'refused', status, ...refusal.data } : UNREACHABLE;
-  }
+  if (isAxiosError(error) && error.response) return fromResponse(error.response);
   if (typeof error !== 'object' || error === null) return UNREACHABLE;
   if (isProblem(error)) return error;
   return 'name' in error && error.name === 'AbortError' ? STALE : UNREACHABLE;
+}
+
+/** Sending the same again would not help. After any other problem it may, once its `retryAfterMs` has passed. */
+export function isRefusedForGood(problem: Problem): boolean {
+  return problem.kind === 'refused' && problem.status !== REFUSAL_STATUS.rate_limited;
 }
