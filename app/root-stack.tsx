@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ScreenOverlays } from '@/components/screen-overlays';
 import { useInvitedCode } from '@/hooks/account/use-invited-code';
 import { usePhaseToasts } from '@/hooks/account/use-phase-toasts';
+import { TOUCH_WATCHER } from '@/services/device/double-tap';
 import { useAppSelector } from '@/store/hooks';
 import { selectCouple, selectPhase, selectSessionExpired } from '@/store/account/session';
 
@@ -31,7 +33,7 @@ import { WelcomeScreen } from './way-in/welcome-screen';
 const Stack = createNativeStackNavigator<StackParams>();
 
 /** The session's phase decides which screens exist, so signing in, pairing and unpairing need no navigation. */
-export function RootStack(): ReactElement | null {
+function Screens(): ReactElement | null {
   const phase = useAppSelector(selectPhase);
   const expired = useAppSelector(selectSessionExpired);
   const spaceKey = useAppSelector((state) => selectCouple(state)?.id ?? 'unpaired');
@@ -90,3 +92,13 @@ export function RootStack(): ReactElement | null {
     </Stack.Navigator>
   );
 }
+
+export function RootStack(): ReactElement {
+  return (
+    <View {...TOUCH_WATCHER} style={styles.app}>
+      <Screens />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 } });

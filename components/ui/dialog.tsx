@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +8,10 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import { isPressMeantFor } from '@/services/device/double-tap';
 
 import { Button } from './button';
+import { Modal } from './modal';
 import { Intro } from './panel';
 
 type OverlayProps = { label: string; onDismiss: () => void; placement?: 'center' | 'flex-end'; children: ReactNode };
@@ -19,17 +21,21 @@ export function Overlay({ label, onDismiss, placement = 'center', children }: Ov
   const styles = useStyles();
   const short = useIsShort();
   const { top, bottom } = useSafeAreaInsets();
+
+  function touchOutside(event: GestureResponderEvent): void {
+    // A browser follows the lifting finger with a click, which would land on what the card covered.
+    if (event.cancelable) event.preventDefault();
+    if (isPressMeantFor(Overlay)) onDismiss();
+  }
+
   return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onDismiss}
-    >
+    <Modal label={label} transparent animationType={useReducedMotion() ? 'none' : 'fade'} onClose={onDismiss}>
       <View style={[styles.scrim, { justifyContent: placement, paddingTop: top, paddingBottom: bottom }]}>
-        <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={touchOutside}
+        />
         <View style={styles.card} onAccessibilityEscape={onDismiss}>
           <ScrollView contentContainerStyle={[styles.content, short && styles.tight]}>{children}</ScrollView>
         </View>

@@ -6,6 +6,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { countCharacters } from '@/contract/text';
 import { themedStyles, useColors } from '@/hooks/ui/use-theme';
+import { forgetLastPress } from '@/services/device/double-tap';
 
 import { ErrorText } from './error-text';
 import { Text } from './text';
@@ -57,6 +58,7 @@ export function TextField({
           placeholderTextColor={colors.quiet}
           maxFontSizeMultiplier={2}
           {...input}
+          onChange={forgetLastPress}
           onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);

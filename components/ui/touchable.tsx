@@ -1,16 +1,19 @@
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SIZE } from '@/constants/theme';
+import { isPressMeantFor } from '@/services/device/double-tap';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
-/** Anything that can be pressed: large enough for a thumb, and dimmed while it is held. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+/** Anything that can be pressed: large enough for a thumb, dimmed while held, and deaf to another's double tap. */
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+  const id = useId();
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={(event) => isPressMeantFor(id) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );
