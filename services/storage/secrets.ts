@@ -1,6 +1,6 @@
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-export type SecretName = 'session-token' | 'storage-key';
+export type SecretName = 'session-token' | 'storage-key' | `note-${string}`;
 
 /** Readable while the phone is locked in a pocket, and never part of a backup. */
 const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

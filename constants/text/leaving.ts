@@ -1,0 +1,3 @@
+export const leaving = {
+  title: 'Leaving',
+} as const;

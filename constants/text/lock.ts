@@ -1,0 +1,3 @@
+export const lock = {
+  title: 'App lock',
+} as const;
