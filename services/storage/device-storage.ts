@@ -1,6 +1,7 @@
 import type { Me } from '@/contract/records';
 
 import type { Database, Table } from './database';
+import type { Kept } from './kept';
 
 /** Shelves that a dead token leaves alone, so that the same user's next sign-in carries on where it stopped. */
 const LASTING_SHELVES = ['outbox', 'marks', 'heard-taps', 'heard-messages'] as const;
@@ -90,6 +91,16 @@ export class Shelves {
 /** All that the app keeps on the device but its secrets. It holds one owner's data at a time. */
 export class DeviceStorage {
   constructor(private readonly database: Database) {}
+
+  read<Value>({ name }: Kept<Value, 'device'>): Promise<Value | undefined> {
+    return this.database.transaction((table) => read(table, 'device', name));
+  }
+
+  write<Value>({ name }: Kept<Value, 'device'>, value: NoInfer<Value> | undefined): Promise<void> {
+    return this.database.transaction((table) =>
+      value === undefined ? table.remove('device', name) : table.put('device', name, JSON.stringify(value)),
+    );
+  }
 
   readSetting<Name extends keyof Settings>(name: Name): Promise<Settings[Name] | undefined> {
     return this.database.transaction((table) => read(table, 'device', name));

@@ -1,12 +1,14 @@
 import type { AppFrameOf } from '@/contract/frames';
 import { MAX_RECEIPT_IDS } from '@/contract/limits';
-import type { Message, Tap } from '@/contract/records';
+import type { Message, Tap, TapKind } from '@/contract/records';
 
 import { createSerial } from '../serial';
 import type { Shelves } from '../storage/device-storage';
 
 /** What the partner sent, oldest first. */
-export type News = { type: 'tap'; items: Tap[] } | { type: 'message'; items: Message[] };
+export type News =
+  | { type: 'tap'; items: Tap[]; count: number; kinds: Record<TapKind, number> }
+  | { type: 'message'; items: Message[]; count: number };
 
 /** The user, as far as the inbox needs to reach them. */
 export type Audience = {
@@ -31,7 +33,10 @@ const SHELF = { tap: 'heard-taps', message: 'heard-messages' } as const;
 const REMEMBERED = 10_000;
 
 function only(news: News, keep: (index: number) => boolean): News {
-  return { ...news, items: news.items.filter((_, index) => keep(index)) } as News;
+  const items = news.items.filter((_, index) => keep(index));
+  const kinds = { thinking: 0, hug: 0, miss: 0, goodnight: 0 };
+  for (const item of items) if ('kind' in item) kinds[item.kind] += 1;
+  return { ...news, items, count: items.length, kinds } as News;
 }
 
 /** Plays what arrives once, a backlog as one, and tells the server only afterwards. */

@@ -1,6 +1,9 @@
-import { type PayloadAction, createSlice } from '@reduxjs/toolkit';
+import { type PayloadAction, createAction, createSlice } from '@reduxjs/toolkit';
 
+import type { ServerFrame } from '@/contract/frames';
 import type { SocketState } from '@/services/sync/socket';
+
+export const frameReceived = createAction<ServerFrame>('connection/frameReceived');
 
 const initialState: { socket: SocketState; offline: boolean } = { socket: 'closed', offline: false };
 

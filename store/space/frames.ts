@@ -1,6 +1,7 @@
 import type { ServerFrame } from '@/contract/frames';
 import { toProblem } from '@/services/api/problem';
 
+import { frameReceived } from './connection';
 import { adoptMe } from '../account/account';
 import { TAGS, type Tag } from '../api';
 import { arrived } from '../alerts/arrivals';
@@ -39,6 +40,7 @@ function announceMissedMessages(): AppThunk<Promise<void>> {
 /** Brings the state up to date. Playing and acknowledging what the partner sent is the inbox's job. */
 export function applyFrame(frame: ServerFrame): AppThunk {
   return (dispatch, getState, { link }) => {
+    dispatch(frameReceived(frame));
     switch (frame.type) {
       case 'ready':
       case 'partner':
