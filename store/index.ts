@@ -15,11 +15,22 @@ import { arrivalsSlice } from './alerts/arrivals';
 import { connectionSlice, offlineChanged, socketChanged } from './space/connection';
 import { applyFrame } from './space/frames';
 import { notificationsSlice } from './alerts/notifications';
+import { lockSlice } from './privacy/lock';
+import { notesSlice } from './privacy/notes';
 import { refetchMiddleware } from './refetch';
 import { selectMe, selectOwner, sessionSlice } from './account/session';
 import { queueChanged, tapsSlice } from './space/taps';
 
-const reducer = combineSlices(api, arrivalsSlice, connectionSlice, notificationsSlice, sessionSlice, tapsSlice);
+const reducer = combineSlices(
+  api,
+  arrivalsSlice,
+  connectionSlice,
+  lockSlice,
+  notesSlice,
+  notificationsSlice,
+  sessionSlice,
+  tapsSlice,
+);
 
 export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
