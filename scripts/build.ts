@@ -3,12 +3,12 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { buildSync } from 'esbuild';
 
 import { dependencies } from '../package.json';
 import { ENGINES, generateClients, migrationsDir, schemaFile } from './database-schema';
+import { compressFiles } from './web/compress';
 
 const distDir = path.resolve(process.env.DIST_DIR ?? 'dist');
 const SHARED_INPUTS = ['contract', 'package.json', 'package-lock.json', 'scripts/build.ts'];
@@ -46,20 +46,14 @@ function buildServer(): void {
   mkdirSync(path.join(distDir, 'web'), { recursive: true });
 }
 
-function buildWeb(): void {
+async function buildWeb(): Promise<void> {
   const webDir = path.join(distDir, 'web');
   const expo = require.resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', webDir], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', process.stderr, process.stderr],
   });
-  for (const name of readdirSync(webDir, { recursive: true, encoding: 'utf8' })) {
-    if (!/\.(js|css|html|ttf|wav|ico)$/.test(name)) continue;
-    const file = path.join(webDir, name);
-    const content = readFileSync(file);
-    writeFileSync(`${file}.br`, brotliCompressSync(content));
-    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
-  }
+  await compressFiles(webDir);
 }
 
 const PARTS = {
@@ -78,21 +72,25 @@ const PARTS = {
       'constants',
       'assets',
       'public',
+      'scripts/web',
     ],
   },
 };
 
-const named = process.argv.slice(2);
-for (const [name, { build, inputs }] of Object.entries(PARTS)) {
-  const hash = createHash('sha256');
-  for (const file of [...SHARED_INPUTS, ...inputs].flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
-  const fingerprint = hash.digest('hex');
-  const stampFile = path.join(distDir, name, '.built-from');
-  const upToDate = existsSync(stampFile) && readFileSync(stampFile, 'utf8') === fingerprint;
-  if (named.length > 0 ? !named.includes(name) : upToDate) continue;
+async function buildParts(named: string[]): Promise<void> {
+  for (const [name, { build, inputs }] of Object.entries(PARTS)) {
+    const hash = createHash('sha256');
+    for (const file of [...SHARED_INPUTS, ...inputs].flatMap(filesUnder)) hash.update(file).update(readFileSync(file));
+    const fingerprint = hash.digest('hex');
+    const stampFile = path.join(distDir, name, '.built-from');
+    const upToDate = existsSync(stampFile) && readFileSync(stampFile, 'utf8') === fingerprint;
+    if (named.length > 0 ? !named.includes(name) : upToDate) continue;
 
-  // Progress goes to standard error, which leaves the output of `npm pack` to name the package alone.
-  console.error(`Building the ${name === 'web' ? 'web app' : name}…`);
-  build();
-  writeFileSync(stampFile, fingerprint);
+    // Progress goes to standard error, which leaves the output of `npm pack` to name the package alone.
+    console.error(`Building the ${name === 'web' ? 'web app' : name}…`);
+    await build();
+    writeFileSync(stampFile, fingerprint);
+  }
 }
+
+void buildParts(process.argv.slice(2));
