@@ -30,6 +30,15 @@ function freshPhone() {
     tray: new Set<string>(),
     channels: new Map<string, Record<string, unknown>>(),
     foregroundService: null as Record<string, unknown> | null,
+    /** Whether a face or finger is enrolled, and what the next scan says. */
+    biometrics: 'none' as 'none' | 'passes' | 'fails',
+    biometricPrompts: 0,
+    /** Hidden in the app switcher. */
+    screenHidden: false,
+    locale: 'en-US',
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    /** 1 is Sunday. */
+    firstWeekday: 1,
     imageCacheWipes: 0,
     removedFiles: [] as string[],
   };

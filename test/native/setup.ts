@@ -1,4 +1,4 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes, randomFillSync, randomUUID } from 'node:crypto';
 import { performance as nodePerformance } from 'node:perf_hooks';
 
 import { AppState, Vibration } from 'react-native';
@@ -10,7 +10,7 @@ import { runCleanUps } from './clean-up';
 import { phone } from './phone';
 
 const mockPhone = () => phone;
-const mockRandom = () => ({ randomUUID, getRandomBytes: randomBytes });
+const mockRandom = () => ({ randomUUID, getRandomBytes: randomBytes, getRandomValues: randomFillSync });
 
 function mockListen(event: string, listener: (...values: any[]) => void) {
   phone.events.on(event, listener);
@@ -28,6 +28,9 @@ jest.mock('expo-audio', () => jest.requireActual('./fakes/alerts').audio);
 jest.mock('expo-notifications', () => jest.requireActual('./fakes/alerts').notifications);
 jest.mock('react-native-background-actions', () => jest.requireActual('./fakes/alerts').backgroundActions);
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/pickers').datePicker);
+jest.mock('expo-local-authentication', () => jest.requireActual('./fakes/system').localAuthentication);
+jest.mock('expo-screen-capture', () => jest.requireActual('./fakes/system').screenCapture);
+jest.mock('expo-localization', () => jest.requireActual('./fakes/system').localization);
 jest.mock('expo-crypto', () => mockRandom());
 jest.mock('expo-network', () => ({
   addNetworkStateListener: (listener: () => void) => mockListen('network', listener),
