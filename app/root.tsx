@@ -4,10 +4,10 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastProvider } from '@/components/ui/toast';
 import { PALETTES } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/ui/use-theme';
