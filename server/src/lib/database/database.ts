@@ -66,7 +66,7 @@ export class Database {
 
   migrate(migrationsDir: string): Promise<void> {
     const folder = path.join(migrationsDir, this.engine.name);
-    return this.engine.aloneAmongServers(() => this.write(({ sql }) => applyMigrations(sql, folder)));
+    return this.engine.whileMigrating(() => this.write(({ sql }) => applyMigrations(sql, folder)));
   }
 
   eraseJournal(): Promise<void> {

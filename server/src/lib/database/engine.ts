@@ -16,8 +16,8 @@ export type Engine = {
   reader: SqlDriverAdapter;
   createOrm: (adapter: SqlDriverAdapterFactory) => Orm;
   begin: () => Promise<OpenTransaction>;
-  /** Runs `migrate` while no other server can. */
-  aloneAmongServers: (migrate: () => Promise<void>) => Promise<void>;
+  /** Runs `migrate` while no other server can, and while dropping a table deletes nothing from the others. */
+  whileMigrating: (migrate: () => Promise<void>) => Promise<void>;
   /** Removes the copies of deleted rows that a journal still holds, where the engine can. */
   eraseJournal: () => Promise<void>;
   close: () => Promise<void>;

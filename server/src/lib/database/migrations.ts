@@ -15,6 +15,8 @@ export async function applyMigrations(sql: Sql, folder: string): Promise<void> {
   for (const name of known.filter((file) => !applied.includes(file))) {
     const script = await readFile(path.join(folder, name), 'utf8');
     for (const statement of script.split(/;\s*$/m)) if (statement.trim()) await sql.run(statement);
+    if (sql.dialect.findOrphans && (await sql.rows(sql.dialect.findOrphans)).length > 0)
+      throw new SetupError(`Migration ${name} would leave rows without their parent, so nothing was changed.`);
     await sql.insert('_migration', [{ name }]);
   }
 }

@@ -53,7 +53,7 @@ export async function openMysql(databaseUrl: string): Promise<Engine> {
     // Both clients are generated from one schema, so one's types serve for the other.
     createOrm: (adapter) => new PrismaClient({ adapter }) as unknown as Orm,
     begin,
-    async aloneAmongServers(migrate) {
+    async whileMigrating(migrate) {
       const { connection, release } = await begin();
       const sql = new Sql(connection, dialect);
       try {

@@ -11,6 +11,8 @@ export type Dialect = {
   incoming: (column: string) => string;
   floor: (expression: string) => string;
   findTable: string;
+  /** Lists rows whose parent is gone, where migrations run without foreign keys. */
+  findOrphans?: string;
 };
 
 /** On a conflict of `key`, other columns are replaced, but for those to `add` to or `keep`. */

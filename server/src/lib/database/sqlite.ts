@@ -18,6 +18,7 @@ const dialect: Dialect = {
   incoming: (column) => `excluded.${column}`,
   floor: (expression) => `CAST(${expression} AS INTEGER)`,
   findTable: 'SELECT name FROM sqlite_master WHERE name = ?',
+  findOrphans: 'PRAGMA foreign_key_check',
 };
 
 export function sqliteFile(dataDir: string): string {
@@ -55,7 +56,11 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       await writer.executeScript('BEGIN IMMEDIATE');
       return { connection: writer, release: async () => {} };
     },
-    aloneAmongServers: (migrate) => migrate(),
+    async whileMigrating(migrate) {
+      // Prisma's scripts ask for this before they rebuild a table, but inside a transaction SQLite ignores them.
+      await writer.executeScript('PRAGMA foreign_keys = OFF');
+      await migrate().finally(() => writer.executeScript('PRAGMA foreign_keys = ON'));
+    },
     eraseJournal: () => writer.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'),
     async close() {
       await reader.dispose();
