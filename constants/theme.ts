@@ -13,10 +13,15 @@ const light = {
   danger: '#B3364A',
   amber: '#A4520E',
   green: '#25714F',
+  teal: '#176B7A',
   violet: '#6B54B3',
   /** Text and glyphs on a solid fill of any of the colours above. */
   onFill: '#FFFFFF',
   pastelRose: '#F6BCD1',
+  /** Opaque fills: for what is yours, what is your partner's, and milestones and warnings. */
+  blueWash: '#E1EEFA',
+  roseWash: '#FCE3EC',
+  amberWash: '#FFF2DE',
   toast: '#2B3140',
   onToast: '#FFFFFF',
   toastAction: '#A9D2F7',
@@ -38,9 +43,13 @@ const dark: Palette = {
   danger: '#FF97A5',
   amber: '#FFB870',
   green: '#82D3AA',
+  teal: '#7ED0DC',
   violet: '#BFAEF7',
   onFill: '#17151D',
   pastelRose: '#6B3A4F',
+  blueWash: '#24344A',
+  roseWash: '#432938',
+  amberWash: '#382B1F',
   toast: '#403B4D',
   onToast: '#FFFFFF',
   toastAction: '#B9DCFA',
@@ -51,7 +60,7 @@ const dark: Palette = {
 export const PALETTES = { light, dark } as const;
 
 /** The colours that text and glyphs may take. */
-export type Tone = 'ink' | 'quiet' | 'blue' | 'rose' | 'danger' | 'amber' | 'green' | 'violet';
+export type Tone = 'ink' | 'quiet' | 'blue' | 'rose' | 'danger' | 'amber' | 'green' | 'teal' | 'violet';
 
 /** The heart of the tap button and the app icon, the same in light and dark. */
 export const HEART = {

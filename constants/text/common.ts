@@ -1,6 +1,7 @@
 export const common = {
   back: 'Back',
   close: 'Close',
+  dismiss: 'Dismiss',
   cancel: 'Cancel',
   continue: 'Continue',
   save: 'Save',
@@ -12,6 +13,8 @@ export const common = {
   characterCount: '{{used}}/{{max}}',
   tabs: { Home: 'Home', Timeline: 'Timeline', Stats: 'Stats', Settings: 'Settings' },
   tapKinds: { thinking: 'Thinking of you', hug: 'Hug', miss: 'Miss you', goodnight: 'Goodnight' },
+  times: '×{{count}}',
+  sending: { queued: 'Queued', refused: 'Not sent', refusedBecause: 'Not sent: {{reason}}' },
   milestones: {
     week_one: 'One week together',
     week_other: '{{count}} weeks together',

@@ -1,0 +1,47 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
+import { RADIUS, SPACE, faintTint, tint } from '@/constants/theme';
+import type { TapKind } from '@/contract/records';
+import { useColors } from '@/hooks/ui/use-theme';
+
+import { Text } from '../ui/text';
+import { KindGlyph } from './kind-glyph';
+
+/** "Hug", or "Hug ×2". */
+export function countedKind(kind: TapKind, count: number, t: TFunction): string {
+  const name = t(`common.tapKinds.${kind}`);
+  return count > 1 ? `${name} ${t('common.times', { count })}` : name;
+}
+
+export function KindChip({ kind, count = 1 }: { kind: TapKind; count?: number }): ReactElement {
+  const { t } = useTranslation();
+  const { tone } = TAP_KIND_LOOK[kind];
+  const color = useColors()[tone];
+  return (
+    <View style={[styles.chip, { backgroundColor: faintTint(color), borderColor: tint(color) }]}>
+      <KindGlyph kind={kind} size={18} />
+      <Text variant="hint" tone={tone} style={styles.label}>
+        {countedKind(kind, count, t)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACE.sm,
+    paddingRight: 10,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1, fontWeight: '700' },
+});
