@@ -1,18 +1,26 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, SPACE, faintTint, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
 
-import { Button } from './button';
+import { Button, IconButton } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
-type Props = { icon: IconName; tone: Tone; message: string; action?: { label: string; onPress: () => void } };
+type Props = {
+  icon: IconName;
+  tone: Tone;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+};
 
 /** A tinted strip that stays for as long as what it says is true. */
-export function Notice({ icon, tone, message, action }: Props): ReactElement {
+export function Notice({ icon, tone, message, action, onDismiss }: Props): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.strip, { backgroundColor: faintTint(colors[tone]), borderColor: tint(colors[tone]) }]}>
@@ -21,6 +29,9 @@ export function Notice({ icon, tone, message, action }: Props): ReactElement {
         {message}
       </Text>
       {action && <Button variant="plain" tone={tone} {...action} />}
+      {onDismiss && (
+        <IconButton icon="close" tone="quiet" label={t('common.dismiss')} onPress={onDismiss} style={styles.dismiss} />
+      )}
     </View>
   );
 }
@@ -36,5 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
+  dismiss: { marginLeft: -SPACE.sm },
   message: { flex: 1, paddingVertical: SPACE.xs },
 });
