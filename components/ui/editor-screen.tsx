@@ -1,40 +1,56 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useUnloadGuard } from '@/hooks/forms/use-unload-guard';
 
 import { Dialog } from './dialog';
 import { Screen, type ScreenFrameProps } from './screen';
 
+/** iOS may freeze its stack when a dialog and the modal screen under it close together. */
+const DIALOG_CLOSING_MS = Platform.OS === 'ios' ? 400 : 0;
+
 type Props = ScreenFrameProps & {
   /** Something is typed and unsaved, so leaving asks first. */
   dirty: boolean;
   /** Saved: the screen closes itself without asking. */
   done: boolean;
+  onDiscard?: () => void;
 };
 
-export function EditorScreen({ dirty, done, leave = 'close', children, ...frame }: Props): ReactElement {
+export function EditorScreen({ dirty, done, onDiscard, leave = 'close', children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+  const [discarded, setDiscarded] = useState(false);
 
   usePreventRemove(dirty && !done, ({ data }) => setHeldAction(data.action));
   useUnloadGuard(dirty && !done);
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);
+  useEffect(() => {
+    if (!discarded || !heldAction) return;
+    const timer = setTimeout(() => navigation.dispatch(heldAction), DIALOG_CLOSING_MS);
+    return () => clearTimeout(timer);
+  }, [discarded, heldAction, navigation]);
+
+  function discard(): void {
+    onDiscard?.();
+    setDiscarded(true);
+  }
 
   return (
     <Screen {...frame} leave={leave}>
       {children}
-      {heldAction && (
+      {heldAction && !discarded && (
         <Dialog
           icon="trash-outline"
           tone="danger"
           title={t('common.discard.title')}
           message={t('common.discard.message')}
-          confirm={{ label: t('common.discard.confirm'), onPress: () => navigation.dispatch(heldAction) }}
+          confirm={{ label: t('common.discard.confirm'), onPress: discard }}
           cancelLabel={t('common.discard.cancel')}
           onCancel={() => setHeldAction(null)}
         />
