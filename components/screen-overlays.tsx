@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ArrivalBanners } from './arrivals/arrival-banners';
 import { ToastOutlet } from './ui/toast';
 
-/** Banners and toasts ride on whichever screen has the focus, because a native modal covers the root view. */
+/** Toasts ride on whichever screen has the focus, because a native modal covers the root view. */
 export function ScreenOverlays({ children }: { children: ReactNode }): ReactElement {
   const focused = useIsFocused();
   return (
     <>
       {children}
-      {focused && <ArrivalBanners />}
       {focused && <ToastOutlet />}
     </>
   );

@@ -4,11 +4,11 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withDelay, withTimi
 
 import { HEART, RADIUS } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
-import { selectLastTapArrivalId } from '@/store/alerts/arrivals';
+import { selectLastArrivedTap } from '@/store/alerts/arrivals';
 
 /** A ring that leaves the button when a tap arrives. With reduced motion, Reanimated skips to its invisible end. */
 export function Ripple({ delayMs }: { delayMs: number }): ReactElement {
-  const arrivalId = useAppSelector(selectLastTapArrivalId);
+  const arrivalId = useAppSelector(selectLastArrivedTap)?.id;
   const shownId = useRef(arrivalId);
   const progress = useSharedValue(1);
   const spreading = useAnimatedStyle(() => ({

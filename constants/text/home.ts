@@ -56,6 +56,6 @@ export const home = {
     messages: '{{count}} messages from {{name}}',
     milestone: 'You reached a milestone',
     spoken: '{{title}}, {{detail}}',
-    dismiss: 'Dismisses this banner',
+    open: 'Opens what came',
   },
 } as const;
