@@ -39,6 +39,8 @@ export const serverConfigSchema = z.object({
   codesGoTo: z.enum(['email', 'terminal']),
   publicUrl: z.string().nullable(),
   sentryDsn: z.string().nullable(),
+  /** When the backup was taken, on a server that was restored from one. */
+  restoredFrom: z.iso.datetime().nullish(),
 });
 
 export const tokenReplySchema = z.object({ token: z.string() });

@@ -1,7 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
 
-import { MAX_LENGTH, MIN_PASSWORD_LENGTH, SIGN_IN_CODE_LENGTH } from './limits';
+import { MAX_LENGTH, MIN_PASSWORD_LENGTH, EMAILED_CODE_DIGITS } from './limits';
 
 /** Far above any real character; it stops one letter from carrying a megabyte of accents. */
 const MAX_UNITS_PER_CHARACTER = 128;
@@ -71,13 +71,13 @@ export const emailSchema = z
   )
   .regex(ADDRESS, EMAIL_HINT);
 
-const CODE_HINT = `Enter the ${SIGN_IN_CODE_LENGTH} digits of your code`;
+const CODE_HINT = `Enter the ${EMAILED_CODE_DIGITS.short} digits of your code, or all ${EMAILED_CODE_DIGITS.long} of a long one`;
 
 export const signInCodeSchema = z
   .string(CODE_HINT)
   .max(64, { error: CODE_HINT, abort: true })
   .overwrite(bareCode)
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), CODE_HINT);
+  .regex(new RegExp(`^(\\d{${EMAILED_CODE_DIGITS.short}}|\\d{${EMAILED_CODE_DIGITS.long}})$`), CODE_HINT);
 
 /** Normalised, because two keyboards can encode the same accent differently. */
 export const passwordSchema = z

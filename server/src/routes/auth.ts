@@ -1,12 +1,12 @@
 import { listDevices, signOutDevice, signOutOtherDevices } from '../lib/accounts/sessions';
 import { signInWithCode, signInWithPassword } from '../lib/accounts/sign-in';
-import { sendSignInCode } from '../lib/accounts/sign-in-codes';
+import { sendCode } from '../lib/accounts/sign-in-codes';
 import { networkOf } from '../middleware/caller';
 import type { Handlers } from './route';
 
 export const authRoutes = {
   'POST /auth/request-code': ({ resources, request, body }) =>
-    sendSignInCode(resources, body.email, networkOf(resources, request)),
+    sendCode(resources, { ...body, purpose: 'sign-in' }, networkOf(resources, request)),
   'POST /auth/verify-code': ({ resources, request, body }) =>
     signInWithCode(resources, body, networkOf(resources, request)),
   'POST /auth/password': ({ resources, request, body }) =>

@@ -2,7 +2,7 @@ import { deleteConfirmationSchema, requestCodeSchema, verifyCodeSchema } from '@
 import * as z from 'zod';
 
 import { deleteAccountByCode } from '../lib/accounts/deletion';
-import { sendSignInCode } from '../lib/accounts/sign-in-codes';
+import { sendCode } from '../lib/accounts/sign-in-codes';
 import { networkOf } from '../middleware/caller';
 import { applyStatus, toRefusal } from '../middleware/refusals';
 import type { Exchange, Handlers } from './route';
@@ -15,14 +15,13 @@ const deletionSchema = verifyCodeSchema
   .pick({ email: true, code: true })
   .extend({ confirmation: deleteConfirmationSchema });
 
-/** Shows the next step, or this one again with what went wrong. */
-function step(current: SupportStep, next: SupportStep, act: (call: Exchange) => Promise<void>): typeof act {
+/** Shows the step that `act` names, or this one again with what went wrong. */
+function step(current: SupportStep, act: (call: Exchange) => Promise<SupportStep>): (call: Exchange) => Promise<void> {
   return async (call) => {
     const { resources, request, response } = call;
     const page = { ...formSchema.parse(Object(request.body)), codesGoToTerminal: !resources.settings.mail };
     try {
-      await act(call);
-      response.send(renderSupportPage({ ...page, step: next }));
+      response.send(renderSupportPage({ ...page, step: await act(call) }));
     } catch (error) {
       const refusal = toRefusal(error, request);
       applyStatus(response, refusal).send(renderSupportPage({ ...page, step: current, error: refusal.message }));
@@ -31,11 +30,16 @@ function step(current: SupportStep, next: SupportStep, act: (call: Exchange) => 
 }
 
 export const supportRoutes = {
-  'GET /support': step('email', 'email', async () => {}),
-  'POST /support/code': step('email', 'confirm', ({ resources, request }) =>
-    sendSignInCode(resources, requestCodeSchema.parse(request.body).email, networkOf(resources, request)),
-  ),
-  'POST /support/delete': step('confirm', 'deleted', ({ resources, request }) =>
+  'GET /support': step('email', async () => 'email'),
+  'POST /support/code': step('email', async ({ resources, request }) => {
+    await sendCode(
+      resources,
+      { ...requestCodeSchema.parse(request.body), purpose: 'deletion' },
+      networkOf(resources, request),
+    );
+    return 'confirm';
+  }),
+  'POST /support/delete': step('confirm', ({ resources, request }) =>
     deleteAccountByCode(resources, deletionSchema.parse(request.body), networkOf(resources, request)),
   ),
 } satisfies Partial<Handlers>;

@@ -7,6 +7,7 @@ import type { Queries } from '../database/database';
 import { marks } from '../database/sql';
 import { signedOut } from '../refusal';
 import { randomId } from '../values';
+import { hashMailbox } from './mailbox';
 
 export type SealedProfile = {
   email: string;
@@ -38,7 +39,7 @@ export function newUser(keys: Keyring, email: string): UserModel {
   const profile = { email, displayName: null, avatarEmoji: null, timeZone: 'UTC', pushToken: null };
   return {
     id,
-    emailHash: keys.hash('email', email),
+    emailHash: hashMailbox(keys, email),
     passwordHash: null,
     wrappedKey,
     sealedProfile: sealProfile({ id, key }, profile),

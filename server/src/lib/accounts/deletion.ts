@@ -1,12 +1,15 @@
 import { removeDueFiles } from '../photos/photo-files';
+import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { leaveEverySpace } from '../space/erasure';
 import { dissolveCouple } from '../space/lifecycle';
 import { lockAccount } from './account';
+import type { EmailedCode } from './code-mail';
+import { findUserByEmail, hashMailbox } from './mailbox';
 import { closeSockets, deleteSessions } from './sessions';
-import { redeemSignInCode, type EmailedCode } from './sign-in-codes';
+import { redeemCode } from './sign-in-codes';
 
-export async function deleteAccount(resources: Resources, userId: string): Promise<void> {
+export async function deleteAccount(resources: Resources, userId: string, { keepCodes = false } = {}): Promise<void> {
   const { db, keys, broadcasts } = resources;
   const { revoked, formerPartnerIds } = await db.write(async (queries) => {
     const account = await lockAccount(queries, keys, userId);
@@ -15,7 +18,8 @@ export async function deleteAccount(resources: Resources, userId: string): Promi
       formerPartnerIds: await leaveEverySpace(queries, userId),
       revoked: await deleteSessions(queries, { userId }),
     };
-    await queries.orm.signInCode.deleteMany({ where: { emailHash: keys.hash('email', account.profile.email) } });
+    if (!keepCodes)
+      await queries.orm.signInCode.deleteMany({ where: { emailHash: hashMailbox(keys, account.profile.email) } });
     await queries.orm.user.delete({ where: { id: userId } });
     return outcome;
   });
@@ -25,10 +29,18 @@ export async function deleteAccount(resources: Resources, userId: string): Promi
   await db.eraseJournal();
 }
 
-/** For someone without the app. It ends alike whether or not there was an account. */
-export async function deleteAccountByCode(resources: Resources, given: EmailedCode, network: string): Promise<void> {
-  await redeemSignInCode(resources, given, network);
-  const emailHash = resources.keys.hash('email', given.email);
-  const user = await resources.db.read.orm.user.findUnique({ where: { emailHash } });
-  if (user) await deleteAccount(resources, user.id);
+/** For someone without the app. Only whoever has the code learns whether there was an account. */
+export async function deleteAccountByCode(
+  resources: Resources,
+  given: Omit<EmailedCode, 'purpose'>,
+  network: string,
+): Promise<'deleted' | 'absent'> {
+  await redeemCode(resources, { ...given, purpose: 'deletion' }, network);
+  const user = await findUserByEmail(resources.db.read, resources.keys, given.email);
+  if (!user) return 'absent';
+  await deleteAccount(resources, user.id, { keepCodes: true }).catch((error: unknown) => {
+    // The same form, sent twice at once, came first.
+    if (!(error instanceof Refusal && error.code === 'unauthenticated')) throw error;
+  });
+  return 'deleted';
 }

@@ -7,8 +7,9 @@ import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { lockAccount, newUser } from './account';
+import { findUserByEmail, hashMailbox } from './mailbox';
 import { closeSockets, deleteSessions, newSession } from './sessions';
-import { redeemSignInCode } from './sign-in-codes';
+import { redeemCode } from './sign-in-codes';
 
 async function startSession(queries: Queries, keys: Keyring, userId: string, device?: string): Promise<TokenReply> {
   const { token, row } = newSession(keys, await lockAccount(queries, keys, userId), device);
@@ -19,15 +20,14 @@ async function startSession(queries: Queries, keys: Keyring, userId: string, dev
 /** The only way to create an account or set its password. A new password signs every other device out. */
 export async function signInWithCode(resources: Resources, given: VerifyCode, network: string): Promise<TokenReply> {
   const { db, keys } = resources;
-  await redeemSignInCode(resources, given, network);
+  await redeemCode(resources, { ...given, purpose: 'sign-in' }, network);
   // The library's defaults are Argon2id with 19 MiB and two passes.
   const passwordHash = given.password && (await hash(given.password));
 
   const { reply, revoked } = await db.write(async (queries) => {
     const { user } = queries.orm;
     const { id } =
-      (await user.findUnique({ where: { emailHash: keys.hash('email', given.email) } })) ??
-      (await user.create({ data: newUser(keys, given.email) }));
+      (await findUserByEmail(queries, keys, given.email)) ?? (await user.create({ data: newUser(keys, given.email) }));
     if (passwordHash) await user.update({ where: { id }, data: { passwordHash } });
     return {
       revoked: passwordHash ? await deleteSessions(queries, { userId: id }) : [],
@@ -40,11 +40,11 @@ export async function signInWithCode(resources: Resources, given: VerifyCode, ne
 
 export function signInWithPassword(resources: Resources, given: PasswordSignIn, network: string): Promise<TokenReply> {
   const { db, keys, attempts } = resources;
-  const emailHash = keys.hash('email', given.email);
+  const emailHash = hashMailbox(keys, given.email);
   const refusal = new Refusal('wrong_credentials', "That e-mail and password don't match.", { field: 'password' });
 
   return attempts.guess({ wrongSignInsByNetwork: network, wrongPasswordsByEmail: emailHash }, async () => {
-    const user = await db.read.orm.user.findUnique({ where: { emailHash } });
+    const user = await findUserByEmail(db.read, keys, given.email);
     if (!user?.passwordHash) {
       // The same work as a real check, so that the time taken doesn't tell who has an account.
       await hash(given.password);

@@ -2,7 +2,8 @@ import { createHmac, hkdfSync } from 'node:crypto';
 
 import { SealingKey } from './sealing-key';
 
-type HashPurpose = 'key-check' | 'email' | 'token' | 'sign-in-code' | 'pairing-code' | 'network' | 'channel';
+type HashPurpose =
+  'key-check' | 'email' | 'token' | 'sign-in-code' | 'deletion-code' | 'pairing-code' | 'network' | 'channel';
 type KeyOwner = 'user' | 'couple';
 
 /** Everything that is derived from the server's key. */

@@ -41,19 +41,27 @@ export class Attempts {
     }
   }
 
-  async count(keys: Keys): Promise<void> {
-    try {
-      for (const [name, key] of Object.entries(keys)) await this.limiters[name]?.consume(key);
-    } catch (error) {
-      if (!(error instanceof RateLimiterRes)) throw error;
-      const retryAfterMs = error.msBeforeNext;
-      throw new Refusal('rate_limited', `Too many tries. Try again in ${waitInWords(retryAfterMs)}.`, { retryAfterMs });
-    }
+  async count(keys: Keys, points = 1): Promise<void> {
+    for (const [name, key] of Object.entries(keys))
+      await this.limiters[name]?.consume(key, points).catch((error: unknown) => {
+        if (!(error instanceof RateLimiterRes)) throw error;
+        const retryAfterMs = error.msBeforeNext;
+        const message =
+          name === 'wrongCodesByEmail'
+            ? 'Too many wrong codes were tried for this address. Ask for a new one.'
+            : `Too many tries. Try again in ${waitInWords(retryAfterMs)}.`;
+        throw new Refusal('rate_limited', message, { retryAfterMs });
+      });
+  }
+
+  async isUsedUp(name: LimitName, key: string): Promise<boolean> {
+    const state = await this.limiters[name]?.get(key);
+    return !!state && state.msBeforeNext > 0 && state.consumedPoints >= LIMITS[name].points;
   }
 
   /** Counts only refused guesses, but pays first, so that guesses sent together can't pass the limit. */
-  async guess<Result>(keys: Keys, check: () => Promise<Result>): Promise<Result> {
-    await this.count(keys);
+  async guess<Result>(keys: Keys, check: () => Promise<Result>, points = 1): Promise<Result> {
+    await this.count(keys, points);
     let wrong = false;
     try {
       return await check();
@@ -61,7 +69,7 @@ export class Attempts {
       wrong = error instanceof Refusal;
       throw error;
     } finally {
-      if (!wrong) for (const [name, key] of Object.entries(keys)) await this.limiters[name]?.reward(key);
+      if (!wrong) for (const [name, key] of Object.entries(keys)) await this.limiters[name]?.reward(key, points);
     }
   }
 }

@@ -2,39 +2,28 @@ import { createTransport } from 'nodemailer';
 
 import type { Settings } from '../hosting/settings';
 
+export type Mail = { to: string; subject: string; text: string; headers?: Record<string, string> };
+
 export type Mailer = {
-  sendCode: (email: string, code: string, validMinutes: number) => Promise<void>;
-  /** Takes about as long as sending, and fails when that would, so a withheld code looks like a sent one. */
-  pretendToSend: () => Promise<unknown>;
+  send: (mail: Mail) => Promise<unknown>;
+  /** Connects and signs in to the mail server, and sends nothing. */
+  verify: () => Promise<unknown>;
 };
 
-const terminalMailer: Mailer = {
-  sendCode: async (email, code) => console.log(`Sign-in code for ${email}: ${code}`),
-  pretendToSend: async () => {},
-};
+function notSetUp(): Promise<never> {
+  return Promise.reject(new Error('SMTP_URL is not set'));
+}
 
-export function createMailer(mail: Settings['mail']): Mailer {
-  if (!mail) return terminalMailer;
+export function createMailer(settings: Settings['mail']): Mailer {
+  if (!settings) return { send: notSetUp, verify: notSetUp };
   const transport = createTransport({
-    url: mail.url,
+    url: settings.url,
     connectionTimeout: 8000,
     greetingTimeout: 8000,
     socketTimeout: 15_000,
   });
   return {
-    async sendCode(email, code, validMinutes) {
-      await transport.sendMail({
-        from: mail.from,
-        to: { name: '', address: email },
-        // The code stays out of the subject, which lock screens and mail logs show.
-        subject: 'Your code for Couples Private Connection',
-        text: [
-          `Your code is ${code}`,
-          `It works once, for ${validMinutes} minutes. It opens your account, so give it to no one.`,
-          "If you didn't ask for it, you can ignore this message.",
-        ].join('\n\n'),
-      });
-    },
-    pretendToSend: () => transport.verify(),
+    send: ({ to, ...mail }) => transport.sendMail({ ...mail, from: settings.from, to: { name: '', address: to } }),
+    verify: () => transport.verify(),
   };
 }
