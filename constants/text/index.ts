@@ -4,15 +4,35 @@ import { initReactI18next } from 'react-i18next';
 import { account } from './account';
 import { alerts } from './alerts';
 import { common } from './common';
+import { isolate } from './direction';
 import { editors } from './editors';
 import { home } from './home';
+import { leaving } from './leaving';
+import { lock } from './lock';
 import { pairing } from './pairing';
 import { premium } from './premium';
 import { settings } from './settings';
 import { stats } from './stats';
+import { streak } from './streak';
+import { time } from './time';
 import { timeline } from './timeline';
 
-const english = { account, alerts, common, editors, home, pairing, premium, settings, stats, timeline };
+const english = {
+  account,
+  alerts,
+  common,
+  editors,
+  home,
+  leaving,
+  lock,
+  pairing,
+  premium,
+  settings,
+  stats,
+  streak,
+  time,
+  timeline,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -30,6 +50,6 @@ void withPlugin(initReactI18next)
     lng: 'en',
     resources: { en: { translation: english } },
     initAsync: false,
-    interpolation: { escape: (value) => String(value).replace(/[{$]/g, `$&${SHIELD}`) },
+    interpolation: { escape: (value) => isolate(String(value)).replace(/[{$]/g, `$&${SHIELD}`) },
     postProcess: 'unshield',
   });
