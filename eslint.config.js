@@ -7,7 +7,7 @@ const SERVER_LAYERS = [['routes', 'socket'], ['middleware'], ['lib']].map((folde
   folders.map((folder) => `server/src/${folder}`),
 );
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'server/test/**', 'e2e/**'];
-const COUPLE_TABLES = 'Couple|Membership|Ledger|Tap|DayActivity|Post|Memory|Photo|Milestone';
+const COUPLE_TABLES = 'Couple|Membership|Ledger|Tap|DayActivity|Post|Memory|Photo|Milestone|RemovedMemory|AppliedWrite';
 const NAMES_COUPLE_TABLE = `(^|FROM |JOIN |INTO |UPDATE )(${COUPLE_TABLES})($| [A-Z(])`;
 const appSource = APP_LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`);
 

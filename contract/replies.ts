@@ -73,7 +73,9 @@ export const timelinePageSchema = z.object({ events: z.array(timelineEventSchema
 
 /** Only days with activity are listed. One with only a milestone is neither partner's. */
 export const calendarSchema = z.object({
-  days: z.array(z.object({ day: z.iso.date(), you: z.boolean(), partner: z.boolean() })),
+  days: z.array(
+    z.object({ day: z.iso.date(), you: z.boolean(), partner: z.boolean(), milestone: z.boolean().optional() }),
+  ),
 });
 
 export const statsSchema = z.object({

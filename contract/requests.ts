@@ -66,7 +66,13 @@ export const joinSchema = z.object({ code: pairingCodeSchema });
 export const coupleScopeSchema = z.object({ coupleId: recordIdSchema.optional() });
 
 /** A write to the space: its id makes a repeat harmless, and it is dated `ageMs` ago. */
-const coupleWrite = { clientId: clientIdSchema, coupleId: recordIdSchema, ageMs: z.coerce.number<number>().optional() };
+const coupleWrite = {
+  clientId: clientIdSchema,
+  coupleId: recordIdSchema,
+  ageMs: z.coerce.number<number>().optional(),
+  /** The client id of the device's previous write, before which this one is never dated. */
+  follows: clientIdSchema.optional(),
+};
 
 export const repeatableWriteSchema = z.object(coupleWrite).partial();
 

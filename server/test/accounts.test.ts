@@ -110,7 +110,7 @@ describe('guessing', () => {
   });
 
   test.each([
-    ['a forwarded address is believed behind a trusted proxy', { TRUST_PROXY: '1' }, 401],
+    ['a forwarded address is believed behind a trusted proxy', { TRUST_PROXY: '1', ALLOWED_EMAILS: 'anyone' }, 401],
     ['a forwarded address is ignored without one', {}, 429],
   ])('one network gets 100 wrong tries over all accounts; %s', async (_name, env, fromElsewhere) => {
     const on = await ownServer({ env });

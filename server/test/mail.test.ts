@@ -21,7 +21,12 @@ async function serverWithMail() {
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
   const SMTP_URL = `smtp://127.0.0.1:${smtp.server.address().port}`;
-  const env = { SMTP_URL, MAIL_FROM: 'Us <us@example.com>', PUBLIC_URL: 'https://us.example.com/' };
+  const env = {
+    SMTP_URL,
+    MAIL_FROM: 'Us <us@example.com>',
+    PUBLIC_URL: 'https://us.example.com/',
+    ALLOWED_EMAILS: 'anyone',
+  };
   return { inbox, server: await ownServer({ env }) };
 }
 
