@@ -1,9 +1,8 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { SetupError } from './lib/refusal';
-import { readSettings, type Settings } from './lib/hosting/settings';
+import { loadSettings, type Settings } from './lib/hosting/settings';
 import { VERSION } from './lib/version';
 
 const HELP = `Couples Private Connection ${VERSION}: a private space for two.
@@ -26,13 +25,6 @@ Settings come from the environment, or from .env in the current folder:
   DATABASE_URL, REDIS_URL    MySQL in place of SQLite; Redis between several servers
   TEST_BILLING               on or off: grant test purchases (on, but off with PUBLIC_URL)
   SENTRY_DSN                 where the app reports crashes (nowhere)`;
-
-function loadSettings(): Settings {
-  if (existsSync('.env')) process.loadEnvFile();
-  // Whatever this process creates is for its owner alone.
-  process.umask(0o077);
-  return readSettings(process.env);
-}
 
 async function serve(settings: Settings): Promise<void> {
   const { startServer } = await import('./server');
@@ -67,6 +59,8 @@ async function run(args: string[]): Promise<void> {
   return backUpInto(target);
 }
 
+// Whatever this process creates is for its owner alone.
+process.umask(0o077);
 run(process.argv.slice(2)).catch((error: Error) => {
   console.error(error instanceof SetupError ? error.message : `Stopped: ${error.message}`);
   process.exit(1);

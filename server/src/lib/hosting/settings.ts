@@ -5,11 +5,27 @@ import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 
 import { SetupError } from '../refusal';
+import { ENV_FILE, readEnvFile } from './env-file';
 
+const ANYONE = 'anyone';
 const PORT_HINT = 'must be a number from 0 to 65535';
+const PASSWORD_HINT = 'has a /, ? or # in its password: write / as %2F, ? as %3F, # as %23 and % as %25';
+/** The options with which nodemailer would go on in the clear. */
+const TLS_WAIVER = /[?&](requireTLS=(?!true)|(ignoreTLS|opportunisticTLS)=(?!false))/;
 
-function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodURL> {
-  return z.url({ protocol, error: `must be an address such as ${example}` }).optional();
+/** Such a character ends the host early, and leaves the real host and its @ in what follows. */
+function isCutByPassword(text: string): boolean {
+  if (!URL.canParse(text)) return /:\/\/.*[/?#].*@/.test(text);
+  const { pathname, searchParams, hash } = new URL(text);
+  return [pathname, ...searchParams.keys(), hash].some((part) => part.includes('@'));
+}
+
+function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodType<string, string>> {
+  return z
+    .string()
+    .refine((text) => !isCutByPassword(text), PASSWORD_HINT)
+    .pipe(z.url({ protocol, hostname: /./, error: `must be an address such as ${example}` }))
+    .optional();
 }
 
 function commaSeparated(text: string): string[] {
@@ -28,7 +44,16 @@ function trustedProxies(text: string, context: z.RefinementCtx): number | string
   return proxies;
 }
 
-const environmentSchema = z.object({
+function allowedEmails(text: string, context: z.RefinementCtx): typeof ANYONE | Set<string> {
+  if (text.toLowerCase() === ANYONE) return ANYONE;
+  const withoutNames = text.replace(/(^|[,;])[^,;@]*</g, '$1<');
+  const emails = commaSeparated(withoutNames).map((email) => emailSchema.safeParse(email).data ?? '');
+  if (emails.length === 0 || emails.includes(''))
+    context.addIssue(`must list e-mail addresses, separated by commas, or be the one word ${ANYONE}`);
+  return new Set(emails);
+}
+
+export const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number(PORT_HINT).int(PORT_HINT).min(0, PORT_HINT).max(65535, PORT_HINT).default(4000),
   DATA_DIR: z.string().default('data'),
@@ -44,12 +69,8 @@ const environmentSchema = z.object({
   ),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
-  TRUST_PROXY: z.string().transform(trustedProxies).default(0),
-  ALLOWED_EMAILS: z
-    .string()
-    .transform(commaSeparated)
-    .refine((list) => list.every((email) => emailSchema.safeParse(email).success), 'must list e-mail addresses')
-    .optional(),
+  TRUST_PROXY: z.string().transform(trustedProxies).optional(),
+  ALLOWED_EMAILS: z.string().transform(allowedEmails).optional(),
   TEST_BILLING: z.stringbool('must be on or off').optional(),
   SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1'),
 });
@@ -68,20 +89,41 @@ export type Settings = {
   publicUrl?: string;
   tls?: { certFile: string; keyFile: string };
   trustProxy: number | string[];
+  /** Who may register. Without a list, anyone may. */
   allowedEmails?: Set<string>;
+  /** The host has not said who may register, so the server is meant for this machine alone. */
+  localOnly: boolean;
   testBilling: boolean;
   sentryDsn?: string;
 };
 
 function isLoopback(host: string): boolean {
-  return host.toLowerCase() === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
+  const name = host.toLowerCase().replace(/^\[|\]$/g, '');
+  return name === 'localhost' || (ipaddr.isValid(name) && ipaddr.process(name).range() === 'loopback');
+}
+
+function needsStartTls(smtpUrl: string): boolean {
+  const { protocol, hostname } = new URL(smtpUrl);
+  return protocol === 'smtp:' && !isLoopback(hostname);
+}
+
+function withRequiredTls(smtpUrl: string): string {
+  if (!needsStartTls(smtpUrl)) return smtpUrl;
+  const url = new URL(smtpUrl);
+  url.searchParams.set('requireTLS', 'true');
+  return url.href;
 }
 
 function findConflict(env: Environment): string | undefined {
   if (Boolean(env.TLS_CERT) !== Boolean(env.TLS_KEY)) return 'TLS_CERT and TLS_KEY go together: set both.';
   if (!isLoopback(env.HOST) && !env.TLS_CERT && !env.TRUST_PROXY)
     return `HOST ${env.HOST} is reachable by others: set TLS_CERT and TLS_KEY, or TRUST_PROXY behind an HTTPS proxy.`;
-  if (env.PUBLIC_URL && !env.SMTP_URL) return 'PUBLIC_URL needs SMTP_URL and MAIL_FROM, to send sign-in codes.';
+  if (!env.ALLOWED_EMAILS && (env.PUBLIC_URL || env.TRUST_PROXY || !isLoopback(env.HOST)))
+    return `Others can reach this server, so set ALLOWED_EMAILS to the addresses that may register, or to ${ANYONE}.`;
+  if (env.PUBLIC_URL && env.ALLOWED_EMAILS === ANYONE && !env.SMTP_URL)
+    return `ALLOWED_EMAILS=${ANYONE} needs SMTP_URL and MAIL_FROM, to send sign-in codes.`;
+  if (env.SMTP_URL && needsStartTls(env.SMTP_URL) && TLS_WAIVER.test(env.SMTP_URL))
+    return 'SMTP_URL must use TLS beyond this machine: remove the option that turns it off.';
   if (env.SMTP_URL && !env.MAIL_FROM) return 'SMTP_URL needs MAIL_FROM, the address that codes come from.';
   if (env.REDIS_URL && !env.DATABASE_URL) return 'REDIS_URL needs DATABASE_URL: several servers must share MySQL.';
   if (!env.SECRET_KEY && path.resolve(env.KEY_FILE).startsWith(path.join(path.resolve(env.DATA_DIR), path.sep)))
@@ -89,9 +131,10 @@ function findConflict(env: Environment): string | undefined {
   return undefined;
 }
 
-export function readSettings(source: NodeJS.ProcessEnv): Settings {
-  const given = Object.entries(source).map(([name, value]) => [name, value?.trim() || undefined]);
-  const parsed = environmentSchema.safeParse(Object.fromEntries(given));
+/** A later source wins, except where its value is empty. */
+export function readSettings(...sources: Record<string, string | undefined>[]): Settings {
+  const given = sources.flatMap((source) => Object.entries(source)).map(([name, value]) => [name, value?.trim()]);
+  const parsed = environmentSchema.safeParse(Object.fromEntries(given.filter(([, value]) => value)));
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
     throw new SetupError(`${String(issue?.path[0])} ${issue?.message}.`);
@@ -108,12 +151,26 @@ export function readSettings(source: NodeJS.ProcessEnv): Settings {
     secretKey: env.SECRET_KEY,
     databaseUrl: env.DATABASE_URL,
     redisUrl: env.REDIS_URL,
-    mail: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
+    mail: env.SMTP_URL && env.MAIL_FROM ? { url: withRequiredTls(env.SMTP_URL), from: env.MAIL_FROM } : undefined,
     publicUrl: env.PUBLIC_URL && new URL(env.PUBLIC_URL).origin,
     tls: env.TLS_CERT && env.TLS_KEY ? { certFile: env.TLS_CERT, keyFile: env.TLS_KEY } : undefined,
-    trustProxy: env.TRUST_PROXY,
-    allowedEmails: env.ALLOWED_EMAILS && new Set(env.ALLOWED_EMAILS.map((email) => emailSchema.parse(email))),
-    testBilling: env.TEST_BILLING ?? !env.PUBLIC_URL,
+    // Others reach a server without a certificate only through a proxy on this machine.
+    trustProxy: env.TRUST_PROXY ?? (env.ALLOWED_EMAILS && !env.TLS_CERT ? ['loopback'] : 0),
+    allowedEmails: env.ALLOWED_EMAILS === ANYONE ? undefined : env.ALLOWED_EMAILS,
+    localOnly: !env.ALLOWED_EMAILS,
+    testBilling: env.TEST_BILLING ?? env.ALLOWED_EMAILS !== ANYONE,
     sentryDsn: env.SENTRY_DSN,
   };
+}
+
+/** From the environment and `.env`. Expo and Compose read that file too, so it may hold other names. */
+export function loadSettings(): Settings {
+  const file = readEnvFile();
+  for (const name of Object.keys(file)) {
+    if (name in environmentSchema.shape || /^(EXPO_|COMPOSE_|APP_ID$|SERVER_URL$)/.test(name)) continue;
+    if (name.toUpperCase() in environmentSchema.shape)
+      throw new SetupError(`${name} in ${ENV_FILE} must be written ${name.toUpperCase()}.`);
+    console.warn(`${name} in ${ENV_FILE} is not a setting of this server, and has no effect: see --help.`);
+  }
+  return readSettings(file, process.env);
 }
