@@ -1,22 +1,14 @@
 import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 
+import { freePort } from '../../scripts/free-port';
 import { until } from './wait';
 
 /** Debian keeps mariadbd in /usr/sbin, which is not on a user's PATH. */
 const env = { ...process.env, PATH: `${process.env.PATH}${path.delimiter}/usr/sbin` };
-
-async function freePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
 
 /** A database or Redis server of our own on loopback, which can be killed and started again. */
 class Daemon {
