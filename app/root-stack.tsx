@@ -10,25 +10,27 @@ import { TOUCH_WATCHER } from '@/services/device/double-tap';
 import { useAppSelector } from '@/store/hooks';
 import { selectCouple, selectPhase, selectSessionExpired } from '@/store/account/session';
 
-import { DeleteAccountScreen } from './settings/delete-account-screen';
-import { DevicesScreen } from './settings/devices-screen';
-import { MemoryEditorScreen } from './space/memory-editor-screen';
-import { MessageComposerScreen } from './space/message-composer-screen';
-import { PacksScreen } from './settings/packs-screen';
-import { PairingScreen } from './way-in/pairing-screen';
-import { PasswordScreen } from './settings/password-screen';
-import { PremiumScreen } from './settings/premium-screen';
-import { ProfileScreen } from './settings/profile-screen';
-import { ProfileSetupScreen } from './way-in/profile-setup-screen';
+import { later } from './later';
 import type { StackParams } from './routes';
-import { ServerAddressScreen } from './way-in/server-address-screen';
-import { SettingsScreen } from './settings/settings-screen';
-import { SignInScreen } from './way-in/sign-in-screen';
-import { StatusEditorScreen } from './space/status-editor-screen';
 import { StorageBlockedScreen } from './way-in/storage-blocked-screen';
 import { Tabs } from './tabs';
-import { TimelineScreen } from './space/timeline-screen';
 import { WelcomeScreen } from './way-in/welcome-screen';
+
+const DeleteAccountScreen = later('DeleteAccountScreen');
+const DevicesScreen = later('DevicesScreen');
+const MemoryEditorScreen = later('MemoryEditorScreen');
+const MessageComposerScreen = later('MessageComposerScreen');
+const PacksScreen = later('PacksScreen');
+const PairingScreen = later('PairingScreen');
+const PasswordScreen = later('PasswordScreen');
+const PremiumScreen = later('PremiumScreen');
+const ProfileScreen = later('ProfileScreen');
+const ProfileSetupScreen = later('ProfileSetupScreen');
+const ServerAddressScreen = later('ServerAddressScreen');
+const SettingsScreen = later('SettingsScreen');
+const SignInScreen = later('SignInScreen');
+const StatusEditorScreen = later('StatusEditorScreen');
+const TimelineScreen = later('TimelineScreen');
 
 const Stack = createNativeStackNavigator<StackParams>();
 

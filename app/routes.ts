@@ -5,7 +5,7 @@ import type { Memory } from '@/contract/records';
 
 export type TabParams = {
   Home: undefined;
-  Timeline: undefined;
+  Timeline: { entryId?: string; at?: string; coupleId?: never } | undefined;
   Stats: undefined;
   Settings: undefined;
 };
@@ -22,7 +22,7 @@ export type StackParams = {
   PastSpace: { coupleId: string };
   StatusEditor: undefined;
   MessageComposer: undefined;
-  MemoryEditor: { memory?: Memory } | undefined;
+  MemoryEditor: { memory?: Memory; memoryId?: string } | undefined;
   Profile: undefined;
   Password: undefined;
   Packs: undefined;
