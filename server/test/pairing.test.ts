@@ -41,6 +41,16 @@ test('a code is kept until it is replaced, and the four errors are in the agreed
   expect(await refusal(c, codeOfB)).toEqual([409, 'Code already used']);
 });
 
+test('an expired code stays "Code expired" after its owner has made a new one, and has paired', async () => {
+  const [a, b, c] = await people(3);
+  const expired = await newCode(a);
+  await server.advanceClock(DAY);
+  const fresh = await newCode(a);
+  expect(await refusal(b, expired)).toEqual([410, 'Code expired']);
+  await join(c, fresh);
+  expect(await refusal(b, expired)).toEqual([410, 'Code expired']);
+});
+
 test('a join repeated after a lost reply succeeds, but not after unpairing', async () => {
   const [a, b] = await people(2);
   const code = await newCode(a);

@@ -5,6 +5,7 @@ import { INVITATION_SYMBOLS } from '@couples/contract/invitation';
 import { SYMBOLS_PER_INVITATION } from '@couples/contract/limits';
 import type { PairingCodeReply } from '@couples/contract/replies';
 
+import type { Prisma } from '../../generated/sqlite/client';
 import { lockAccount, readAccount, type Account } from '../accounts/account';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
@@ -18,6 +19,11 @@ export function requireUnpaired({ coupleId }: Account): void {
   if (coupleId) throw new Refusal('already_paired', 'You already have a partner');
 }
 
+/** An expired code is not among them, so it is neither replaced nor marked as used, and stays "Code expired". */
+export function liveCodesOf(ownerIds: string[]): Prisma.PairingCodeWhereInput {
+  return { ownerId: { in: ownerIds }, coupleId: null, expiresAt: { gt: Date.now() } };
+}
+
 function drawCode(): string {
   return Array.from(
     { length: SYMBOLS_PER_INVITATION },
@@ -25,8 +31,11 @@ function drawCode(): string {
   ).join('');
 }
 
-export function createPairingCode({ db, keys }: Resources, ownerId: string): Promise<PairingCodeReply> {
-  return db.write(async (queries) => {
+export async function createPairingCode(
+  { db, keys, broadcasts }: Resources,
+  ownerId: string,
+): Promise<PairingCodeReply> {
+  const made = await db.write(async (queries) => {
     const account = await lockAccount(queries, keys, ownerId);
     requireUnpaired(account);
     const { pairingCode } = queries.orm;
@@ -36,18 +45,19 @@ export function createPairingCode({ db, keys }: Resources, ownerId: string): Pro
       if (await pairingCode.count({ where: { codeHash } })) continue;
       const expiresAt = Date.now() + VALID_MS;
       const sealedCode = account.key.seal(code, `pairing-code:${codeHash}`);
-      await pairingCode.deleteMany({ where: { ownerId, coupleId: null } });
+      await pairingCode.deleteMany({ where: liveCodesOf([ownerId]) });
       await pairingCode.create({ data: { codeHash, ownerId, sealedCode, expiresAt } });
       return { code, expiresAt: toIso(expiresAt) };
     }
   });
+  // The owner's other devices may be showing the code that this one replaces.
+  broadcasts.changed([ownerId]);
+  return made;
 }
 
 export async function currentPairingCode({ db, keys }: Resources, ownerId: string): Promise<PairingCodeReply> {
   const { key } = await readAccount(db.read, keys, ownerId);
-  const row = await db.read.orm.pairingCode.findFirst({
-    where: { ownerId, coupleId: null, expiresAt: { gt: Date.now() } },
-  });
+  const row = await db.read.orm.pairingCode.findFirst({ where: liveCodesOf([ownerId]) });
   if (!row) throw new Refusal('code_not_found', 'Code not found');
   return { code: key.open<string>(row.sealedCode, `pairing-code:${row.codeHash}`), expiresAt: toIso(row.expiresAt) };
 }

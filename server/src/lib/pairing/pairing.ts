@@ -4,7 +4,7 @@ import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { createCouple, dissolveCouple } from '../space/lifecycle';
-import { requireUnpaired } from './codes';
+import { liveCodesOf, requireUnpaired } from './codes';
 
 /** Returns the new couple's members, or none when this repeats a join that has already happened. */
 async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash: string): Promise<string[]> {
@@ -26,7 +26,7 @@ async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash:
   const owner = requireAccount(accounts, code.ownerId);
   const memberIds = [owner.id, joiner.id];
   const coupleId = await createCouple(queries, keys, memberIds, owner.profile.timeZone);
-  await pairingCode.updateMany({ where: { ownerId: { in: memberIds }, coupleId: null }, data: { coupleId } });
+  await pairingCode.updateMany({ where: liveCodesOf(memberIds), data: { coupleId } });
   await pairingCode.update({ where: { codeHash }, data: { redeemed: true } });
   return memberIds;
 }
