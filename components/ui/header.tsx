@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
+import { BannerSlot } from '../arrivals/banner-slot';
 import { IconButton } from './button';
 import { Text } from './text';
 
@@ -25,9 +26,11 @@ export function Header({ title, leave, action }: HeaderProps): ReactElement {
             onPress={() => navigation.goBack()}
           />
         )}
-        <Text role="heading" variant="title" numberOfLines={2} style={[styles.title, !leave && styles.inset]}>
-          {title}
-        </Text>
+        <BannerSlot>
+          <Text role="heading" variant="title" numberOfLines={2} style={!leave && styles.inset}>
+            {title}
+          </Text>
+        </BannerSlot>
         {action}
       </View>
     </View>
@@ -44,6 +47,5 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     paddingHorizontal: SPACE.sm,
   },
-  title: { flex: 1 },
   inset: { paddingLeft: SPACE.sm },
 }));
