@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { IconName } from '@/constants/icons';
@@ -12,6 +11,7 @@ import { isPressMeantFor } from '@/services/device/double-tap';
 
 import { Button } from './button';
 import { Modal } from './modal';
+import { useReducedMotion } from './motion';
 import { Intro } from './panel';
 
 type OverlayProps = { label: string; onDismiss: () => void; placement?: 'center' | 'flex-end'; children: ReactNode };

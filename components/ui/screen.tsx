@@ -1,13 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { Header, type HeaderProps } from './header';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 
 export type ScreenFrameProps = Partial<HeaderProps> & {
   children: ReactNode;
