@@ -30,6 +30,7 @@ export const common = {
     message: "It hasn't been saved.",
     confirm: 'Discard',
     cancel: 'Keep editing',
+    later: 'Finish later',
   },
   unreachable: "Can't reach the server. Check your connection.",
 } as const;
