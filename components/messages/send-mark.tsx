@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,10 +10,12 @@ export type SendMarkProps = {
   state?: 'sent' | 'queued' | 'refused';
   /** The server's words for a refusal. */
   reason?: string;
+  /** Drawn first, to tell what was sent. */
+  icon?: ReactNode;
 };
 
 /** When something was sent, or that it has not been. */
-export function SendMark({ time, state = 'sent', reason }: SendMarkProps): ReactElement {
+export function SendMark({ time, state = 'sent', reason, icon }: SendMarkProps): ReactElement {
   const { t } = useTranslation();
   const tone = state === 'refused' ? 'danger' : 'quiet';
   const words = {
@@ -23,6 +25,7 @@ export function SendMark({ time, state = 'sent', reason }: SendMarkProps): React
   };
   return (
     <View style={styles.mark}>
+      {icon}
       {state !== 'sent' && <Icon name={state === 'queued' ? 'time-outline' : 'alert-circle'} tone={tone} size={14} />}
       <Text variant="caption" tone={tone} style={styles.words}>
         {words[state]}
