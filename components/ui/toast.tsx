@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
@@ -9,6 +8,7 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { ShowToastContext, useToast, type Toast } from '@/hooks/ui/use-toast';
 
+import { KeyboardStickyView } from './keyboard';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
