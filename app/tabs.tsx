@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/icon';
 import { SIZE, TYPE } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
+import { isPressMeantFor } from '@/services/device/double-tap';
 
 import { HomeScreen } from './space/home-screen';
 import type { TabParams } from './routes';
@@ -23,6 +24,11 @@ export function Tabs(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenListeners={({ route }) => ({
+        tabPress: (event) => {
+          if (!isPressMeantFor(route.key)) event.preventDefault();
+        },
+      })}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`common.tabs.${name}`),

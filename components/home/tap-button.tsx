@@ -15,6 +15,7 @@ import { HEART_PATH } from '@/constants/mark';
 import { HEART, RADIUS } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { isPressMeantFor } from '@/services/device/double-tap';
 
 import { Ripple } from './ripple';
 
@@ -75,7 +76,7 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
         {...NO_PRESS_DELAY}
         onPressIn={startPress}
         onPressOut={() => scale.set(withSpring(1, { damping: 11, stiffness: 260, mass: 0.7 }))}
-        onPress={() => onTap('thinking')}
+        onPress={() => isPressMeantFor('tap') && onTap('thinking')}
         onLongPress={hold}
         onTouchEnd={endTouch}
         style={({ pressed }) => [styles.target, pressed && still && styles.dimmed]}
