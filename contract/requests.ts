@@ -59,6 +59,7 @@ export const updateMeSchema = profileSchema
 
 export const deleteConfirmationSchema = z
   .string('Type DELETE to confirm')
+  .max(64, { error: 'Type DELETE to confirm', abort: true })
   .refine((text) => text.normalize('NFKC').trim().toUpperCase() === 'DELETE', 'Type DELETE to confirm');
 
 export const joinSchema = z.object({ code: pairingCodeSchema });

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { invitationLink, pairingCodeSchema } from './invitation';
 import { memoryInputSchema, profileSchema, statusInputSchema } from './requests';
@@ -50,10 +50,15 @@ describe('free text', () => {
     expect(message(status(`a${full}`))).toBe('A status can have at most 80 characters');
   });
 
-  test('64 bytes a character pass, and a heap of accents does not', () => {
-    expect(status(`é${'\u0301'.repeat(31)}`.repeat(80)).success).toBe(true);
-    expect(status(`e${'\u0301'.repeat(20_000)}`).success).toBe(false);
+  test('a status full of the longest emoji passes, and heaps of accents are refused as that', () => {
+    expect(status('👩🏽‍❤️‍💋‍👨🏿'.repeat(80)).success).toBe(true);
+    for (const heavy of [`e${'\u0301'.repeat(20_000)}`, `e${'\u0301'.repeat(31)}`.repeat(80)])
+      expect(message(status(heavy))).toBe('A status has too many accents on its letters');
   });
+
+  test.each(['\u200b\u3164 ', '\u2800', '\u2800\u{1D159}\ufff9'])('a name of %j alone is empty', (name) =>
+    expect(message(profileSchema.shape.displayName.safeParse(name))).toBe("Your name can't be empty"),
+  );
 
   test('line breaks stay in a note and become spaces in a title', () => {
     const typed = ' one\r\ntwo\u0000 ';
@@ -63,9 +68,6 @@ describe('free text', () => {
     });
   });
 
-  test('a name of invisible characters is empty', () =>
-    expect(message(profileSchema.shape.displayName.safeParse('\u200b\u3164 '))).toBe("Your name can't be empty"));
-
   test.each(['❤️', '🇵🇹', '👩🏽‍❤️‍💋‍👨🏿', '1️⃣'])('%s is one emoji', (emoji) => expect(emojiSchema.parse(emoji)).toBe(emoji));
   test.each(['', 'a', '1', '🙂🙂'])('%j is not', (text) => expect(emojiSchema.safeParse(text).success).toBe(false));
 });
@@ -73,6 +75,14 @@ describe('free text', () => {
 test('a password keeps its spaces and case, whichever way its accents are encoded', () => {
   expect(newPasswordSchema.parse(' Cafe\u0301 noir ')).toBe(' Café noir ');
   expect(message(newPasswordSchema.safeParse('🙂🙂🙂🙂'))).toBe('Use at least 8 characters');
+});
+
+test('a password of one letter and 25,599 accents is refused before it is normalised', () => {
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  onTestFinished(() => normalize.mockRestore());
+  const heavy = `a${'\u0301\u0316'.repeat(12_799)}\u0301`;
+  expect(message(newPasswordSchema.safeParse(heavy))).toBe('A password has too many accents on its letters');
+  expect(normalize).not.toHaveBeenCalled();
 });
 
 test.each([

@@ -3,9 +3,10 @@ import * as z from 'zod';
 
 import { MAX_LENGTH, MIN_PASSWORD_LENGTH, EMAILED_CODE_DIGITS } from './limits';
 
-/** Far above any real character; it stops one letter from carrying a megabyte of accents. */
-const MAX_UNITS_PER_CHARACTER = 128;
-const INVISIBLE = /[\s\p{Default_Ignorable_Code_Point}]/gu;
+/** The longest emoji has 15. Only text that is all heaps of accents averages more, and it is costly to keep and to compare. */
+const MAX_UNITS_PER_CHARACTER = 16;
+/** With the blanks that Unicode files as symbols: Braille's and the musical one. */
+const INVISIBLE = /[\s\p{Default_Ignorable_Code_Point}\p{Cf}\u2800\u{1D159}]/gu;
 const CONTROL = /[^\P{Cc}\n\t]/gu;
 const SEPARATORS = /[\s\p{Default_Ignorable_Code_Point}\p{Pd}\p{Pi}\p{Pf}_.,·'"]/gu;
 const DIGIT = /\p{Nd}/u;
@@ -14,8 +15,18 @@ const ADDRESS = /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(?:\
 
 export const countCharacters: (text: string) => number = countGraphemes;
 
-function fits(text: string, max: number): boolean {
-  return text.length <= max || (text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= max);
+function lengthFault(text: string, max: number): string | undefined {
+  if (text.length <= max) return undefined;
+  const room = max * MAX_UNITS_PER_CHARACTER;
+  if (countCharacters(text.slice(0, room)) > max) return `can have at most ${max} characters`;
+  return text.length > room ? 'has too many accents on its letters' : undefined;
+}
+
+function limitLength(label: string, max: number): (text: string, context: z.RefinementCtx) => void {
+  return (text, context) => {
+    const fault = lengthFault(text, max);
+    if (fault) context.addIssue({ code: 'custom', message: `${label} ${fault}`, continue: false });
+  };
 }
 
 type TextRule = { label: string; max: number; required?: boolean; multiline?: boolean };
@@ -30,7 +41,7 @@ export function typedText({ label, max, required = false, multiline = false }: T
         .replace(CONTROL, '')
         .trim(),
     )
-    .refine((text) => fits(text, max), `${label} can have at most ${max} characters`)
+    .superRefine(limitLength(label, max))
     .refine((text) => !required || text.replace(INVISIBLE, '') !== '', `${label} can't be empty`);
 }
 
@@ -53,7 +64,7 @@ export function bareCode(text: string): string {
 export const emojiSchema = z
   .string('Choose an emoji')
   .trim()
-  .refine((text) => EMOJI.test(text) && fits(text, 1), 'Choose one emoji');
+  .refine((text) => EMOJI.test(text) && !lengthFault(text, 1), 'Choose one emoji');
 
 const EMAIL_HINT = 'Enter an e-mail address such as name@example.com';
 
@@ -83,10 +94,7 @@ export const signInCodeSchema = z
 export const passwordSchema = z
   .string('Enter your password')
   .min(1, { error: 'Enter your password', abort: true })
-  .refine((text) => fits(text, MAX_LENGTH.password), {
-    error: `A password can have at most ${MAX_LENGTH.password} characters`,
-    abort: true,
-  })
+  .superRefine(limitLength('A password', MAX_LENGTH.password))
   .normalize('NFKC');
 
 export const newPasswordSchema = passwordSchema.refine(
