@@ -15,6 +15,8 @@ export type SealedProfile = {
   avatarEmoji: string | null;
   timeZone: string;
   pushToken: string | null;
+  /** The latest few, newest first. They outlast their sessions, so that signing out again hides none. */
+  signIns?: { id: string; name: string | null; at: string }[];
 };
 
 type SealedUser = Pick<UserModel, 'id' | 'wrappedKey' | 'sealedProfile'>;

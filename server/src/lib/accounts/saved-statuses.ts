@@ -1,4 +1,4 @@
-import { FREE_SAVED_STATUSES } from '@couples/contract/limits';
+import { FREE_SAVED_STATUSES, MAX_SAVED_STATUSES } from '@couples/contract/limits';
 import type { SavedStatus } from '@couples/contract/records';
 import type { SaveStatus, StatusInput } from '@couples/contract/requests';
 
@@ -28,8 +28,14 @@ export function saveStatus({ db, keys }: Resources, userId: string, given: SaveS
     const { savedStatus } = queries.orm;
     const earlier = await savedStatus.findFirst({ where: { userId, clientId } });
     if (earlier) return openSavedStatus(account.key, earlier);
-    if ((await savedStatus.count({ where: { userId } })) >= FREE_SAVED_STATUSES)
+    const count = await savedStatus.count({ where: { userId } });
+    if (count >= FREE_SAVED_STATUSES)
       requirePremium(account, `Saving more than ${FREE_SAVED_STATUSES} statuses comes with Premium`);
+    if (count >= MAX_SAVED_STATUSES)
+      throw new Refusal(
+        'quota_exceeded',
+        `You have ${MAX_SAVED_STATUSES} shortcuts or more. Remove some to save another.`,
+      );
 
     const id = orderedId();
     const sealedStatus = account.key.seal(status, `saved-status:${id}`);

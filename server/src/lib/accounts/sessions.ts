@@ -17,6 +17,7 @@ import { readAccount, type Account } from './account';
 export type Caller = { userId: string; sessionId: string };
 
 const UNUSED_LIFETIME_MS = 180 * DAY_MS;
+const MAX_DEVICES = 25;
 
 export function newSession(
   keys: Keyring,
@@ -59,8 +60,21 @@ export async function identify({ db, keys }: Resources, tokens: string[]): Promi
 
 export async function deleteSessions({ orm }: Queries, where: SessionWhereInput): Promise<Caller[]> {
   const sessions = await orm.session.findMany({ where, select: { id: true, userId: true } });
-  await orm.session.deleteMany({ where: { id: { in: sessions.map(({ id }) => id) } } });
+  await orm.session.deleteMany({ where });
   return sessions.map(({ id, userId }) => ({ userId, sessionId: id }));
+}
+
+/** Before a sign-in. The devices that were used longest ago go, so that a full list never keeps its owner out. */
+export async function makeRoomForSession(queries: Queries, userId: string): Promise<Caller[]> {
+  const kept = await queries.orm.session.findMany({
+    where: { userId },
+    orderBy: [{ lastUsedAt: 'desc' }],
+    select: { id: true },
+    take: MAX_DEVICES - 1,
+  });
+  return kept.length < MAX_DEVICES - 1
+    ? []
+    : deleteSessions(queries, { userId, id: { notIn: kept.map(({ id }) => id) } });
 }
 
 export function closeSockets({ broadcasts }: Resources, revoked: Caller[]): void {

@@ -1,41 +1,59 @@
 import type { TokenReply } from '@couples/contract/replies';
 import type { PasswordSignIn, VerifyCode } from '@couples/contract/requests';
-import { hash, verify } from '@node-rs/argon2';
 
-import type { Keyring } from '../crypto/keyring';
 import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
-import { lockAccount, newUser } from './account';
+import { toIso } from '../values';
+import { lockAccount, newUser, sealProfile } from './account';
 import { findUserByEmail, hashMailbox } from './mailbox';
-import { closeSockets, deleteSessions, newSession } from './sessions';
+import { hashPassword, passwordMatches } from './passwords';
+import { closeSockets, deleteSessions, makeRoomForSession, newSession } from './sessions';
 import { redeemCode } from './sign-in-codes';
 
-async function startSession(queries: Queries, keys: Keyring, userId: string, device?: string): Promise<TokenReply> {
-  const { token, row } = newSession(keys, await lockAccount(queries, keys, userId), device);
-  await queries.sql.insert('Session', [row]);
-  return { token };
+const REMEMBERED_SIGN_INS = 5;
+
+type Admitted = { userId: string; signsOthersOut?: boolean };
+
+/** `admit` runs first, in the same transaction. The account's other devices hear of the sign-in, now or when they return. */
+async function startSession(
+  resources: Resources,
+  device: string | undefined,
+  admit: (queries: Queries) => Promise<Admitted>,
+): Promise<TokenReply> {
+  const { db, keys, broadcasts } = resources;
+  const started = await db.write(async (queries) => {
+    const { userId, signsOthersOut } = await admit(queries);
+    const account = await lockAccount(queries, keys, userId);
+    const revoked = await (signsOthersOut ? deleteSessions(queries, { userId }) : makeRoomForSession(queries, userId));
+    const { token, row } = newSession(keys, account, device);
+    await queries.orm.session.create({ data: row });
+    const signIn = { id: row.id, name: device || null, at: toIso(row.createdAt) };
+    const signIns = [signIn, ...(account.profile.signIns ?? [])].slice(0, REMEMBERED_SIGN_INS);
+    await queries.orm.user.update({
+      where: { id: userId },
+      data: { sealedProfile: sealProfile(account, { ...account.profile, signIns }) },
+    });
+    return { userId, token, revoked };
+  });
+  closeSockets(resources, started.revoked);
+  broadcasts.changed([started.userId]);
+  return { token: started.token };
 }
 
 /** The only way to create an account or set its password. A new password signs every other device out. */
 export async function signInWithCode(resources: Resources, given: VerifyCode, network: string): Promise<TokenReply> {
-  const { db, keys } = resources;
+  const { keys } = resources;
   await redeemCode(resources, { ...given, purpose: 'sign-in' }, network);
-  // The library's defaults are Argon2id with 19 MiB and two passes.
-  const passwordHash = given.password && (await hash(given.password));
+  const passwordHash = given.password && (await hashPassword(given.password));
 
-  const { reply, revoked } = await db.write(async (queries) => {
+  return startSession(resources, given.device, async (queries) => {
     const { user } = queries.orm;
     const { id } =
       (await findUserByEmail(queries, keys, given.email)) ?? (await user.create({ data: newUser(keys, given.email) }));
     if (passwordHash) await user.update({ where: { id }, data: { passwordHash } });
-    return {
-      revoked: passwordHash ? await deleteSessions(queries, { userId: id }) : [],
-      reply: await startSession(queries, keys, id, given.device),
-    };
+    return { userId: id, signsOthersOut: Boolean(passwordHash) };
   });
-  closeSockets(resources, revoked);
-  return reply;
 }
 
 export function signInWithPassword(resources: Resources, given: PasswordSignIn, network: string): Promise<TokenReply> {
@@ -45,18 +63,13 @@ export function signInWithPassword(resources: Resources, given: PasswordSignIn, 
 
   return attempts.guess({ wrongSignInsByNetwork: network, wrongPasswordsByEmail: emailHash }, async () => {
     const user = await findUserByEmail(db.read, keys, given.email);
-    if (!user?.passwordHash) {
-      // The same work as a real check, so that the time taken doesn't tell who has an account.
-      await hash(given.password);
-      throw refusal;
-    }
+    if (!(await passwordMatches(user?.passwordHash, given.password)) || !user) throw refusal;
     const { id, passwordHash } = user;
-    if (!(await verify(passwordHash, given.password))) throw refusal;
-    return db.write(async (queries) => {
-      const reply = await startSession(queries, keys, id, given.device);
+    return startSession(resources, given.device, async (queries) => {
       // A reset during the check must win.
+      await lockAccount(queries, keys, id);
       if ((await queries.orm.user.count({ where: { id, passwordHash } })) === 0) throw refusal;
-      return reply;
+      return { userId: id };
     });
   });
 }
