@@ -7,7 +7,15 @@ import * as requests from './requests';
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Without `reply` the answer is 204, or a file or a page. */
-export type RouteSpec = { open?: true; body?: z.ZodType; query?: z.ZodType; reply?: z.ZodType; upload?: true };
+export type RouteSpec = {
+  open?: true;
+  body?: z.ZodType;
+  query?: z.ZodType;
+  reply?: z.ZodType;
+  upload?: true;
+  /** Counts towards the text that an account can store in a day. */
+  addsText?: true;
+};
 
 /** Every route, for both ends. All but the `open` ones need a token. */
 export const ROUTES = {
@@ -29,7 +37,7 @@ export const ROUTES = {
   'PUT /me': { body: requests.updateMeSchema, reply: records.meSchema },
   'DELETE /me': {},
   'GET /saved-statuses': { reply: replies.savedStatusesSchema },
-  'POST /saved-statuses': { body: requests.saveStatusSchema, reply: records.savedStatusSchema },
+  'POST /saved-statuses': { addsText: true, body: requests.saveStatusSchema, reply: records.savedStatusSchema },
   'DELETE /saved-statuses/:id': {},
   'GET /billing/plans': { reply: replies.plansSchema },
   'POST /billing/test-purchase': { body: requests.purchaseSchema, reply: records.meSchema },
@@ -42,11 +50,11 @@ export const ROUTES = {
   'GET /changes': { query: requests.changesQuerySchema, reply: replies.changesSchema },
   'GET /timeline': { query: requests.timelineQuerySchema, reply: replies.timelinePageSchema },
   'GET /timeline/calendar': { query: requests.calendarQuerySchema, reply: replies.calendarSchema },
-  'PUT /status': { body: requests.setStatusSchema, reply: records.statusSchema },
+  'PUT /status': { addsText: true, body: requests.setStatusSchema, reply: records.statusSchema },
   'DELETE /status': { query: requests.repeatableWriteSchema },
-  'POST /messages': { body: requests.sendMessageSchema, reply: records.messageSchema },
-  'POST /memories': { body: requests.addMemorySchema, reply: records.memorySchema },
-  'PATCH /memories/:id': { body: requests.editMemorySchema, reply: records.memorySchema },
+  'POST /messages': { addsText: true, body: requests.sendMessageSchema, reply: records.messageSchema },
+  'POST /memories': { addsText: true, body: requests.addMemorySchema, reply: records.memorySchema },
+  'PATCH /memories/:id': { addsText: true, body: requests.editMemorySchema, reply: records.memorySchema },
   'DELETE /memories/:id': { query: requests.repeatableWriteSchema },
   'POST /photos': { upload: true, query: requests.repeatableWriteSchema, reply: replies.photoReplySchema },
   'GET /photos/:id': { query: requests.photoQuerySchema },

@@ -1,17 +1,23 @@
+import { promisify } from 'node:util';
+
 import { ROUTES, splitRoute, type Method, type RouteName, type RouteSpec } from '@couples/contract/routes';
 import express, { type Express } from 'express';
 
+import { Lanes } from './lib/limits/lanes';
 import { Refusal } from './lib/refusal';
 import type { Resources } from './lib/resources';
-import { requireCaller } from './middleware/caller';
+import { networkOf, requireCaller } from './middleware/caller';
 import { sendRefusal } from './middleware/refusals';
 import { securityHeaders } from './middleware/security-headers';
+import { oneAtATime, waitForTurn } from './middleware/turns';
 import { webApp } from './middleware/web-app';
 import { HANDLERS } from './routes';
 import type { Exchange } from './routes/route';
 
-const MAX_JSON = '256kb';
 const MAX_FORM = '8kb';
+const CALLS_UNDER_WAY = { account: 128, network: 256 };
+
+const readJson = promisify(express.json({ limit: '64kb' }));
 
 export function createHttpApp(resources: Resources, webDir: string): Express {
   const app = express();
@@ -19,17 +25,28 @@ export function createHttpApp(resources: Resources, webDir: string): Express {
   app.set('etag', false);
   // Strict, so that `DELETE /devices/` with an empty id can't sign every device out.
   app.set('strict routing', true);
-  app.use(securityHeaders(resources.settings));
-  app.use(express.json({ limit: MAX_JSON }));
+  app.use(oneAtATime(), securityHeaders(resources.settings));
   app.use('/support', express.urlencoded({ limit: MAX_FORM }));
 
+  const accounts = new Lanes(CALLS_UNDER_WAY.account);
+  const networks = new Lanes(CALLS_UNDER_WAY.network);
   for (const name of Object.keys(HANDLERS) as RouteName[]) {
     const { method, path } = splitRoute(name);
     const { open, body, query }: RouteSpec = ROUTES[name];
     const handle = HANDLERS[name] as (call: Exchange) => unknown;
     app[method.toLowerCase() as Lowercase<Method>](path, async (request, response) => {
+      // The caller and their limits come before the body is even read.
       const caller = open ? undefined : await requireCaller(resources, request);
+      if (caller) await waitForTurn(accounts, caller.userId, response);
+      else if (method !== 'GET') await waitForTurn(networks, networkOf(resources, request), response);
+      if (body) await readJson(request, response);
+
       const input = { ...request.params, body: body?.parse(request.body ?? {}), query: query?.parse(request.query) };
+      if (caller && 'addsText' in ROUTES[name])
+        await resources.attempts.count(
+          { textBytesByUser: caller.userId },
+          Buffer.byteLength(JSON.stringify(input.body)),
+        );
       const result = await handle({ resources, request, response, ...input, ...caller });
       if (response.headersSent) return;
       if (result === undefined) response.status(204).end();
@@ -37,6 +54,8 @@ export function createHttpApp(resources: Resources, webDir: string): Express {
     });
   }
 
+  // People reach these by hand, with a slash too many, or by reloading a form's reply.
+  app.use('/support', (_request, response) => response.redirect(303, '/support'));
   app.use(webApp(webDir));
   app.use(() => {
     throw new Refusal('not_found', 'There is nothing at this address');

@@ -2,6 +2,7 @@ import type { Request } from 'express';
 import ipaddr from 'ipaddr.js';
 
 import { identify, type Caller } from '../lib/accounts/sessions';
+import { UNKNOWN_NETWORK } from '../lib/limits/attempts';
 import { signedOut } from '../lib/refusal';
 import type { Resources } from '../lib/resources';
 
@@ -14,7 +15,8 @@ export async function requireCaller(resources: Resources, request: Request): Pro
 }
 
 /** The caller's address for limits, as a keyed hash. One IPv6 subscriber holds a whole /64. */
-export function networkOf({ keys }: Resources, { ip = '' }: Request): string {
-  const bytes = ipaddr.isValid(ip) ? ipaddr.process(ip).toByteArray().slice(0, 8) : [];
-  return keys.hash('network', bytes.join('.'));
+export function networkOf({ keys, settings }: Resources, { ip = '', ips }: Request): string {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : undefined;
+  const isTheProxy = settings.trustProxy !== 0 && ips.length === 0 && address && address.range() !== 'unicast';
+  return isTheProxy ? UNKNOWN_NETWORK : keys.hash('network', address?.toByteArray().slice(0, 8).join('.') ?? '');
 }
