@@ -44,7 +44,12 @@ export const serverConfigSchema = z.object({
 });
 
 export const tokenReplySchema = z.object({ token: z.string() });
-export const pairingCodeReplySchema = z.object({ code: z.string(), expiresAt: z.iso.datetime() });
+export const pairingCodeReplySchema = z.object({
+  code: z.string(),
+  expiresAt: z.iso.datetime(),
+  /** The caller's previous code, if it ran out unused. */
+  expiredCode: z.string().optional(),
+});
 
 export const deviceSchema = z.object({
   id: z.string(),
