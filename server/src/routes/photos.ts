@@ -1,13 +1,13 @@
 import { addPhoto, readPhoto } from '../lib/photos/photos';
 import { readSpace } from '../lib/space/access';
-import { receivePhoto } from '../middleware/photo-upload';
+import { withUpload } from '../middleware/photo-upload';
 import type { Handlers } from './route';
 
 export const photoRoutes = {
   'POST /photos': async ({ resources, userId, request, response, query }) => {
     const space = await readSpace(resources, userId, query.coupleId);
     await resources.attempts.count({ photosByUser: userId });
-    return addPhoto(resources, space, await receivePhoto(request, response));
+    return withUpload(userId, request, response, (upload) => addPhoto(resources, space, upload));
   },
   'GET /photos/:id': async ({ resources, userId, response, id, query }) => {
     const jpeg = await readPhoto(resources, userId, id, query.size);
