@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { offsetMs, wallClock } from './zones';
 
 /** A calendar date, `YYYY-MM-DD`. Days sort as text. */
 export type Day = string;
@@ -7,7 +7,9 @@ export type Month = string;
 /** A day in one zone, from `start` up to but not including `end`, in epoch milliseconds. */
 export type DaySpan = { day: Day; start: number; end: number };
 
-export const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 export function addDays(day: Day, count: number): Day {
   return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
@@ -33,12 +35,13 @@ export function daysOfMonth(month: Month): Day[] {
   return Array.from({ length }, (_, index) => addDays(first, index));
 }
 
-function offsetMs(instant: number, timeZone: string): number {
-  return Math.round(tzOffset(timeZone, new Date(instant)) * 60_000);
+/** From 0 to 23. */
+export function hourOf(instant: number, timeZone: string): number {
+  return wallClock(instant, timeZone).getUTCHours();
 }
 
 function wallDay(instant: number, timeZone: string): Day {
-  return new Date(instant + offsetMs(instant, timeZone)).toISOString().slice(0, 10);
+  return wallClock(instant, timeZone).toISOString().slice(0, 10);
 }
 
 /** The day's first instant, also where a clock change skips or repeats midnight. */
