@@ -1,8 +1,10 @@
-import { profileSchema } from '@/contract/requests';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/account/session';
+import { wallClock } from '@/contract/zones';
 
-type Instant = string | number;
+import { useTimeZone } from './use-zone';
+
+export { isKnownZone } from '@/contract/zones';
+
+export type Instant = string | number;
 
 const STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
@@ -11,34 +13,31 @@ const STYLES = {
   mediumDate: { year: 'numeric', month: 'short', day: 'numeric' },
   shortDate: { month: 'short', day: 'numeric' },
   weekdayDate: { weekday: 'long', month: 'long', day: 'numeric' },
+  fullDate: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   month: { year: 'numeric', month: 'long' },
   shortMonth: { month: 'short' },
   weekday: { weekday: 'narrow' },
+  weekdayName: { weekday: 'long' },
   hour: { hour: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof STYLES;
 
+// The app's months and figures are Gregorian and Latin, and a runtime's zone rules may be old.
+const EVERYWHERE = { calendar: 'gregory', numberingSystem: 'latn', timeZone: 'UTC' };
+
 // Making a formatter costs far more than using one.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const formatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
 
 /** In the device's own conventions, such as a 12- or 24-hour clock. */
-export function formatInstant(instant: Instant, style: DateStyle, timeZone: string | undefined): string {
-  const key = `${style} ${timeZone}`;
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, { ...STYLES[style], timeZone });
-  formatters.set(key, formatter);
-  return formatter.format(new Date(instant));
+export function formatInstant(instant: Instant, style: DateStyle, timeZone: string): string {
+  formatters[style] ??= new Intl.DateTimeFormat(undefined, { ...STYLES[style], ...EVERYWHERE });
+  return formatters[style].format(wallClock(new Date(instant).getTime(), timeZone));
 }
 
-/** A zone chosen on a newer device may be unknown to this one. */
-export function isKnownZone(timeZone: string | undefined): boolean {
-  return profileSchema.shape.timeZone.safeParse(timeZone).success;
-}
-
-/** Formats in the time zone of the user's profile. */
+/** Formats in the zone that the device is in. */
 export function useDates(): Record<'time' | 'date' | 'mediumDate', (instant: Instant) => string> {
-  const chosenZone = useAppSelector((state) => selectUser(state)?.timeZone);
-  const timeZone = isKnownZone(chosenZone) ? chosenZone : undefined;
+  const timeZone = useTimeZone();
   return {
     time: (instant) => formatInstant(instant, 'time', timeZone),
     date: (instant) => formatInstant(instant, 'date', timeZone),

@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { MINUTE_MS } from '@/contract/days';
 import { useAppSelector } from '@/store/hooks';
 import { selectClockOffset } from '@/store/account/session';
 
+export { HOUR_MS, MINUTE_MS } from '@/contract/days';
 export const SECOND_MS = 1000;
-export const MINUTE_MS = 60 * SECOND_MS;
-export const HOUR_MS = 60 * MINUTE_MS;
 
 /** This device's clock, read again at each full `stepMs` of a clock that is `offsetMs` ahead of it. */
 export function useDeviceNow(stepMs: number, offsetMs = 0): number {

@@ -9,7 +9,7 @@ export function deviceTimeZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
-function zoneCity(id: string): string {
+export function zoneCity(id: string): string {
   return id.slice(id.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 

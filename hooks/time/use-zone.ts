@@ -1,0 +1,39 @@
+import { useSyncExternalStore } from 'react';
+import { AppState, type NativeEventSubscription } from 'react-native';
+
+import { isKnownZone } from '@/contract/zones';
+import { deviceTimeZone } from '@/services/device/time-zones';
+import { selectUser } from '@/store/account/session';
+import { useAppSelector } from '@/store/hooks';
+
+// Asking the system is slow and every row of a list wants to know, so all of them share one answer.
+const listeners = new Set<() => void>();
+let deviceZone: string | undefined;
+let appState: NativeEventSubscription | undefined;
+
+function askAgain(): void {
+  deviceZone = undefined;
+  listeners.forEach((listener) => listener());
+}
+
+function subscribe(listener: () => void): () => void {
+  if (listeners.size === 0) appState = AppState.addEventListener('change', askAgain);
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size > 0) return;
+    appState?.remove();
+    deviceZone = undefined;
+  };
+}
+
+export function useProfileZone(): string {
+  return useAppSelector((state) => selectUser(state)?.timeZone ?? 'UTC');
+}
+
+/** The zone that the device is in, looked up again whenever the user comes back to the app. */
+export function useTimeZone(): string {
+  const zone = useSyncExternalStore(subscribe, () => (deviceZone ??= deviceTimeZone()));
+  const profileZone = useProfileZone();
+  return isKnownZone(zone) ? zone : profileZone;
+}
