@@ -11,12 +11,21 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** Days since 1970, for where many are compared. */
+export function dayNumber(day: Day): number {
+  return Date.parse(day) / DAY_MS;
+}
+
+export function dayNumbered(number: number): Day {
+  return new Date(number * DAY_MS).toISOString().slice(0, 10);
+}
+
 export function addDays(day: Day, count: number): Day {
-  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+  return dayNumbered(dayNumber(day) + count);
 }
 
 export function daysBetween(earlier: Day, later: Day): number {
-  return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
+  return dayNumber(later) - dayNumber(earlier);
 }
 
 export function monthOf(day: Day): Month {

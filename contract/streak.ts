@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { addDays, daySpanAt, daysBetween, type Day, type DaySpan } from './days';
+import { dayNumber, dayNumbered, dayOf, daySpanAt, daysBetween, type DaySpan } from './days';
 
 export const STREAK_MILESTONES = [7, 30, 100, 365];
 export const WEEK_LENGTH = 7;
@@ -34,48 +34,48 @@ export type Streak = z.infer<typeof streakSchema>;
 export type Seat = 1 | 2;
 export const BOTH_SEATS = 3;
 
-/** A couple day on which someone acted, and the streak that it left. */
-export type ActiveDay = { day: Day; actors: number; streak: number };
+/** A couple day on which someone acted, by its `dayNumber`, and the streak that it left. */
+export type ActiveDay = { day: number; actors: number; streak: number };
+export type StreakHistory = { days: readonly ActiveDay[]; best: number; mendedOn?: number };
 
 /** Whether a whole day without an action lies between the last active day and `day`. */
-export function followsSilence(lastActive: Day, day: Day): boolean {
-  return day !== lastActive && daysBetween(lastActive, day) > 1;
+export function followsSilence(lastActive: ActiveDay, day: number): boolean {
+  return day - lastActive.day > 1;
 }
 
 /** The rule: a day on which both acted adds 1, a day on which one did holds the streak, and a silent day ends it. */
-export function nextActiveDay(previous: ActiveDay | undefined, day: Day, actors: number): ActiveDay {
-  const held = previous && !followsSilence(previous.day, day) ? previous.streak : 0;
+export function nextActiveDay(previous: ActiveDay | undefined, day: number, actors: number): ActiveDay {
+  const held = previous && !followsSilence(previous, day) ? previous.streak : 0;
   return { day, actors, streak: actors === BOTH_SEATS ? held + 1 : held };
 }
 
-function weekOf(activeDays: readonly ActiveDay[], today: Day, seat: Seat): string {
+function weekOf(days: readonly ActiveDay[], today: number, seat: Seat): string {
   const week = Array<string>(WEEK_LENGTH).fill(ACTED.neither);
-  for (const { day, actors } of activeDays) {
-    const place = WEEK_LENGTH - 1 - daysBetween(day, today);
+  for (const { day, actors } of days) {
+    const place = WEEK_LENGTH - 1 - (today - day);
     if (place >= 0) week[place] = actors === BOTH_SEATS ? ACTED.both : actors === seat ? ACTED.you : ACTED.partner;
   }
   return week.join('');
 }
 
-export type StreakHistory = { recentDays: readonly ActiveDay[]; best: number; mendedOn?: Day };
-
-/** The streak as one partner sees it today. Days after today, which only a wrong clock leaves, count for nothing. */
-export function streakOn(today: DaySpan, { recentDays, best, mendedOn }: StreakHistory, seat: Seat): Streak {
-  const days = recentDays.filter(({ day }) => day <= today.day);
+/** The streak as one partner sees it on a day. Later days, which only a wrong clock leaves, count for nothing. */
+export function streakOn(span: DaySpan, history: StreakHistory, seat: Seat): Streak {
+  const today = dayNumber(span.day);
+  const days = history.days.filter(({ day }) => day <= today);
   const latest = days.at(-1);
-  const actorsToday = latest?.day === today.day ? latest.actors : 0;
+  const actorsToday = latest?.day === today ? latest.actors : 0;
   const before = actorsToday ? days.at(-2) : latest;
-  const ended = before !== undefined && before.streak > 0 && followsSilence(before.day, today.day);
+  const ended = before !== undefined && before.streak > 0 && followsSilence(before, today);
   return {
     current: latest?.streak ?? 0,
-    best,
+    best: history.best,
     lapsed: ended && !actorsToday,
     youToday: (actorsToday & seat) !== 0,
     partnerToday: (actorsToday & ~seat) !== 0,
-    dayEndsAt: new Date(today.end).toISOString(),
-    week: weekOf(days, today.day, seat),
-    silentDay: ended ? addDays(before.day, 1) : null,
-    mended: mendedOn === today.day,
+    dayEndsAt: new Date(span.end).toISOString(),
+    week: weekOf(days, today, seat),
+    silentDay: ended ? dayNumbered(before.day + 1) : null,
+    mended: history.mendedOn === today,
   };
 }
 
@@ -86,7 +86,7 @@ export function streakOn(today: DaySpan, { recentDays, best, mendedOn }: StreakH
 export function turnOver(streak: Streak, now: number, timeZone: string): Streak {
   const ended = Date.parse(streak.dayEndsAt);
   if (now < ended) return streak;
-  const lastHeard = daySpanAt(ended - 1, timeZone).day;
+  const lastHeard = dayOf(ended - 1, timeZone);
   const today = daySpanAt(now, timeZone);
   const known = streak.youToday || streak.partnerToday ? streak.week : streak.week.slice(0, -1);
   return {
