@@ -30,6 +30,19 @@ export const timeline = {
     openPhoto: 'Open the photo of {{title}}',
     photoFailed: "This photo can't be loaded right now.",
   },
+  download: {
+    title: 'Download our story',
+    hint: 'One zip with a page to read, your photos and the data',
+    running: 'Downloading',
+    progress: '{{percent}}% · {{megabytes}} MB so far',
+    stop: 'Stop',
+    saved: 'Saved. Unzip it and open index.html. Anyone with the file can read it.',
+    offered: 'Downloaded. Once it is saved, unzip it and open index.html. Anyone with the file can read it.',
+    started:
+      'This is a large file, so your browser downloads it and shows its progress. Let it finish before you go on.',
+    cancelled: 'Stopped. Nothing was saved.',
+    failed: "The download didn't finish. Check your connection and free space, then try again.",
+  },
   past: {
     readOnly: 'Read-only. This space will be deleted on {{date}}.',
     empty: 'There is nothing in this space.',
