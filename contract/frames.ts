@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { MAX_RECEIPT_IDS } from './limits';
 import {
   TAP_KINDS,
+  marksSchema,
   meSchema,
   memorySchema,
   messageSchema,
@@ -30,7 +31,9 @@ const pingSchema = z.object({ type: z.literal('ping') });
 const pongSchema = z.object({ type: z.literal('pong') });
 
 export const appFrameSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('hello'), token: z.string().max(256) }),
+  z.object({ type: z.literal('hello'), token: z.string().max(256), background: z.boolean().optional() }),
+  // A background socket sends no pings: the server's keep it alive.
+  z.object({ type: z.literal('presence'), background: z.boolean() }),
   z.object({
     type: z.literal('tap'),
     clientId: clientIdSchema,
@@ -39,13 +42,18 @@ export const appFrameSchema = z.discriminatedUnion('type', [
     ageMs: z.number().default(0),
   }),
   z.object({ type: z.literal('tap.received'), ids: z.array(recordIdSchema).max(MAX_RECEIPT_IDS), seen: z.boolean() }),
+  marksSchema.partial().extend({ type: z.literal('marks'), coupleId: recordIdSchema }),
   pingSchema,
   pongSchema,
 ]);
 
+/** The number of the change that a frame tells of. */
+const seq = z.int().positive();
+const statusEntry = { seq, id: z.string(), userId: z.string(), status: statusSchema };
+
 export const serverFrameSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ready'), me: meSchema }),
-  z.object({ type: z.literal('tap.accepted'), tap: tapSchema, streak: streakSchema }),
+  z.object({ type: z.literal('tap.accepted'), seq, tap: tapSchema, streak: streakSchema }),
   z.object({
     type: z.literal('tap.refused'),
     clientId: z.string(),
@@ -53,12 +61,15 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     retryAfterMs: z.number().optional(),
   }),
   // `more` marks every tap of a backlog but its last, so that the app can announce them as one.
-  z.object({ type: z.literal('tap'), tap: tapSchema, streak: streakSchema, more: z.boolean().optional() }),
+  z.object({ type: z.literal('tap'), seq, tap: tapSchema, streak: streakSchema, more: z.boolean().optional() }),
   z.object({ type: z.literal('tap.delivered'), id: z.string(), clientId: z.string(), deliveredAt: z.iso.datetime() }),
-  z.object({ type: z.literal('status'), userId: z.string(), status: statusSchema }),
-  z.object({ type: z.literal('message'), message: messageSchema, streak: streakSchema }),
-  z.object({ type: z.literal('memory'), change: z.enum(['added', 'edited', 'deleted']), memory: memorySchema }),
-  z.object({ type: z.literal('milestone'), milestone: milestoneSchema }),
+  z.object({ type: z.literal('status'), ...statusEntry }),
+  // An entry for the timeline alone: it was made before the status that stands.
+  z.object({ type: z.literal('status.late'), ...statusEntry }),
+  z.object({ type: z.literal('message'), seq, message: messageSchema, streak: streakSchema }),
+  z.object({ type: z.literal('memory'), seq, change: z.enum(['added', 'edited', 'deleted']), memory: memorySchema }),
+  z.object({ type: z.literal('milestone'), seq, milestone: milestoneSchema }),
+  z.object({ type: z.literal('marks'), marks: marksSchema }),
   z.object({ type: z.literal('pair.joined'), me: meSchema }),
   z.object({ type: z.literal('pair.dissolved'), me: meSchema }),
   z.object({ type: z.literal('partner'), me: meSchema }),

@@ -42,3 +42,9 @@ export const PACKS: Readonly<Record<PackId, Pack>> = {
     hapticPattern: [0, 25, 155, 25, 85, 25, 215, 25, 105, 25],
   },
 };
+
+/** Default stands in for a premium pack that is not paid for, and for one that this release lacks. */
+export function packInForce(packId: string, isPremium: boolean): Pack {
+  const chosen = Object.values(PACKS).find(({ id }) => id === packId);
+  return chosen && (isPremium || !chosen.premium) ? chosen : PACKS[DEFAULT_PACK_ID];
+}

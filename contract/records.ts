@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { PACK_IDS } from './packs';
+import { DEFAULT_PACK_ID, PACK_IDS } from './packs';
 
 export const TAP_KINDS = ['thinking', 'hug', 'miss', 'goodnight'] as const;
 export const EVENT_TYPES = ['tap', 'message', 'status', 'memory', 'milestone'] as const;
@@ -24,13 +24,19 @@ export const tapSchema = z.object({
   id: z.string(),
   clientId: z.string(),
   senderId: z.string(),
-  kind: z.enum(TAP_KINDS),
+  /** A kind from a newer release is a plain tap. */
+  kind: z.enum(TAP_KINDS).catch('thinking'),
   sentAt: instant,
   deliveredAt: instant.nullable(),
   seenAt: instant.nullable(),
 });
 
-export const statusSchema = z.object({ emoji: z.string(), message: z.string(), updatedAt: instant });
+export const statusSchema = z.object({
+  emoji: z.string(),
+  message: z.string(),
+  updatedAt: instant,
+  clientId: z.string().optional(),
+});
 
 export const savedStatusSchema = z.object({
   id: z.string(),
@@ -85,11 +91,23 @@ const userSchema = partnerSchema.extend({
   /** By the server's clock. */
   isPremium: z.boolean(),
   /** The pack in force: Default while a premium one is chosen but not paid for. */
-  packId: z.enum(PACK_IDS),
+  packId: z.enum(PACK_IDS).catch(DEFAULT_PACK_ID),
   notificationsOn: z.boolean(),
+  mailAlerts: z.boolean().default(false),
   pushToken: z.string().nullable(),
   hasPassword: z.boolean(),
+  /** The latest sign-ins, so that every device can tell of a new one. */
+  signIns: z.array(z.object({ id: z.string(), name: z.string().nullable(), at: instant })).default([]),
   createdAt: instant,
+});
+
+/** How far through the couple's changes a member is, on any of their devices. The partner never sees these. */
+export const marksSchema = z.object({
+  /** Stored. */
+  received: count,
+  /** Played or notified. */
+  announced: count,
+  read: count,
 });
 
 const coupleSchema = z.object({
@@ -100,9 +118,18 @@ const coupleSchema = z.object({
   streak: streakSchema,
   /** The user's own latest tap, for its tick. */
   lastTap: tapSchema.nullable(),
+  /** The number of the latest change to the timeline. */
+  seq: count.default(0),
+  marks: marksSchema.default({ received: 0, announced: 0, read: 0 }),
 });
 
-const pastCoupleSchema = z.object({ id: z.string(), partnerName: z.string().nullable(), deleteAt: instant });
+const pastCoupleSchema = z.object({
+  id: z.string(),
+  partnerName: z.string().nullable(),
+  deleteAt: instant,
+  /** Null where it was not recorded. */
+  endedByYou: z.boolean().nullable().default(null),
+});
 
 export const meSchema = z.object({
   user: userSchema,
@@ -123,6 +150,7 @@ export type Message = z.infer<typeof messageSchema>;
 export type Memory = z.infer<typeof memorySchema>;
 export type Milestone = z.infer<typeof milestoneSchema>;
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+export type Marks = z.infer<typeof marksSchema>;
 export type Partner = z.infer<typeof partnerSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Couple = z.infer<typeof coupleSchema>;

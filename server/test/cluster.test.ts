@@ -50,8 +50,8 @@ describe.runIf(onMysql)('two servers', () => {
     ]);
     expect(new Set(replies.map(({ code }) => code))).toEqual(new Set([undefined, 'rate_limited']));
     const stored = (await eventsOf(b)).filter(({ actorId }) => actorId === a.id).map(({ id }) => id);
-    const rows = await servers[0].query('SELECT id, number FROM Tap');
-    const numbers = Object.fromEntries(rows.map(({ id, number }) => [id, number]));
+    const rows = await servers[0].query('SELECT id, seq FROM Tap');
+    const numbers = Object.fromEntries(rows.map(({ id, seq }) => [id, seq]));
     expect(stored).toHaveLength(30);
     await until(() => partner.all('tap').length >= 30);
     expect(partner.all('tap').map(({ tap }) => tap.id)).toEqual(

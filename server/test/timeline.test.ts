@@ -137,5 +137,7 @@ test('milestones are written with no one acting, dated when they were due, and o
       ['week', '2027-02-07', null],
     ]);
   }
-  expect(await calendarOf(a, 'month=2027-03')).toEqual([{ day: '2027-03-31', you: false, partner: false }]);
+  expect(await calendarOf(a, 'month=2027-03')).toEqual([
+    { day: '2027-03-31', you: false, partner: false, milestone: true },
+  ]);
 });

@@ -29,13 +29,32 @@ model User {
   coupleId        String?
   packId          String
   notificationsOn Boolean
+  mailAlerts      Boolean @default(false)
   premiumUntil    Float?
   createdAt       Float
+  /// Set while a deleted account's rows are being cleared.
+  deletedAt       Float?
 
   sessions      Session[]
   memberships   Membership[]
   pairingCodes  PairingCode[]
   savedStatuses SavedStatus[]
+  mailAlert     MailAlert?
+
+  @@index([mailAlerts])
+  @@index([deletedAt])
+}
+
+/// The latest alert that a user was mailed.
+model MailAlert {
+  userId      String  @id
+  mailedAt    Float
+  /// Whether they have opened the app since.
+  opened      Boolean
+  /// The end of the couple day that the last reminder was for.
+  remindedFor Float?
+
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
 }
 
 model Session {
@@ -53,10 +72,12 @@ model Session {
 }
 
 model SignInCode {
-  emailHash String @id
+  emailHash String
   codeHash  String
   triesLeft Int
   expiresAt Float
+
+  @@id([emailHash, codeHash])
 }
 
 model PairingCode {
@@ -108,33 +129,49 @@ model Couple {
 
 /// Everything that a partner writes hangs from this row, so deleting it deletes all of that.
 model Membership {
-  coupleId     String
-  userId       String
-  sealedStatus String?
+  coupleId        String
+  userId          String
+  sealedStatus    String?
+  statusClearedAt Float?
   /// The name at parting: a former partner doesn't see later changes.
-  sealedName   String?
+  sealedName      String?
+  /// Whether this member ended the couple.
+  endedIt         Boolean?
+  /// Set while the member's rows are being cleared. No read shows them from then on.
+  leftAt          Float?
+  /// The member's marks among the couple's changes.
+  receivedSeq     Int      @default(0)
+  announcedSeq    Int      @default(0)
+  readSeq         Int      @default(0)
 
-  couple   Couple        @relation(fields: [coupleId], references: [id], onDelete: Cascade)
-  user     User          @relation(fields: [userId], references: [id], onDelete: Cascade)
-  taps     Tap[]
-  days     DayActivity[]
-  posts    Post[]
-  memories Memory[]
-  photos   Photo[]
+  couple          Couple          @relation(fields: [coupleId], references: [id], onDelete: Cascade)
+  user            User            @relation(fields: [userId], references: [id], onDelete: Cascade)
+  taps            Tap[]
+  days            DayActivity[]
+  posts           Post[]
+  memories        Memory[]
+  photos          Photo[]
+  removedMemories RemovedMemory[]
+  appliedWrites   AppliedWrite[]
 
   @@id([coupleId, userId])
   @@index([userId])
+  @@index([leftAt])
 }
 
 /// An active couple's running totals. It exists only while they are paired, and every write to their space locks it.
 model Ledger {
-  coupleId     String  @id
-  tapCount     Int
-  streakLength Int
-  streakEndDay String?
-  bestStreak   Int
+  coupleId       String  @id
+  /// The number of the latest change. An entry's `seq` is that of the latest change to it.
+  seq            Int     @default(0)
+  tapCount       Int
+  streakLength   Int
+  streakEndDay   String?
+  bestStreak     Int
   /// JSON: for each partner, their last active day and its further taps, last tap and recent arrivals.
-  partnersJson String
+  partnersJson   String
+  /// JSON: the latest days on which someone acted, and the streak on each. Null until recounted.
+  recentDaysJson String?
 
   couple Couple @relation(fields: [coupleId], references: [id], onDelete: Cascade)
 }
@@ -143,8 +180,7 @@ model Tap {
   /// Ordered by time, so that a group of taps writes one page of this index and not one each.
   id          String @id
   coupleId    String
-  /// From 1 in each couple, without gaps: it is how a socket knows that it has missed one.
-  number      Int
+  seq         Int
   senderId    String
   clientId    String
   kind        String
@@ -156,7 +192,8 @@ model Tap {
 
   @@unique([clientId, senderId])
   @@index([coupleId, senderId, sentAt])
-  @@index([seenAt, senderId, number])
+  @@index([coupleId, seq])
+  @@index([seenAt, senderId, seq])
 }
 
 model DayActivity {
@@ -180,11 +217,13 @@ model Post {
   clientId   String?
   sealedBody String
   at         Float
+  seq        Int     @default(0)
 
   author Membership @relation(fields: [coupleId, authorId], references: [coupleId, userId], onDelete: Cascade)
 
   @@unique([coupleId, authorId, clientId])
   @@index([coupleId, type, at])
+  @@index([coupleId, seq])
 }
 
 model Memory {
@@ -197,24 +236,55 @@ model Memory {
   photoId    String? @unique
   createdAt  Float
   updatedAt  Float
+  /// JSON: when each field's latest edit was made.
+  editsJson  String?
+  seq        Int     @default(0)
 
   author Membership @relation(fields: [coupleId, authorId], references: [coupleId, userId], onDelete: Cascade)
 
   @@unique([coupleId, authorId, clientId])
   @@index([coupleId, date])
+  @@index([coupleId, seq])
+}
+
+/// All that stays of a removed memory: enough to tell devices, and to know a repeat of the write that added it.
+model RemovedMemory {
+  id       String @id
+  coupleId String
+  authorId String
+  clientId String
+  seq      Int
+
+  author Membership @relation(fields: [coupleId, authorId], references: [coupleId, userId], onDelete: Cascade)
+
+  @@unique([coupleId, authorId, clientId])
+  @@index([coupleId, seq])
+}
+
+/// Each write but a tap, and the time that it was given: for knowing a repeat, and dating the write that follows it.
+model AppliedWrite {
+  coupleId String
+  userId   String
+  clientId String
+  at       Float
+
+  member Membership @relation(fields: [coupleId, userId], references: [coupleId, userId], onDelete: Cascade)
+
+  @@id([coupleId, userId, clientId])
 }
 
 model Photo {
-  id          String @id
+  id          String  @id
   coupleId    String
   ownerId     String
+  clientId    String?
   bytes       Int
   /// Set until a memory uses the photo.
   unusedSince Float?
 
   owner Membership @relation(fields: [coupleId, ownerId], references: [coupleId, userId], onDelete: Cascade)
 
-  @@index([coupleId, ownerId])
+  @@unique([coupleId, ownerId, clientId])
   @@index([unusedSince])
 }
 
@@ -229,6 +299,7 @@ model Milestone {
   kind      String
   value     Int
   reachedAt Float
+  seq       Int    @default(0)
 
   couple Couple @relation(fields: [coupleId], references: [id], onDelete: Cascade)
 

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { CLOSE_CODE, appFrameSchema, type AppFrame, type AppFrameOf } from '@couples/contract/frames';
 
 import { log } from '../lib/log';
-import type { ReceiptJob } from '../lib/space/tap-transaction';
+import type { Job, ReceiptJob } from '../lib/space/tap-transaction';
 import { MAX_IDS_PER_JOB } from '../lib/taps/committer';
 import { RETRY_UNAVAILABLE_MS } from '../lib/taps/group';
 import { randomId } from '../lib/values';
@@ -68,10 +68,12 @@ export class Connection {
   private answer(frame: AppFrame | undefined, json: unknown): Promise<void> | void {
     const { feed, socket } = this;
     if (!feed)
-      return frame?.type === 'hello' ? this.greet(frame.token) : socket.close(CLOSE_CODE.unauthenticated, 'Say hello');
+      return frame?.type === 'hello' ? this.greet(frame) : socket.close(CLOSE_CODE.unauthenticated, 'Say hello');
     if (!frame) return this.refuseIfTap(json);
     if (frame.type === 'tap') return this.tap(feed, frame);
     if (frame.type === 'tap.received') return this.receipt({ ...frame, userId: feed.caller.userId });
+    if (frame.type === 'marks') return this.store({ ...frame, userId: feed.caller.userId });
+    if (frame.type === 'presence') socket.inBackground = frame.background;
     if (frame.type === 'ping') socket.send({ type: 'pong' });
   }
 
@@ -86,7 +88,8 @@ export class Connection {
       });
   }
 
-  private async greet(token: string): Promise<void> {
+  private async greet({ token, background = false }: AppFrameOf<'hello'>): Promise<void> {
+    this.socket.inBackground = background;
     const { texts } = (this.early = { texts: [] as string[], length: 0 });
     const caller = await this.context.callers.add(token);
     if (!caller) return this.socket.close(CLOSE_CODE.unauthenticated, 'Sign in again');
@@ -116,14 +119,14 @@ export class Connection {
     for (const reply of replies) this.socket.send(reply);
   }
 
-  /** Nothing answers a receipt, so the server retries it. If the socket closes first, the tap is sent again. */
   private async receipt(receipt: ReceiptJob): Promise<void> {
-    for (let done = 0; done < receipt.ids.length; done += MAX_IDS_PER_JOB) {
-      const job = { ...receipt, ids: receipt.ids.slice(done, done + MAX_IDS_PER_JOB) };
-      while (!(await this.context.taps.submit(job)).stored) {
-        await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
-        if (!this.socket.isOpen) return;
-      }
-    }
+    for (let done = 0; done < receipt.ids.length; done += MAX_IDS_PER_JOB)
+      await this.store({ ...receipt, ids: receipt.ids.slice(done, done + MAX_IDS_PER_JOB) });
+  }
+
+  /** Nothing answers a receipt or a mark, so the server retries it for as long as the socket is open. */
+  private async store(job: Job): Promise<void> {
+    while (!(await this.context.taps.submit(job)).stored && this.socket.isOpen)
+      await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
   }
 }

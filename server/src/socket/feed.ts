@@ -14,13 +14,13 @@ const BACKLOG_PAGE = 200;
 const MAX_HELD_BROADCASTS = 2000;
 
 /**
- * What a signed-in socket is told, in order. It knows the number of the last tap that it has covered, so it sends
- * none twice, and on any sign of a gap it holds its broadcasts and catches up from the database.
+ * What a signed-in socket is told, in order. It knows the number of the last change that it has covered, so it sends
+ * no tap twice, and on any sign of a gap it holds its broadcasts and catches up from the database.
  */
 export class Feed {
   /** Undefined until `ready`; null while unpaired. */
   private coupleId: string | null | undefined;
-  private lastTapNumber = 0;
+  private lastSeq = 0;
   /** Defined while catching up. */
   private held: Broadcast[] | undefined;
   /** The user's latest tap, until its delivery has been reported. */
@@ -45,8 +45,7 @@ export class Feed {
   /** Compares the socket with the database, for broadcasts that never came. */
   check(state: SessionState | undefined): void {
     if (!state) this.signOut();
-    else if (!this.held && (state.coupleId !== this.coupleId || (state.tapCount ?? 0) > this.lastTapNumber))
-      void this.catchUp();
+    else if (!this.held && (state.coupleId !== this.coupleId || (state.seq ?? 0) > this.lastSeq)) void this.catchUp();
   }
 
   reportDelivery(tap: Tap): void {
@@ -82,34 +81,28 @@ export class Feed {
     for (const broadcast of held) this.offer(broadcast);
   }
 
-  private isBehind(broadcast: Extract<Broadcast, { coupleId: string }>): boolean {
-    return (
-      broadcast.coupleId !== this.coupleId || (broadcast.type === 'tap' && broadcast.number > this.lastTapNumber + 1)
-    );
+  private isBehind({ coupleId, frame }: Extract<Broadcast, { type: 'frame' }>): boolean {
+    return coupleId !== this.coupleId || ('seq' in frame && frame.seq > this.lastSeq + 1);
   }
 
   private deliver(broadcast: Broadcast): void {
-    if (!('coupleId' in broadcast) || broadcast.coupleId !== this.coupleId) return;
-    if (broadcast.type === 'frame') {
-      const { frame } = broadcast;
-      if (frame.type === 'tap.delivered' && frame.id === this.undeliveredTapId) this.undeliveredTapId = undefined;
-      return this.socket.send(frame);
-    }
-    const { number, tap, streak, origin } = broadcast;
-    if (number <= this.lastTapNumber) return;
-    this.lastTapNumber = number;
-    if (tap.senderId === this.caller.userId) this.undeliveredTapId = tap.id;
-    if (origin !== this.origin) this.socket.send({ type: 'tap', tap, streak });
+    if (broadcast.type !== 'frame' || broadcast.coupleId !== this.coupleId) return;
+    const { frame, origin } = broadcast;
+    if (frame.type === 'tap' && frame.seq <= this.lastSeq) return;
+    if ('seq' in frame) this.lastSeq = Math.max(this.lastSeq, frame.seq);
+    if (frame.type === 'tap' && frame.tap.senderId === this.caller.userId) this.undeliveredTapId = frame.tap.id;
+    if (frame.type === 'tap.delivered' && frame.id === this.undeliveredTapId) this.undeliveredTapId = undefined;
+    if (origin !== this.origin) this.socket.send(frame);
   }
 
   private sendMe(me: Me, changed: boolean): void {
     const before = this.coupleId;
     this.coupleId = me.couple?.id ?? null;
-    if (before !== this.coupleId) this.lastTapNumber = 0;
+    if (before !== this.coupleId) this.lastSeq = 0;
 
     if (before === undefined) this.socket.send({ type: 'ready', me });
     else if (before !== this.coupleId) this.socket.send({ type: me.couple ? 'pair.joined' : 'pair.dissolved', me });
-    else if (changed) this.socket.send({ type: 'partner', me });
+    else if (changed || (me.couple?.seq ?? 0) > this.lastSeq) this.socket.send({ type: 'partner', me });
 
     const lastTap = me.couple?.lastTap;
     if (lastTap && before === this.coupleId) this.reportDelivery(lastTap);
@@ -123,20 +116,22 @@ export class Feed {
     let waiting: TapRow | undefined;
     let page: TapRow[];
     do {
-      const after = waiting?.number ?? this.lastTapNumber;
+      const after = waiting?.seq ?? this.lastSeq;
       page = await loadUnseenTaps(this.context.resources, overview, { after, limit: BACKLOG_PAGE });
       this.socket.expectReceipts(page.length);
       let written: Promise<void> | undefined;
       for (const next of page) {
-        const tap = waiting && toTap(waiting);
-        if (tap)
-          written = new Promise((resolve) => this.socket.send({ type: 'tap', tap, streak, more: true }, resolve));
+        const row = waiting;
+        if (row)
+          written = new Promise((resolve) =>
+            this.socket.send({ type: 'tap', seq: row.seq, tap: toTap(row), streak, more: true }, resolve),
+          );
         waiting = next;
       }
       await written;
     } while (page.length === BACKLOG_PAGE && this.socket.isOpen);
-    if (waiting) this.socket.send({ type: 'tap', tap: toTap(waiting), streak });
-    this.lastTapNumber = Math.max(this.lastTapNumber, overview.tapCount);
+    if (waiting) this.socket.send({ type: 'tap', seq: waiting.seq, tap: toTap(waiting), streak });
+    this.lastSeq = Math.max(this.lastSeq, overview.me.couple?.seq ?? 0);
   }
 
   private signOut(): void {

@@ -6,11 +6,13 @@ const FRAMES_PER_SECOND = 50;
 const MAX_UNREAD_BYTES = 1024 * 1024;
 
 export const BEAT_MS = 5000;
-const BEATS_TO_PING = 4;
-const BEATS_TO_DROP = 8;
+/** A silent socket is pinged after this many beats, and dropped after as many again. */
+const BEATS_TO_PING = { foreground: 4, background: 9 };
 
 /** A socket that can't be flooded, can't pile up frames that it never reads, and is dropped when it falls silent. */
 export class GuardedSocket {
+  /** Each ping wakes a sleeping phone's radio. */
+  inBackground = false;
   private allowance = FRAME_BURST;
   private refilledAt = 0;
   private silentBeats = 0;
@@ -49,8 +51,9 @@ export class GuardedSocket {
   /** Beats are counted, not timed, so that neither a busy server nor a changed clock drops anyone. */
   beat(): void {
     this.silentBeats += 1;
-    if (this.silentBeats >= BEATS_TO_DROP) this.socket.terminate();
-    else if (this.silentBeats === BEATS_TO_PING) this.socket.ping();
+    const beatsToPing = BEATS_TO_PING[this.inBackground ? 'background' : 'foreground'];
+    if (this.silentBeats >= 2 * beatsToPing) this.socket.terminate();
+    else if (this.silentBeats === beatsToPing) this.socket.ping();
   }
 
   close(code: number, reason: string): void {

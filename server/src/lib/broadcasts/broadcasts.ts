@@ -1,27 +1,27 @@
 import type { ServerFrame } from '@couples/contract/frames';
-import type { Streak, Tap } from '@couples/contract/records';
 
-import type { CoupleMilestone } from '../space/activity';
+import type { NumberedMilestone } from '../space/ledger';
 import { toIso } from '../values';
 
 /** What one user's sockets must hear of, on whichever server they are. Published only after the commit. */
-export type Broadcast = { userId: string } & (
-  | { type: 'frame'; coupleId: string; frame: ServerFrame }
-  /** `origin` is the socket that sent the tap, which gets `tap.accepted` instead. */
-  | { type: 'tap'; coupleId: string; number: number; tap: Tap; streak: Streak; origin: string }
-  /** The user's `Me` is no longer what their sockets last sent. */
-  | { type: 'changed' }
-  | { type: 'revoked'; sessionId: string }
-);
+export type Broadcast = { userId: string } &
+  /** `origin` is the socket that sent a tap, which gets `tap.accepted` instead. */
+  (
+    | { type: 'frame'; coupleId: string; frame: ServerFrame; origin?: string }
+    /** The user's `Me` is no longer what their sockets last sent. */
+    | { type: 'changed' }
+    | { type: 'revoked'; sessionId: string }
+  );
 
 export function frameBroadcasts(userIds: string[], coupleId: string, frame: ServerFrame): Broadcast[] {
   return userIds.map((userId) => ({ type: 'frame', userId, coupleId, frame }));
 }
 
-export function milestoneBroadcasts(milestones: CoupleMilestone[]): Broadcast[] {
-  return milestones.flatMap(({ memberIds, coupleId, kind, value, reachedAt }) =>
+export function milestoneBroadcasts(milestones: NumberedMilestone[]): Broadcast[] {
+  return milestones.flatMap(({ memberIds, coupleId, seq, kind, value, reachedAt }) =>
     frameBroadcasts(memberIds, coupleId, {
       type: 'milestone',
+      seq,
       milestone: { kind, value, reachedAt: toIso(reachedAt) },
     }),
   );

@@ -27,6 +27,11 @@ export function marks(values: readonly unknown[]): string {
   return `(${'?,'.repeat(values.length - 1)}?)`;
 }
 
+/** Keeps the planner off this column's index, where nearly every row would match. */
+export function unindexed(column: string): string {
+  return `+${column}`;
+}
+
 function query(sql: string, args: SqlValue[]): SqlQuery {
   return { sql, args, argTypes: args.map(() => AS_GIVEN) };
 }

@@ -9,11 +9,20 @@ import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { lockLedger, type Ledger, type PartnerState } from './ledger';
 
-const MODELS = ['membership', 'post', 'memory', 'photo', 'milestone'] as const;
+/** Each model, with the column that says whose a row is. */
+const MODELS = {
+  membership: 'userId',
+  post: 'authorId',
+  memory: 'authorId',
+  removedMemory: 'authorId',
+  appliedWrite: 'userId',
+  photo: 'ownerId',
+  milestone: null,
+} as const;
 const FILTERED = ['findFirst', 'findMany', 'count', 'aggregate', 'updateMany', 'deleteMany'] as const;
 
 /** Prisma's models, cut down to calls that can be held to one couple. */
-export type Records = { [Model in (typeof MODELS)[number]]: Pick<Orm[Model], (typeof FILTERED)[number] | 'create'> };
+export type Records = { [Model in keyof typeof MODELS]: Pick<Orm[Model], (typeof FILTERED)[number] | 'create'> };
 
 /** One couple's data, as one of its members sees it. Outside this folder there is no other way to that data. */
 export type Space = Pairing & {
@@ -29,20 +38,25 @@ export type Space = Pairing & {
 export type LockedSpace = Space & { ledger: Ledger; actor: PartnerState };
 
 type Call = (args?: { where?: object; data?: object }) => unknown;
-type MemberRow = Pairing & { id: string; wrappedKey: string; userId: string };
+type MemberRow = Pairing & { id: string; wrappedKey: string; userId: string; leftAt: number | null };
 
-function heldToCouple(orm: Orm, coupleId: string): Records {
-  const hold = (model: Record<string, Call>): Record<string, Call> => ({
-    ...Object.fromEntries(
-      FILTERED.map((name): [string, Call] => [
-        name,
-        (args) => model[name]?.({ ...args, where: { ...args?.where, coupleId } }),
-      ]),
-    ),
-    create: (args) => model.create?.({ ...args, data: { ...args?.data, coupleId } }),
-  });
+function heldToCouple(orm: Orm, coupleId: string, leaverIds: string[]): Records {
+  const hold = (model: Record<string, Call>, owner: string | null): Record<string, Call> => {
+    const scope = { coupleId, ...(owner && leaverIds.length > 0 && { [owner]: { notIn: leaverIds } }) };
+    return {
+      ...Object.fromEntries(
+        FILTERED.map((name): [string, Call] => [
+          name,
+          (args) => model[name]?.({ ...args, where: { ...scope, AND: args?.where } }),
+        ]),
+      ),
+      create: (args) => model.create?.({ ...args, data: { ...args?.data, coupleId } }),
+    };
+  };
   const models = orm as unknown as Record<keyof Records, Record<string, Call>>;
-  return Object.fromEntries(MODELS.map((name) => [name, hold(models[name])])) as unknown as Records;
+  return Object.fromEntries(
+    Object.entries(MODELS).map(([name, owner]) => [name, hold(models[name as keyof Records], owner)]),
+  ) as unknown as Records;
 }
 
 export function noAccess(): Refusal {
@@ -54,11 +68,13 @@ async function enter(queries: Queries, keys: Keyring, userId: string, coupleId?:
   const wanted = coupleId ?? viewer.coupleId;
   if (!wanted) throw new Refusal('forbidden', 'Pair with your partner first');
 
-  const members = await queries.sql.rows<MemberRow>(
-    `SELECT id, wrappedKey, pairedAt, timeZone, userId FROM Couple JOIN Membership ON coupleId = id
+  const rows = await queries.sql.rows<MemberRow>(
+    `SELECT id, wrappedKey, pairedAt, timeZone, userId, leftAt FROM Couple JOIN Membership ON coupleId = id
      WHERE id = ? AND (deleteAt IS NULL OR deleteAt > ?)`,
     [wanted, Date.now()],
   );
+  const members = rows.filter(({ leftAt }) => leftAt === null);
+  const leaverIds = rows.filter(({ leftAt }) => leftAt !== null).map((leaver) => leaver.userId);
   const couple = members.find((member) => member.userId === userId);
   if (!couple) throw noAccess();
   return {
@@ -68,7 +84,7 @@ async function enter(queries: Queries, keys: Keyring, userId: string, coupleId?:
     viewer,
     memberIds: members.map((member) => member.userId),
     key: keys.keyOf('couple', couple),
-    records: heldToCouple(queries.orm, couple.id),
+    records: heldToCouple(queries.orm, couple.id, leaverIds),
     sql: queries.sql,
   };
 }

@@ -1,8 +1,9 @@
 import type { Day, DaySpan } from '@couples/contract/days';
 
-import type { PostModel } from '../../generated/sqlite/models';
-import type { SqlValue } from '../database/sql';
+import type { MemoryModel, MilestoneModel, PostModel, RemovedMemoryModel } from '../../generated/sqlite/models';
+import { marks, unindexed, type SqlValue } from '../database/sql';
 import type { Space } from './access';
+import { readLedger } from './ledger';
 import { SELECT_TAPS, type TapRow } from './tap-rows';
 
 /** The timeline is ordered by time, and by id within a millisecond. */
@@ -26,13 +27,39 @@ export async function findTapsIn({ sql, coupleId, memberIds }: Space, window: Wi
   return (await Promise.all(memberIds.map((id) => sql.rows<TapRow>(query, [coupleId, id, ...args])))).flat();
 }
 
-export function findPostsIn({ sql, coupleId }: Space, type: PostType, window: Window): Promise<PostModel[]> {
+export function findPostsIn({ sql, coupleId, memberIds }: Space, type: PostType, window: Window): Promise<PostModel[]> {
   const { clause, args } = within('at', window);
-  return sql.rows<PostModel>(`SELECT * FROM Post WHERE coupleId = ? AND type = ? AND ${clause}`, [
-    coupleId,
-    type,
-    ...args,
-  ]);
+  return sql.rows<PostModel>(
+    `SELECT * FROM Post WHERE coupleId = ? AND type = ? AND ${unindexed('authorId')} IN ${marks(memberIds)} AND ${clause}`,
+    [coupleId, type, ...memberIds, ...args],
+  );
+}
+
+export type NumberedRows = {
+  taps: TapRow[];
+  posts: PostModel[];
+  memories: MemoryModel[];
+  removals: RemovedMemoryModel[];
+  milestones: MilestoneModel[];
+};
+
+/** The first `limit` rows of each kind that changed after number `after`. Nothing for a past space. */
+export async function findChangedRows({ sql, coupleId }: Space, after: number, limit: number): Promise<NumberedRows> {
+  // Read first, so that a change committed between two of the queries can't hide an earlier one.
+  const latest = (await readLedger(sql, coupleId))?.seq ?? 0;
+  const from = <Row>(table: string): Promise<Row[]> =>
+    sql.rows<Row>(`SELECT * FROM ${table} WHERE coupleId = ? AND seq > ? AND seq <= ? ORDER BY seq LIMIT ${limit}`, [
+      coupleId,
+      after,
+      latest,
+    ]);
+  return {
+    taps: await from('Tap'),
+    posts: await from('Post'),
+    memories: await from('Memory'),
+    removals: await from('RemovedMemory'),
+    milestones: await from('Milestone'),
+  };
 }
 
 const DID_THAT_DAY = {
@@ -54,7 +81,8 @@ export async function findActiveDays(
   return sql.rows(
     `SELECT d.day, m.userId
      FROM (${days.map(() => 'SELECT ? AS day, ? AS since, ? AS until').join(' UNION ALL ')}) d, Membership m
-     WHERE m.coupleId = ? AND (${types.map((type) => `EXISTS (SELECT 1 FROM ${DID_THAT_DAY[type]})`).join(' OR ')})`,
+     WHERE m.coupleId = ? AND ${unindexed('m.leftAt')} IS NULL
+       AND (${types.map((type) => `EXISTS (SELECT 1 FROM ${DID_THAT_DAY[type]})`).join(' OR ')})`,
     [...days.flatMap(({ day, start, end }) => [day, start, end]), coupleId],
   );
 }

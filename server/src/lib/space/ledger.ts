@@ -16,10 +16,11 @@ export type PartnerState = PartnerActivity & {
   arrivals: number[];
 };
 
-export type LedgerRow = StreakRecord & { coupleId: string; tapCount: number; partnersJson: string };
+export type LedgerRow = StreakRecord & { coupleId: string; seq: number; tapCount: number; partnersJson: string };
+export type NumberedMilestone = CoupleMilestone & { seq: number };
 
-export const LEDGER_COLUMNS = `Ledger.coupleId, tapCount, streakLength, streakEndDay, bestStreak, partnersJson,
-  Couple.pairedAt, Couple.timeZone`;
+export const LEDGER_COLUMNS = `Ledger.coupleId, Ledger.seq, tapCount, streakLength, streakEndDay, bestStreak,
+  partnersJson, recentDaysJson, Couple.pairedAt, Couple.timeZone`;
 
 export function emptyLedger(coupleId: string, memberIds: string[]): LedgerRow {
   const partners = memberIds.map((userId): PartnerState => ({
@@ -27,7 +28,7 @@ export function emptyLedger(coupleId: string, memberIds: string[]): LedgerRow {
     lastTapId: null,
     arrivals: [],
   }));
-  return { coupleId, tapCount: 0, ...NO_STREAK, partnersJson: JSON.stringify(partners) };
+  return { coupleId, seq: 0, tapCount: 0, ...NO_STREAK, partnersJson: JSON.stringify(partners) };
 }
 
 /** An active couple's totals, and what a transaction has added to them. */
@@ -37,6 +38,7 @@ export class Ledger {
   readonly timeZone: string;
   readonly partners: PartnerState[];
   readonly activity: Activity;
+  seq: number;
   tapCount: number;
   changed = false;
 
@@ -44,6 +46,7 @@ export class Ledger {
     this.coupleId = row.coupleId;
     this.pairedAt = row.pairedAt;
     this.timeZone = row.timeZone;
+    this.seq = row.seq;
     this.tapCount = row.tapCount;
     this.partners = JSON.parse(row.partnersJson) as PartnerState[];
     this.activity = new Activity(row, this.partners);
@@ -57,14 +60,19 @@ export class Ledger {
     return this.partners.find((state) => state.userId === userId);
   }
 
+  numberChange(): number {
+    this.changed = true;
+    return (this.seq += 1);
+  }
+
   noteAction(actor: PartnerState, action: Action, at: number, now: number): void {
     this.changed = true;
     this.activity.noteAction(actor, action, at, now);
   }
 
   toRow(): LedgerRow {
-    const { coupleId, tapCount, activity, partners } = this;
-    return { coupleId, tapCount, ...activity.record, partnersJson: JSON.stringify(partners) };
+    const { coupleId, seq, tapCount, activity, partners } = this;
+    return { coupleId, seq, tapCount, ...activity.record, partnersJson: JSON.stringify(partners) };
   }
 }
 
@@ -91,20 +99,25 @@ export async function readLedger(sql: Sql, coupleId: string): Promise<Ledger | u
   return (await selectLedgers(sql, [coupleId], '')).get(coupleId);
 }
 
-export function insertMilestones(sql: Sql, milestones: CoupleMilestone[]): Promise<void> {
+export function insertMilestones(sql: Sql, milestones: NumberedMilestone[]): Promise<void> {
   return sql.insert(
     'Milestone',
-    milestones.map(({ coupleId, kind, value, reachedAt }) => ({ coupleId, kind, value, reachedAt })),
+    milestones.map(({ coupleId, kind, value, reachedAt, seq }) => ({ coupleId, kind, value, reachedAt, seq })),
   );
 }
 
 /** Writes what was noted and brings each streak up to date. Returns the streak milestones that this reached. */
-export async function saveLedgers(sql: Sql, ledgers: Ledger[], now: number): Promise<CoupleMilestone[]> {
+export async function saveLedgers(sql: Sql, ledgers: Ledger[], now: number): Promise<NumberedMilestone[]> {
   const changed = ledgers.filter((ledger) => ledger.changed);
-  const milestones = await saveActivity(
+  const reached = await saveActivity(
     sql,
     changed.map(({ activity }) => activity),
     now,
+  );
+  const milestones = changed.flatMap((ledger) =>
+    reached
+      .filter(({ coupleId }) => coupleId === ledger.coupleId)
+      .map((milestone) => ({ ...milestone, seq: ledger.numberChange() })),
   );
   await insertMilestones(sql, milestones);
   await sql.upsert(

@@ -1,6 +1,7 @@
 import type { Status } from '@couples/contract/records';
 
 import type { SealingKey } from '../crypto/sealing-key';
+import { unlessDamaged } from '../damage';
 
 type Member = { coupleId: string; userId: string };
 type Fields = { status: Status; name: string | null };
@@ -21,5 +22,7 @@ export function openMemberField<Field extends keyof Fields>(
   field: Field,
   sealed: string | null,
 ): Fields[Field] | null {
-  return sealed === null ? null : key.open<Fields[Field]>(sealed, `${field}:${coupleId}:${userId}`);
+  if (sealed === null) return null;
+  const record = `${field}:${coupleId}:${userId}`;
+  return unlessDamaged(record, () => key.open<Fields[Field]>(sealed, record)) ?? null;
 }

@@ -1,24 +1,26 @@
-import { DEFAULT_PACK_ID, PACKS, type PackId } from '@couples/contract/packs';
+import { packInForce } from '@couples/contract/packs';
 import type { Couple, Me, PastCouple, Status, Tap, User } from '@couples/contract/records';
 
 import type { UserModel } from '../../generated/sqlite/models';
 import { openAccount } from '../accounts/account';
 import { isPremium } from '../accounts/premium';
 import type { Keyring } from '../crypto/keyring';
-import { marks, type Sql } from '../database/sql';
+import { marks, unindexed, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { signedOut } from '../refusal';
 import type { Resources } from '../resources';
 import { toIso, toIsoOrNull } from '../values';
 import { LEDGER_COLUMNS, Ledger, type LedgerRow } from './ledger';
+import { toMarks, type MarkColumns } from './marks';
 import { openMemberField } from './member-fields';
 import { SELECT_TAPS, findTaps, toTap, type TapRow } from './tap-rows';
 
-/** A user's `Me`, with where their couple's taps stood at that moment. */
-export type Overview = { me: Me; tapCount: number; hasUnseenTaps: boolean };
+export type Overview = { me: Me; hasUnseenTaps: boolean };
 
-type AccountRow = Omit<UserModel, 'emailHash' | 'coupleId' | 'notificationsOn'> & { notificationsOn: number };
+type Flag = 'notificationsOn' | 'mailAlerts';
+type AccountRow = Omit<UserModel, 'emailHash' | 'coupleId' | 'deletedAt' | Flag> & Record<Flag, number>;
 type CoupleColumns = LedgerRow &
+  MarkColumns &
   Pairing & {
     coupleKey: string;
     ownStatus: string | null;
@@ -29,7 +31,7 @@ type CoupleColumns = LedgerRow &
     hasUnseenTaps: number;
   };
 type Row = AccountRow & (CoupleColumns | { coupleId: null });
-type PastRow = { userId: string; id: string; wrappedKey: string; deleteAt: number } & (
+type PastRow = { userId: string; id: string; wrappedKey: string; deleteAt: number; endedIt: number | null } & (
   { partnerId: string; sealedName: string | null } | { partnerId: null }
 );
 
@@ -38,7 +40,7 @@ const SELECT_OVERVIEWS = `
   SELECT me.id, me.wrappedKey, me.sealedProfile, me.passwordHash, me.packId, me.notificationsOn, me.premiumUntil,
     me.createdAt, ${LEDGER_COLUMNS}, Couple.wrappedKey AS coupleKey, mine.sealedStatus AS ownStatus,
     partner.id AS partnerId, partner.wrappedKey AS partnerKey, partner.sealedProfile AS partnerProfile,
-    theirs.sealedStatus AS partnerStatus,
+    theirs.sealedStatus AS partnerStatus, me.mailAlerts, mine.receivedSeq, mine.announcedSeq, mine.readSeq,
     EXISTS (SELECT 1 FROM Tap WHERE seenAt IS NULL AND senderId = partner.id) AS hasUnseenTaps
   FROM User me
   LEFT JOIN Ledger ON Ledger.coupleId = me.coupleId
@@ -49,15 +51,16 @@ const SELECT_OVERVIEWS = `
 
 function toUser(keys: Keyring, row: AccountRow, status: Status | null): User {
   const premium = isPremium(row);
-  const chosenPack = PACKS[row.packId as PackId];
   return {
     id: row.id,
+    signIns: [],
     ...openAccount(keys, { id: row.id, wrappedKey: row.wrappedKey, sealedProfile: row.sealedProfile }).profile,
     status,
     premiumUntil: toIsoOrNull(row.premiumUntil),
     isPremium: premium,
-    packId: chosenPack.premium && !premium ? DEFAULT_PACK_ID : chosenPack.id,
+    packId: packInForce(row.packId, premium).id,
     notificationsOn: Boolean(row.notificationsOn),
+    mailAlerts: Boolean(row.mailAlerts),
     hasPassword: row.passwordHash !== null,
     createdAt: toIso(row.createdAt),
   };
@@ -92,6 +95,8 @@ function toCouple(
       partner: { id: partnerId, displayName, avatarEmoji, timeZone, status: statusOf(partnerId, row.partnerStatus) },
       streak: ledger.activity.streakFor(row.id, now),
       lastTap: null,
+      seq: row.seq,
+      marks: toMarks(row),
     },
     ownStatus: statusOf(row.id, row.ownStatus),
     lastTapId: ledger.member(row.id)?.lastTapId ?? null,
@@ -100,10 +105,10 @@ function toCouple(
 
 function findPastCouples(sql: Sql, userIds: string[], now: number): Promise<PastRow[]> {
   return sql.rows<PastRow>(
-    `SELECT mine.userId, id, wrappedKey, deleteAt, theirs.userId AS partnerId, theirs.sealedName
+    `SELECT mine.userId, id, wrappedKey, deleteAt, mine.endedIt, theirs.userId AS partnerId, theirs.sealedName
      FROM Membership mine JOIN Couple ON id = mine.coupleId
-     LEFT JOIN Membership theirs ON theirs.coupleId = id AND theirs.userId <> mine.userId
-     WHERE mine.userId IN ${marks(userIds)} AND deleteAt > ? ORDER BY deleteAt DESC`,
+     LEFT JOIN Membership theirs ON theirs.coupleId = id AND theirs.userId <> mine.userId AND ${unindexed('theirs.leftAt')} IS NULL
+     WHERE mine.userId IN ${marks(userIds)} AND ${unindexed('mine.leftAt')} IS NULL AND deleteAt > ? ORDER BY deleteAt DESC`,
     [...userIds, now],
   );
 }
@@ -113,7 +118,8 @@ function toPastCouple(keys: Keyring, row: PastRow): PastCouple {
     row.partnerId === null
       ? null
       : openMemberField(keys.keyOf('couple', row), { coupleId: row.id, userId: row.partnerId }, 'name', row.sealedName);
-  return { id: row.id, partnerName, deleteAt: toIso(row.deleteAt) };
+  const endedByYou = row.endedIt === null ? null : Boolean(row.endedIt);
+  return { id: row.id, partnerName, deleteAt: toIso(row.deleteAt), endedByYou };
 }
 
 /** Three queries for any number of users, in their order; nothing for one who is gone. */
@@ -123,13 +129,13 @@ export async function loadOverviews({ db, keys }: Resources, userIds: string[]):
   const overviews = new Map<string, Overview>();
   const awaitingLastTap = new Map<string, Couple>();
 
-  for (const row of await sql.rows<Row>(`${SELECT_OVERVIEWS} WHERE me.id IN ${marks(userIds)}`, userIds)) {
+  const query = `${SELECT_OVERVIEWS} WHERE me.id IN ${marks(userIds)} AND ${unindexed('me.deletedAt')} IS NULL`;
+  for (const row of await sql.rows<Row>(query, userIds)) {
     const paired = row.coupleId === null ? undefined : { ...toCouple(keys, row, now), row };
     if (paired?.lastTapId) awaitingLastTap.set(paired.lastTapId, paired.couple);
     const user = toUser(keys, row, paired?.ownStatus ?? null);
     overviews.set(row.id, {
       me: { user, couple: paired?.couple ?? null, pastCouples: [], serverTime: toIso(now) },
-      tapCount: paired?.row.tapCount ?? 0,
       hasUnseenTaps: Boolean(paired?.row.hasUnseenTaps),
     });
   }
@@ -148,21 +154,21 @@ export async function loadMe(resources: Resources, userId: string): Promise<Me> 
   return overview.me;
 }
 
-/** The partner's taps that the overview's user has not seen, oldest first, from after tap number `after`. */
+/** The partner's taps that the overview's user has not seen, oldest first, from after change number `after`. */
 export async function loadUnseenTaps(
   { db }: Resources,
-  { me: { couple }, tapCount, hasUnseenTaps }: Overview,
+  { me: { couple }, hasUnseenTaps }: Overview,
   { after, limit }: { after: number; limit: number },
 ): Promise<TapRow[]> {
-  if (!couple || !hasUnseenTaps || after >= tapCount) return [];
+  if (!couple || !hasUnseenTaps || after >= couple.seq) return [];
   return db.read.sql.rows<TapRow>(
-    `${SELECT_TAPS} WHERE seenAt IS NULL AND senderId = ? AND number > ? AND number <= ? AND coupleId = ?
-     ORDER BY number LIMIT ${limit}`,
-    [couple.partner.id, after, tapCount, couple.id],
+    `${SELECT_TAPS} WHERE seenAt IS NULL AND senderId = ? AND seq > ? AND seq <= ? AND ${unindexed('coupleId')} = ?
+     ORDER BY seq LIMIT ${limit}`,
+    [couple.partner.id, after, couple.seq, couple.id],
   );
 }
 
-export type SessionState = { sessionId: string; coupleId: string | null; tapCount: number | null };
+export type SessionState = { sessionId: string; coupleId: string | null; seq: number | null };
 
 /** Where each session stands, for checking sockets against the database. Nothing for one that is revoked. */
 export async function loadSessionStates(
@@ -170,7 +176,7 @@ export async function loadSessionStates(
   sessionIds: string[],
 ): Promise<(SessionState | undefined)[]> {
   const rows = await db.read.sql.rows<SessionState>(
-    `SELECT Session.id AS sessionId, User.coupleId, tapCount FROM Session JOIN User ON User.id = userId
+    `SELECT Session.id AS sessionId, User.coupleId, seq FROM Session JOIN User ON User.id = userId
      LEFT JOIN Ledger ON Ledger.coupleId = User.coupleId WHERE Session.id IN ${marks(sessionIds)}`,
     sessionIds,
   );

@@ -6,7 +6,7 @@ import { toIso, toIsoOrNull } from '../values';
 
 export type TapRow = TapModel;
 
-export const TAP_COLUMNS = 'id, Tap.coupleId, number, senderId, clientId, kind, sentAt, deliveredAt, seenAt';
+export const TAP_COLUMNS = 'id, Tap.coupleId, Tap.seq, senderId, clientId, kind, sentAt, deliveredAt, seenAt';
 export const SELECT_TAPS = `SELECT ${TAP_COLUMNS} FROM Tap`;
 
 export function toTap({ id, clientId, senderId, kind, sentAt, deliveredAt, seenAt }: TapRow): Tap {

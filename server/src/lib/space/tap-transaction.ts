@@ -1,15 +1,16 @@
 import type { AppFrameOf } from '@couples/contract/frames';
+import type { Marks } from '@couples/contract/records';
 import { allowTap } from '@couples/contract/tap-limit';
 
 import { marks, type Sql } from '../database/sql';
 import { clamp, orderedId } from '../values';
-import type { CoupleMilestone } from './activity';
-import { lockLedgers, saveLedgers, type Ledger } from './ledger';
+import { lockLedgers, saveLedgers, type Ledger, type NumberedMilestone } from './ledger';
+import { storeMarks, type MarksJob } from './marks';
 import { TAP_COLUMNS, findTaps, type TapRow } from './tap-rows';
 
 export type TapJob = Omit<AppFrameOf<'tap'>, 'ageMs'> & { userId: string; origin: string; madeAt: number };
 export type ReceiptJob = AppFrameOf<'tap.received'> & { userId: string };
-export type Job = TapJob | ReceiptJob;
+export type Job = TapJob | ReceiptJob | MarksJob;
 
 export type TapOutcome =
   | { row: TapRow; ledger: Ledger }
@@ -19,7 +20,8 @@ export type GroupResult = {
   outcomes: Map<TapJob, TapOutcome>;
   /** Taps that had not been delivered before. */
   delivered: TapRow[];
-  milestones: CoupleMilestone[];
+  milestones: NumberedMilestone[];
+  raised: Map<MarksJob, Marks>;
 };
 
 type Ledgers = Map<string, Ledger>;
@@ -58,7 +60,7 @@ async function storeTaps(sql: Sql, ledgers: Ledgers, jobs: TapJob[], now: number
     const row = {
       id,
       coupleId,
-      number: ledger.tapCount,
+      seq: ledger.numberChange(),
       senderId: userId,
       clientId,
       kind,
@@ -131,10 +133,11 @@ async function storeReceipts(sql: Sql, jobs: ReceiptJob[], now: number): Promise
 export async function storeGroup(sql: Sql, jobs: Job[], now: number): Promise<GroupResult> {
   const taps = jobs.filter((job) => job.type === 'tap');
   const receipts = jobs.filter((job) => job.type === 'tap.received');
-  const ledgers = await lockLedgers(sql, [...new Set(taps.map(({ coupleId }) => coupleId))]);
+  const marksJobs = jobs.filter((job) => job.type === 'marks');
+  const ledgers = await lockLedgers(sql, [...new Set([...taps, ...marksJobs].map(({ coupleId }) => coupleId))]);
   // Receipts first, so that a duplicate in the same group is answered as delivered.
   const delivered = await storeReceipts(sql, receipts, now);
   const outcomes = await storeTaps(sql, ledgers, taps, now);
   const milestones = await saveLedgers(sql, [...ledgers.values()], now);
-  return { outcomes, delivered, milestones };
+  return { outcomes, delivered, milestones, raised: await storeMarks(sql, ledgers, marksJobs) };
 }

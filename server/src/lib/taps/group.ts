@@ -31,16 +31,9 @@ function answerTap(job: TapJob, outcome: TapOutcome, now: number, broadcasts: Br
   // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
   for (const { userId } of ledger.partners) {
     const streak = ledger.activity.streakFor(userId, now);
-    broadcasts.push({
-      type: 'tap',
-      userId,
-      coupleId: row.coupleId,
-      number: row.number,
-      tap,
-      streak,
-      origin: job.origin,
-    });
-    if (userId === job.userId) replies.push({ type: 'tap.accepted', tap, streak }, ...deliveryOf(tap));
+    const frame = { type: 'tap', seq: row.seq, tap, streak } as const;
+    broadcasts.push({ type: 'frame', userId, coupleId: row.coupleId, frame, origin: job.origin });
+    if (userId === job.userId) replies.push({ ...frame, type: 'tap.accepted' }, ...deliveryOf(tap));
   }
   return replies;
 }
@@ -68,7 +61,7 @@ export function commitGroup(db: Database, group: Group): Promise<GroupReport> {
   return db
     .write(({ sql }) => storeGroup(sql, jobs, now))
     .then(
-      ({ outcomes, delivered, milestones }) => {
+      ({ outcomes, delivered, milestones, raised }) => {
         const broadcasts: Broadcast[] = [];
         const results = jobs.map((job) => ({
           stored: true,
@@ -79,6 +72,8 @@ export function commitGroup(db: Database, group: Group): Promise<GroupReport> {
           broadcasts.push(
             ...frameBroadcasts([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }),
           );
+        for (const [{ userId, coupleId }, marks] of raised)
+          broadcasts.push(...frameBroadcasts([userId], coupleId, { type: 'marks', marks }));
         return { results, broadcasts: [...broadcasts, ...milestoneBroadcasts(milestones)] };
       },
       (error: unknown) => recover(db, group, error),

@@ -33,7 +33,8 @@ export async function readCalendar(space: Space, { month, type }: CalendarQuery)
       const actors = active.filter((row) => row.day === day).map(({ userId }) => userId);
       const hasMilestone = milestones.some(({ reachedAt }) => start <= reachedAt && reachedAt < end);
       if (actors.length === 0 && !hasMilestone) return [];
-      return { day, you: actors.includes(viewer.id), partner: actors.some((userId) => userId !== viewer.id) };
+      const partner = actors.some((userId) => userId !== viewer.id);
+      return { day, you: actors.includes(viewer.id), partner, ...(hasMilestone && { milestone: true }) };
     }),
   };
 }
