@@ -1,6 +1,9 @@
 import * as z from 'zod';
 
 import { DEFAULT_PACK_ID, PACK_IDS } from './packs';
+import { streakSchema } from './streak';
+
+export { streakSchema, type Streak } from './streak';
 
 export const TAP_KINDS = ['thinking', 'hug', 'miss', 'goodnight'] as const;
 export const EVENT_TYPES = ['tap', 'message', 'status', 'memory', 'milestone'] as const;
@@ -9,16 +12,6 @@ export const MILESTONE_KINDS = ['week', 'month', 'year', 'streak'] as const;
 const instant = z.iso.datetime();
 const day = z.iso.date();
 const count = z.int().nonnegative();
-
-export const streakSchema = z.object({
-  current: count,
-  best: count,
-  /** A day was missed, and `current` drops at the next action. */
-  lapsed: z.boolean(),
-  youToday: z.boolean(),
-  partnerToday: z.boolean(),
-  dayEndsAt: instant,
-});
 
 export const tapSchema = z.object({
   id: z.string(),
@@ -142,7 +135,6 @@ export const meSchema = z.object({
 export type TapKind = (typeof TAP_KINDS)[number];
 export type EventType = (typeof EVENT_TYPES)[number];
 export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
-export type Streak = z.infer<typeof streakSchema>;
 export type Tap = z.infer<typeof tapSchema>;
 export type Status = z.infer<typeof statusSchema>;
 export type SavedStatus = z.infer<typeof savedStatusSchema>;
