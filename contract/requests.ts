@@ -53,6 +53,7 @@ export const updateMeSchema = profileSchema
   .extend({
     packId: z.enum(PACK_IDS, 'There is no such pack'),
     notificationsOn: z.boolean(),
+    mailAlerts: z.boolean(),
     pushToken: z.string().max(512).nullable(),
   })
   .partial();

@@ -1,10 +1,11 @@
 import { DEFAULT_PACK_ID } from '@couples/contract/packs';
+import type { User } from '@couples/contract/records';
 
 import type { UserModel } from '../../generated/sqlite/models';
 import type { Keyring } from '../crypto/keyring';
 import type { SealingKey } from '../crypto/sealing-key';
 import type { Queries } from '../database/database';
-import { marks } from '../database/sql';
+import { marks, unindexed } from '../database/sql';
 import { signedOut } from '../refusal';
 import { randomId } from '../values';
 import { hashMailbox } from './mailbox';
@@ -16,7 +17,7 @@ export type SealedProfile = {
   timeZone: string;
   pushToken: string | null;
   /** The latest few, newest first. They outlast their sessions, so that signing out again hides none. */
-  signIns?: { id: string; name: string | null; at: string }[];
+  signIns?: User['signIns'];
 };
 
 type SealedUser = Pick<UserModel, 'id' | 'wrappedKey' | 'sealedProfile'>;
@@ -48,6 +49,8 @@ export function newUser(keys: Keyring, email: string): UserModel {
     coupleId: null,
     packId: DEFAULT_PACK_ID,
     notificationsOn: true,
+    mailAlerts: false,
+    deletedAt: null,
     premiumUntil: null,
     createdAt: Date.now(),
   };
@@ -56,7 +59,7 @@ export function newUser(keys: Keyring, email: string): UserModel {
 async function selectAccounts({ sql }: Queries, keys: Keyring, ids: string[], lock: string): Promise<Account[]> {
   const rows = await sql.rows<UserRow>(
     `SELECT id, wrappedKey, sealedProfile, coupleId, premiumUntil FROM User WHERE id IN ${marks(ids)}
-     ORDER BY id ${lock}`,
+     AND ${unindexed('deletedAt')} IS NULL ORDER BY id ${lock}`,
     ids,
   );
   return rows.map((row) => openAccount(keys, row));

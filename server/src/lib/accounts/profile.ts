@@ -11,7 +11,7 @@ export async function updateProfile(
   userId: string,
   update: UpdateMe,
 ): Promise<void> {
-  const { packId, notificationsOn, ...sealed } = update;
+  const { packId, notificationsOn, mailAlerts, ...sealed } = update;
   const partnerSeesIt = ['displayName', 'avatarEmoji', 'timeZone'].some((field) => field in update);
 
   const partnerId = await db.write(async (queries) => {
@@ -19,7 +19,12 @@ export async function updateProfile(
     if (packId && PACKS[packId].premium) requirePremium(account, 'This pack comes with Premium');
     await queries.orm.user.update({
       where: { id: userId },
-      data: { packId, notificationsOn, sealedProfile: sealProfile(account, { ...account.profile, ...sealed }) },
+      data: {
+        packId,
+        notificationsOn,
+        mailAlerts,
+        sealedProfile: sealProfile(account, { ...account.profile, ...sealed }),
+      },
     });
     return partnerSeesIt ? findPartnerId(queries, account) : undefined;
   });

@@ -47,10 +47,7 @@ export async function sendCode(
     triesLeft: long ? UNCOUNTED : TRIES,
     expiresAt: Date.now() + CODE_MINUTES * 60_000,
   };
-  await db.write(async ({ orm }) => {
-    await orm.signInCode.deleteMany({ where: { emailHash } });
-    await orm.signInCode.create({ data: row });
-  });
+  await db.write(({ orm }) => orm.signInCode.create({ data: row }));
   await deliverCode(resources, drawn, !allowed);
 }
 
