@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
+import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
 
 import { addMonths, daySpanAt, daysOfMonth, startOfDay } from './days';
 
-const wallDay = (instant, timeZone) => new Date(instant).toLocaleDateString('sv', { timeZone });
+const wallDay = (instant, timeZone) => moment.tz(instant, timeZone).format('YYYY-MM-DD');
 
 function expectTrueSpan(instant, zone) {
   const { day, start, end } = daySpanAt(instant, zone);
@@ -11,7 +12,7 @@ function expectTrueSpan(instant, zone) {
   expect([start - 1, end].map((time) => wallDay(time, zone))).not.toContain(day);
 }
 
-test('a day span agrees with Intl in every zone', () => {
+test('a day span runs from midnight to midnight in every zone', () => {
   const instants = fc.integer({ min: Date.UTC(2026, 0), max: Date.UTC(2030, 0) });
   fc.assert(fc.property(instants, fc.constantFrom(...Intl.supportedValuesOf('timeZone')), expectTrueSpan), {
     seed: 1,

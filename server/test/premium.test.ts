@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { advancedStatsSchema } from '../../contract/replies';
-import { DAY, bothTap, newCouple, sharedServer } from './fixtures';
+import { DAY, bothTap, eventsOf, newCouple, sharedServer } from './fixtures';
 
 const server = await sharedServer();
 const buy = (person) => person.ok('POST', '/billing/test-purchase', { planId: 'monthly' });
@@ -44,7 +44,7 @@ test("premium is the buyer's alone, and on expiry the pack falls back and saved 
   expect([await tries(a), (await save(a, 'More')).status, (await saved(a)).length]).toEqual([[402, 402], 402, 7]);
 });
 
-test("stats count months and days as the couple's, and hours by the viewer's clock through a clock change", async () => {
+test("stats count months as the couple's, and hours by the viewer's clock through a clock change", async () => {
   await server.setClock('2027-02-27T03:20Z');
   const couple = await newCouple(server, { timeZone: 'Asia/Kolkata' }, { timeZone: 'Europe/Berlin' });
   const { a, b } = couple;
@@ -61,8 +61,8 @@ test("stats count months and days as the couple's, and hours by the viewer's clo
     currentStreak: 1,
     bestStreak: 3,
     totalTaps: 9,
-    daysTogether: 31,
-    nextMilestone: { kind: 'month', value: 2 },
+    daysTogether: 32,
+    nextMilestone: { kind: 'streak', value: 7 },
   });
   const hours = (counts) => Object.assign(Array(24).fill(0), counts);
   const { months, streaks, lookBack } = advancedStatsSchema.parse(await b.ok('GET', '/stats/advanced'));
@@ -84,4 +84,14 @@ test("stats count months and days as the couple's, and hours by the viewer's clo
   });
   expect((await a.ok('GET', '/stats/advanced?month=2027-02')).lookBack.tapsByHour).toEqual(hours({ 9: 4 }));
   expect((await a.ok('GET', '/stats/advanced?month=2020-01')).lookBack).toMatchObject({ you: 0, busiestDay: null });
+});
+
+test("the busiest day is the one on the viewer's timeline", async () => {
+  await server.setClock('2027-01-12T03:00Z');
+  const { a, b } = await newCouple(server, { timeZone: 'Asia/Tokyo' }, { timeZone: 'America/Los_Angeles' });
+  await Promise.all([bothTap({ a, b }), buy(a), buy(b)]);
+  const busiestDay = async (person) => (await person.ok('GET', '/stats/advanced')).lookBack.busiestDay;
+  expect(await busiestDay(a)).toEqual({ day: '2027-01-12', taps: 2 });
+  expect(await busiestDay(b)).toEqual({ day: '2027-01-11', taps: 2 });
+  expect(await eventsOf(b, 'from=2027-01-11&to=2027-01-11')).toHaveLength(2);
 });

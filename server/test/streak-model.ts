@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
+import moment from 'moment-timezone';
 
 const HOUR = 3_600_000;
-const formats = new Map();
 
 export function actionsArbitrary(maxLength) {
   const hours = (most) => fc.integer({ min: 0, max: most * 4 }).map((quarters) => (quarters * HOUR) / 4);
@@ -15,21 +15,21 @@ export function actionsArbitrary(maxLength) {
 
 /** The streak by the rules in words, from the whole history, sharing no code with the product. */
 export function recount(history, viewer, now, timeZone) {
-  if (!formats.has(timeZone)) formats.set(timeZone, new Intl.DateTimeFormat('sv', { timeZone }));
-  const dayNumber = (instant) => Date.parse(formats.get(timeZone).format(instant)) / (24 * HOUR);
+  const dayNumber = (instant) => Date.parse(moment.tz(instant, timeZone).format('YYYY-MM-DD')) / (24 * HOUR);
   const acts = history.map(({ who, at }) => ({ who, day: dayNumber(at) }));
-  const acted = (who, day) => acts.some((act) => act.who === who && act.day === day);
-  const runEndingOn = (day) => (acted('a', day) && acted('b', day) ? 1 + runEndingOn(day - 1) : 0);
-  const runAliveOn = (day) => runEndingOn(day) || runEndingOn(day - 1);
+  const actors = (day) => [...new Set(acts.filter((act) => act.day === day).map(({ who }) => who))];
+  const streakOn = (day) => (actors(day).length === 0 ? 0 : streakOn(day - 1) + actors(day).length - 1);
+  const letter = (day) => ['-', actors(day)[0] === viewer ? 'y' : 'p', 'b'][actors(day).length];
 
   const today = dayNumber(now);
-  // The number is what it was at the latest action; it only looks lapsed once a day has been missed since.
-  const current = runAliveOn(Math.max(-1, ...acts.map(({ day }) => day)));
+  // The number is what it was at the latest action; it only looks lapsed once a day has been silent since.
+  const current = streakOn(Math.max(-1, ...acts.map(({ day }) => day)));
   return {
     current,
-    best: Math.max(0, ...acts.map(({ day }) => runEndingOn(day))),
-    lapsed: current > 0 && runAliveOn(today) === 0,
-    youToday: acted(viewer, today),
-    partnerToday: acted(viewer === 'a' ? 'b' : 'a', today),
+    best: Math.max(0, ...acts.map(({ day }) => streakOn(day))),
+    lapsed: current > 0 && letter(today - 1) + letter(today) === '--',
+    youToday: actors(today).includes(viewer),
+    partnerToday: actors(today).some((who) => who !== viewer),
+    week: [6, 5, 4, 3, 2, 1, 0].map((daysAgo) => letter(today - daysAgo)).join(''),
   };
 }

@@ -29,7 +29,7 @@ export async function countTapsByQuarterHour(
 ): Promise<{ at: number; taps: number }[]> {
   const rows = await sql.rows<{ slot: number; taps: number }>(
     `SELECT ${sql.dialect.floor(`sentAt / ${QUARTER_HOUR_MS}`)} AS slot, COUNT(*) AS taps FROM Tap
-     WHERE coupleId = ? AND senderId IN ${marks(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot`,
+     WHERE coupleId = ? AND senderId IN ${marks(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot ORDER BY slot`,
     [coupleId, ...memberIds, since, until],
   );
   return rows.map(({ slot, taps }) => ({ at: slot * QUARTER_HOUR_MS, taps }));

@@ -1,17 +1,28 @@
-import { addMonths, dayOf, daysBetween, monthOf, startOfDay, type Day, type Month } from '@couples/contract/days';
+import {
+  addMonths,
+  dayNumbered,
+  dayOf,
+  daysBetween,
+  hourOf,
+  monthOf,
+  startOfDay,
+  type Day,
+  type Month,
+} from '@couples/contract/days';
 import type { AdvancedStats, Stats } from '@couples/contract/replies';
-import { tzOffset, tzScan } from '@date-fns/tz';
+import { BOTH_SEATS } from '@couples/contract/streak';
 
 import { requirePremium } from '../accounts/premium';
-import { milestonesAt } from '../streak/milestones';
 import { noAccess, type Space } from '../space/access';
 import { countTapsByMonth, findDayCounts, countTapsByQuarterHour } from '../space/tallies';
-import { countedDays, type DayCounts } from '../space/activity';
+import { readActiveDays, type DayCounts } from '../space/activity';
 import { readLedger, type Ledger } from '../space/ledger';
+import { nextMilestone } from '../streak/milestones';
 import { findRuns } from '../streak/streak';
 import { toIso } from '../values';
 
 type MonthTaps = AdvancedStats['months'][number];
+type LookBack = AdvancedStats['lookBack'];
 
 async function requireLedger({ sql, coupleId }: Space): Promise<Ledger> {
   const ledger = await readLedger(sql, coupleId);
@@ -26,13 +37,13 @@ export async function readStats(space: Space): Promise<Stats> {
 function summarise(space: Space, ledger: Ledger): Stats {
   const { viewer, pairedAt, timeZone } = space;
   const now = Date.now();
-  const { current, best } = ledger.activity.streakFor(viewer.id, now);
-  const { kind, value, reachedAt } = milestonesAt(now, space).next;
+  const streak = ledger.activity.streakFor(viewer.id, now);
+  const { kind, value, reachedAt } = nextMilestone(now, space, streak);
   return {
-    currentStreak: current,
-    bestStreak: best,
+    currentStreak: streak.current,
+    bestStreak: streak.best,
     totalTaps: ledger.tapCount,
-    daysTogether: Math.max(0, daysBetween(dayOf(pairedAt, timeZone), dayOf(now, timeZone))),
+    daysTogether: 1 + Math.max(0, daysBetween(dayOf(pairedAt, timeZone), dayOf(now, timeZone))),
     nextMilestone: { kind, value, dueAt: toIso(reachedAt) },
   };
 }
@@ -51,46 +62,40 @@ async function tapsByMonth(space: Space, uncounted: DayCounts[], thisMonth: Mont
   return [...months.values()];
 }
 
-async function tapsByHour(space: Space, firstDay: Day, nextFirstDay: Day): Promise<number[]> {
-  const start = new Date(startOfDay(firstDay, space.timeZone));
-  const end = new Date(startOfDay(nextFirstDay, space.timeZone));
+/** By the viewer's clock and calendar, as their timeline is. */
+async function tapTimes(
+  space: Space,
+  firstDay: Day,
+  nextFirstDay: Day,
+): Promise<Pick<LookBack, 'busiestDay' | 'tapsByHour'>> {
   const { timeZone } = space.viewer.profile;
-  const firstOffset = tzOffset(timeZone, start);
-  const clockChanges = tzScan(timeZone, { start, end });
-
-  const hours = Array<number>(24).fill(0);
-  for (const { at, taps } of await countTapsByQuarterHour(space, start.getTime(), end.getTime())) {
-    const offset = clockChanges.findLast(({ date }) => date.getTime() <= at)?.offset ?? firstOffset;
-    const hour = new Date(at + offset * 60_000).getUTCHours();
-    hours[hour] = (hours[hour] ?? 0) + taps;
+  const slots = await countTapsByQuarterHour(space, startOfDay(firstDay, timeZone), startOfDay(nextFirstDay, timeZone));
+  const tapsByHour = Array<number>(24).fill(0);
+  const tapsOnDay = new Map<Day, number>();
+  for (const { at, taps } of slots) {
+    const hour = hourOf(at, timeZone);
+    const day = dayOf(at, timeZone);
+    tapsByHour[hour] = (tapsByHour[hour] ?? 0) + taps;
+    tapsOnDay.set(day, (tapsOnDay.get(day) ?? 0) + taps);
   }
-  return hours;
+  const [busiest] = [...tapsOnDay].sort(([, one], [, other]) => other - one);
+  return { busiestDay: busiest ? { day: busiest[0], taps: busiest[1] } : null, tapsByHour };
 }
 
-async function lookBack(
-  space: Space,
-  taps: MonthTaps,
-  counted: Day[],
-  uncounted: DayCounts[],
-): Promise<AdvancedStats['lookBack']> {
+async function lookBack(space: Space, taps: MonthTaps, counted: Day[], uncounted: DayCounts[]): Promise<LookBack> {
   const inMonth = { gte: `${taps.month}-01`, lt: `${addMonths(taps.month, 1)}-01` };
   const stored = await findDayCounts(space, inMonth.gte, inMonth.lt);
   const activity = [...stored, ...uncounted.filter(({ day }) => monthOf(day) === taps.month)];
-  const tapsOnDay = new Map<Day, number>();
-  for (const row of activity) tapsOnDay.set(row.day, (tapsOnDay.get(row.day) ?? 0) + row.taps);
-  const [busiest] = [...tapsOnDay].sort(([, one], [, other]) => other - one);
-
   return {
     ...taps,
     messages: activity.reduce((sum, { messages }) => sum + messages, 0),
     memories: await space.records.memory.count({ where: { date: inMonth } }),
     daysCounted: counted.filter((day) => monthOf(day) === taps.month).length,
-    busiestDay: busiest?.[1] ? { day: busiest[0], taps: busiest[1] } : null,
-    tapsByHour: await tapsByHour(space, inMonth.gte, inMonth.lt),
+    ...(await tapTimes(space, inMonth.gte, inMonth.lt)),
   };
 }
 
-/** Months and days are the couple's, as the streak's are; hours are the viewer's. */
+/** A month's totals go by couple days, as the streak does. */
 export async function readAdvancedStats(space: Space, chosenMonth?: Month): Promise<AdvancedStats> {
   requirePremium(space.viewer, 'Charts come with Premium');
   const thisMonth = monthOf(dayOf(Date.now(), space.timeZone));
@@ -98,12 +103,13 @@ export async function readAdvancedStats(space: Space, chosenMonth?: Month): Prom
   const ledger = await requireLedger(space);
   const uncounted = ledger.partners.flatMap((partner) => ledger.activity.uncounted(partner));
   const months = await tapsByMonth(space, uncounted, thisMonth);
-  const counted = await countedDays(space.sql, space.coupleId);
+  const days = await readActiveDays(space.sql, ledger.activity);
+  const counted = days.filter(({ actors }) => actors === BOTH_SEATS).map(({ day }) => dayNumbered(day));
   const chosen = months.find((counts) => counts.month === month) ?? { month, you: 0, partner: 0 };
   return {
     ...summarise(space, ledger),
     months,
-    streaks: findRuns(counted).reverse(),
+    streaks: findRuns(days).reverse(),
     lookBack: await lookBack(space, chosen, counted, uncounted),
   };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { milestonesAt, streakMilestonesPassed } from './milestones';
+import { milestonesAt, nextMilestone, streakMilestonesPassed } from './milestones';
 
 function reached(pairedAt, now, timeZone = 'UTC') {
   return milestonesAt(Date.parse(now), { pairedAt: Date.parse(pairedAt), timeZone }).reached.map(
@@ -29,6 +29,22 @@ test("months are the couple's, through a clock change", () => {
 });
 
 test('a mended streak passes every milestone on its way, and a repeated one passes none', () => {
-  expect(streakMilestonesPassed(6, 31, 0).map(({ value }) => value)).toEqual([7, 30]);
-  expect(streakMilestonesPassed(7, 7, 0)).toEqual([]);
+  const days = Array.from({ length: 31 }, (_, index) => ({ day: 100 + index, actors: 3, streak: index + 1 }));
+  expect(streakMilestonesPassed(6, days)).toEqual([
+    { value: 7, day: 106 },
+    { value: 30, day: 129 },
+  ]);
+  expect(streakMilestonesPassed(30, days)).toEqual([]);
+});
+
+test.each([
+  ['6 and today counted', { current: 6, best: 6, youToday: true, partnerToday: true }, 'streak 7 2027-01-21'],
+  ['6 and today open', { current: 6, best: 6, youToday: true }, 'streak 7 2027-01-20'],
+  ['6, lapsed', { current: 6, best: 6, lapsed: true }, 'month 1 2027-02-01'],
+  ['6, after an earlier 7', { current: 6, best: 7 }, 'month 1 2027-02-01'],
+  ['0', { current: 0, best: 0 }, 'month 1 2027-02-01'],
+])('the next milestone is the sooner one, with a streak of %s', (_, streak, expected) => {
+  const pairing = { pairedAt: Date.parse('2027-01-01T12:00Z'), timeZone: 'UTC' };
+  const { kind, value, reachedAt } = nextMilestone(Date.parse('2027-01-20T12:00Z'), pairing, streak);
+  expect(`${kind} ${value} ${new Date(reachedAt).toISOString().slice(0, 10)}`).toBe(expected);
 });

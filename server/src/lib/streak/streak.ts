@@ -1,52 +1,79 @@
-import { addDays, daysBetween, type Day, type DaySpan } from '@couples/contract/days';
-import type { Streak } from '@couples/contract/records';
+import { dayNumber, dayNumbered, type Day } from '@couples/contract/days';
+import {
+  BOTH_SEATS,
+  WEEK_LENGTH,
+  followsSilence,
+  nextActiveDay,
+  type ActiveDay,
+  type StreakHistory,
+} from '@couples/contract/streak';
 
-import { toIso } from '../values';
-
-/** Consecutive couple days on which both partners acted. */
+/** One streak, from the first day on which both partners acted to the last. */
 export type Run = { from: Day; to: Day; length: number };
 
-/** All that the streak needs of the past: the latest run, and the longest. */
-export type StreakRecord = { streakLength: number; streakEndDay: Day | null; bestStreak: number };
+/** What a couple's ledger keeps of the streak, so that a tap needn't read their whole history. */
+export type StreakRecord = {
+  streakLength: number;
+  streakEndDay: Day | null;
+  bestStreak: number;
+  /** Null until a streak stored under an earlier rule is recounted. */
+  recentDaysJson: string | null;
+};
 
-export type LastActiveDays = { you: Day | null; partner: Day | null };
+type RecentDays = { days: [day: number, actors: number, streak: number][]; mendedOn?: number };
 
-export const NO_STREAK: StreakRecord = { streakLength: 0, streakEndDay: null, bestStreak: 0 };
+const NO_DAYS = JSON.stringify({ days: [] } satisfies RecentDays);
 
-/** Oldest first, from counted days in any order. */
-export function findRuns(countedDays: readonly Day[]): Run[] {
-  const runs: Run[] = [];
-  for (const day of countedDays.toSorted()) {
-    const run = runs.at(-1);
-    if (run && addDays(run.to, 1) === day) Object.assign(run, { to: day, length: run.length + 1 });
-    else runs.push({ from: day, to: day, length: 1 });
+export const NO_STREAK: StreakRecord = { streakLength: 0, streakEndDay: null, bestStreak: 0, recentDaysJson: NO_DAYS };
+
+/** Applies the rule to a couple's days, oldest first. The streak that is on record is never counted lower. */
+export function countDays(actorsByDay: Omit<ActiveDay, 'streak'>[], record: StreakRecord): ActiveDay[] {
+  const recordedDay = record.streakEndDay && dayNumber(record.streakEndDay);
+  const days: ActiveDay[] = [];
+  for (const { day, actors } of actorsByDay) {
+    const next = nextActiveDay(days.at(-1), day, actors);
+    days.push(day === recordedDay ? { ...next, streak: Math.max(next.streak, record.streakLength) } : next);
   }
-  return runs;
+  return days;
 }
 
-export function recordOf(countedDays: readonly Day[]): StreakRecord {
-  return findRuns(countedDays).reduce<StreakRecord>(
-    (record, { to, length }) => ({
-      streakLength: length,
-      streakEndDay: to,
-      bestStreak: Math.max(record.bestStreak, length),
-    }),
-    NO_STREAK,
+/** The days since the last silent one. */
+export function unbrokenDays(days: readonly ActiveDay[], today: number): ActiveDay[] {
+  const past = days.filter(({ day }) => day <= today);
+  return past.slice(past.findLastIndex((each, index) => followsSilence(each, past[index + 1]?.day ?? today)) + 1);
+}
+
+/** Oldest first. */
+export function findRuns(days: readonly ActiveDay[]): Run[] {
+  const runs: { first: ActiveDay; last: ActiveDay }[] = [];
+  for (const counted of days.filter(({ actors }) => actors === BOTH_SEATS)) {
+    const run = runs.at(-1);
+    if (run && counted.streak > 1) run.last = counted;
+    else runs.push({ first: counted, last: counted });
+  }
+  return runs.map(({ first, last }) => ({
+    from: dayNumbered(first.day),
+    to: dayNumbered(last.day),
+    length: last.streak,
+  }));
+}
+
+export function recordOf({ days, best, mendedOn }: StreakHistory, today: number): StreakRecord {
+  const latest = findRuns(days).at(-1);
+  // Days after today are kept as well, since it may be today's clock that is wrong.
+  const recent = [days.filter(({ day }) => day <= today), days.filter(({ day }) => day > today)].flatMap((some) =>
+    some.slice(-WEEK_LENGTH),
   );
+  const recentDays: RecentDays = { days: recent.map(({ day, actors, streak }) => [day, actors, streak]), mendedOn };
+  return {
+    streakLength: latest?.length ?? 0,
+    streakEndDay: latest?.to ?? null,
+    bestStreak: days.reduce((most, { streak }) => Math.max(most, streak), best),
+    recentDaysJson: JSON.stringify(recentDays),
+  };
 }
 
-/** After a missed day the number stands, lapsed, until either partner acts on a later day. */
-export function streakOn(today: DaySpan, record: StreakRecord, { you, partner }: LastActiveDays): Streak {
-  const { streakEndDay, streakLength, bestStreak } = record;
-  const skipsADay = (day: Day | null): boolean =>
-    day !== null && streakEndDay !== null && day > streakEndDay && daysBetween(streakEndDay, day) > 1;
-  const dropped = skipsADay(you) || skipsADay(partner);
-  return {
-    current: dropped ? 0 : streakLength,
-    best: bestStreak,
-    lapsed: !dropped && skipsADay(today.day),
-    youToday: you === today.day,
-    partnerToday: partner === today.day,
-    dayEndsAt: toIso(today.end),
-  };
+export function historyOf({ recentDaysJson, bestStreak }: StreakRecord): StreakHistory {
+  const { days, mendedOn } = JSON.parse(recentDaysJson ?? NO_DAYS) as RecentDays;
+  return { days: days.map(([day, actors, streak]) => ({ day, actors, streak })), best: bestStreak, mendedOn };
 }
