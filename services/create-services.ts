@@ -1,8 +1,9 @@
 import type { Me } from '@/contract/records';
 
 import { Http, type HttpSession } from './api/http';
+import { photoForm } from './photos/photos-file';
 import { Clock } from './sync/clock';
-import { Link, type LinkEvents } from './sync/sync';
+import { Link, type LinkHost } from './sync/sync';
 import { LocalPushService } from './alerts/push-service';
 import { DeviceStorage } from './storage/device-storage';
 import { openDatabase } from './storage/open-database';
@@ -19,7 +20,7 @@ export type Services = {
 };
 
 /** What the services need from whoever holds the app's state. */
-export type Host = HttpSession & Omit<LinkEvents, 'onStored'> & { me(): Me | null };
+export type Host = HttpSession & Omit<LinkHost, 'onStored'> & { me(): Me | null };
 
 /** Nothing is opened or sent until it is first used. */
 export function createServices(host: Host): Services {
@@ -28,6 +29,14 @@ export function createServices(host: Host): Services {
   const storage = new DeviceStorage(openDatabase());
   const copies = joinCopies();
   const push = new LocalPushService({ http, storage, copies, me: host.me });
-  const events = { ...host, onStored: () => copies.tell({ about: 'outbox' }) };
-  return { clock, http, link: new Link({ storage, clock, audience: push, events }), push, storage, copies };
+  const link = new Link({
+    http,
+    clock,
+    storage,
+    photoForm,
+    access: host.access,
+    audience: push,
+    host: { ...host, onStored: () => copies.tell({ about: 'space' }) },
+  });
+  return { clock, http, link, push, storage, copies };
 }

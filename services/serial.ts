@@ -9,3 +9,14 @@ export function createSerial(): Serial {
     return result;
   };
 }
+
+/** Calls made while the work runs share one more run after it, so each is answered by a run that began after it. */
+export function coalesce(work: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  let next: Promise<void> | undefined;
+  const start = (): Promise<void> => {
+    next = undefined;
+    return (running = work().finally(() => (running = undefined)));
+  };
+  return () => next ?? (running ? (next = running.then(start, start)) : start());
+}

@@ -4,8 +4,9 @@ import type { Services } from '@/services/create-services';
 import type { Http } from '@/services/api/http';
 import { type Problem, toProblem } from '@/services/api/problem';
 
-export const TAGS = ['Timeline', 'Stats', 'SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
-export type Tag = (typeof TAGS)[number];
+/** Fetched again whenever the server describes the account. */
+export const ACCOUNT_TAGS = ['SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
+const TAGS = [...ACCOUNT_TAGS, 'Timeline', 'Stats'] as const;
 
 export function servicesOf(queryApi: Pick<BaseQueryApi, 'extra'>): Services {
   return queryApi.extra as Services;

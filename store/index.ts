@@ -6,20 +6,18 @@ import {
   configureStore,
 } from '@reduxjs/toolkit';
 
-import { reportError } from '@/services/crash-reports';
 import { type Services, createServices } from '@/services/create-services';
 
-import { expireSession } from './account/account';
 import { api } from './api';
 import { arrivalsSlice } from './alerts/arrivals';
-import { connectionSlice, offlineChanged, socketChanged } from './space/connection';
-import { applyFrame } from './space/frames';
+import { connectionSlice } from './space/connection';
+import { createHost } from './host';
+import { spaceSlice } from './space/space';
 import { notificationsSlice } from './alerts/notifications';
 import { lockSlice } from './privacy/lock';
 import { notesSlice } from './privacy/notes';
-import { refetchMiddleware } from './refetch';
-import { selectMe, selectOwner, sessionSlice } from './account/session';
-import { queueChanged, tapsSlice } from './space/taps';
+import { sessionSlice } from './account/session';
+import { tapsSlice } from './space/taps';
 
 const reducer = combineSlices(
   api,
@@ -29,6 +27,7 @@ const reducer = combineSlices(
   notesSlice,
   notificationsSlice,
   sessionSlice,
+  spaceSlice,
   tapsSlice,
 );
 
@@ -38,20 +37,8 @@ export type AppStore = Omit<EnhancedStore<RootState>, 'dispatch'> & { dispatch: 
 
 /** A store with services of its own. It does nothing until `startApp`. */
 export function createStore(): AppStore {
-  const services = createServices({
-    access() {
-      const { serverUrl, account, token } = store.getState().session;
-      return serverUrl && (token || !account) ? { serverUrl, token: token ?? undefined } : null;
-    },
-    owner: () => selectOwner(store.getState()),
-    me: () => selectMe(store.getState()),
-    onTokenRefused: (token) => void store.dispatch(expireSession(token)),
-    onFrame: (frame) => store.dispatch(applyFrame(frame)),
-    onState: (state) => store.dispatch(socketChanged(state)),
-    onOffline: (offline) => store.dispatch(offlineChanged(offline)),
-    onQueue: (queue) => store.dispatch(queueChanged(queue)),
-    onError: reportError,
-  });
+  const dispatch = ((action: UnknownAction) => store.dispatch(action)) as AppDispatch;
+  const services = createServices(createHost(dispatch, () => store.getState()));
   const store: AppStore = configureStore({
     reducer,
     // The state holds the token and what the couple wrote.
@@ -59,7 +46,6 @@ export function createStore(): AppStore {
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,
-        refetchMiddleware,
       ),
   });
   return store;

@@ -2,7 +2,7 @@ import type { PartnerArrival } from '../alerts/arrival';
 import type { Serial } from '../serial';
 
 export type CopyNote =
-  { about: 'account' | 'outbox' } | { about: 'arrival'; owner: string | null; arrival: PartnerArrival };
+  { about: 'account' | 'space' } | { about: 'arrival'; owner: string | null; arrival: PartnerArrival };
 
 /** The running copies of the app that share one storage. */
 export type AppCopies = {

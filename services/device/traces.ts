@@ -3,11 +3,12 @@ import { Image } from 'expo-image';
 
 import { clearNotifications } from '../alerts/notifier';
 
-/** Picked and resized photos, and the last invitation shared. */
-async function removeLeftFiles(): Promise<void> {
+/** Picked and resized photos, and whatever was last handed to the share sheet. */
+export async function removeLeftFiles(): Promise<void> {
   const left = [
     new Directory(Paths.cache, 'ImagePicker'),
     new Directory(Paths.cache, 'ImageManipulator'),
+    new Directory(Paths.cache, 'outgoing'),
     new File(Paths.cache, 'invitation.png'),
   ];
   for (const entry of left) if (entry.exists) entry.delete();

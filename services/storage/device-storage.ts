@@ -1,90 +1,72 @@
-import type { Me } from '@/contract/records';
+import { type Me, meSchema } from '@/contract/records';
 
-import type { Database, Table } from './database';
-import type { Kept } from './kept';
+import type { Database, Tables } from './database';
+import { type Kept, deviceSetting, eraseOwnerValues, ownerValue, readValue, writeValue } from './kept';
+import { eraseThumbnails } from './photos';
 
-/** Shelves that a dead token leaves alone, so that the same user's next sign-in carries on where it stopped. */
-const LASTING_SHELVES = ['outbox', 'marks', 'heard-taps', 'heard-messages'] as const;
-const READABLE_SHELVES = ['account', 'cache'] as const;
+export type SavedAccount = { me: Me; clockOffset: number };
 
-export type Shelf = (typeof LASTING_SHELVES | typeof READABLE_SHELVES)[number];
-export type SavedAccount = { me: Me; clockOffset: number; signedInAt: string };
-
-type Settings = { owner: string; serverUrl: string; askedForNotifications: boolean };
+export const SERVER_URL = deviceSetting<string>('serverUrl');
+/** Whose the outbox and the drafts are. It outlasts a dead token. */
+const OWNER = deviceSetting<string | null>('owner');
+const ACCOUNT = ownerValue<SavedAccount>('account');
 
 /** Whose the stored data is: one user in one couple. */
 export function ownerOf({ user, couple }: Me): string {
   return `${user.id}/${couple?.id ?? ''}`;
 }
 
-async function read<Value>(table: Table, shelf: Shelf | 'device', key: string): Promise<Value | undefined> {
-  const text = await table.get(shelf, key);
-  return text === undefined ? undefined : JSON.parse(text);
+async function isSignedIn(tables: Tables, owner: string): Promise<boolean> {
+  const account = await readValue(tables, ACCOUNT);
+  return account !== undefined && ownerOf(account.me) === owner;
 }
 
-async function empty(table: Table, shelves: readonly Shelf[]): Promise<void> {
-  for (const shelf of shelves) await table.trim(shelf, 0);
+/** All that came from the server. */
+async function eraseReceived(tables: Tables): Promise<void> {
+  await Promise.all([tables.entries.clear(), eraseThumbnails(tables), eraseOwnerValues(tables)]);
 }
 
-async function changeOwner(table: Table, owner: string | null): Promise<void> {
-  if ((await read(table, 'device', 'owner')) === owner) return;
-  await empty(table, [...LASTING_SHELVES, ...READABLE_SHELVES]);
-  await table.put('device', 'owner', JSON.stringify(owner));
+async function changeOwner(tables: Tables, owner: string | null): Promise<void> {
+  if ((await readValue(tables, OWNER)) === owner) return;
+  await Promise.all([eraseReceived(tables), tables.outbox.clear(), tables.drafts.clear(), tables.photos.clear()]);
+  await writeValue(tables, OWNER, owner);
 }
 
-/** One owner's shelves. Once the device has passed to another, reads find nothing and writes do nothing. */
-export class Shelves {
+/** One owner's tables. Unless that owner is signed in here, reads find nothing and writes do nothing. */
+export class OwnerStorage {
   constructor(
     private readonly database: Database,
     private readonly owner: string,
   ) {}
 
-  get<Value>(shelf: Shelf, key: string): Promise<Value | undefined> {
-    return this.whileOwned((table) => read<Value>(table, shelf, key));
+  transaction<Result>(work: (tables: Tables) => Promise<Result>): Promise<Result | undefined> {
+    return this.database.transaction(async (tables) =>
+      (await isSignedIn(tables, this.owner)) ? work(tables) : undefined,
+    );
   }
 
-  async list<Value>(shelf: Shelf): Promise<Value[]> {
-    const texts = await this.whileOwned((table) => table.list(shelf));
-    return texts?.map((text) => JSON.parse(text)) ?? [];
+  read<Value>(kept: Kept<Value, 'owner'>): Promise<Value | undefined> {
+    return this.transaction((tables) => readValue(tables, kept));
   }
 
-  put(shelf: Shelf, key: string, value: unknown): Promise<void> {
-    return this.whileOwned(async (table) => {
-      const signedOut = READABLE_SHELVES.some((name) => name === shelf) && !(await table.get('account', 'saved'));
-      if (!signedOut) await table.put(shelf, key, JSON.stringify(value));
-    });
-  }
-
-  remove(shelf: Shelf, key: string): Promise<void> {
-    return this.whileOwned((table) => table.remove(shelf, key));
-  }
-
-  trim(shelf: Shelf, keep: number): Promise<void> {
-    return this.whileOwned((table) => table.trim(shelf, keep));
+  write<Value>(kept: Kept<Value, 'owner'>, value: NoInfer<Value> | undefined): Promise<void> {
+    return this.transaction((tables) => writeValue(tables, kept, value));
   }
 
   saveAccount(account: SavedAccount): Promise<void> {
-    return this.put('account', 'saved', account);
+    return this.write(ACCOUNT, account);
   }
 
-  /** Raises each key's number to `level` and gives what it was, 0 at first. Of two tabs that race, one gets the 0. */
-  async raise(shelf: Shelf, keys: string[], level: number): Promise<number[]> {
-    const before = await this.whileOwned(async (table) => {
-      const levels: number[] = [];
-      for (const key of keys) {
-        const stored = (await read<number>(table, shelf, key)) ?? 0;
-        if (stored < level) await table.put(shelf, key, JSON.stringify(level));
-        levels.push(stored);
-      }
-      return levels;
+  readDraft(key: string): Promise<unknown> {
+    return this.transaction(async ({ drafts }) => (await drafts.get([key]))[0]?.draft);
+  }
+
+  /** `undefined` removes it. The last keys typed as the token died are still taken. */
+  writeDraft(key: string, draft: unknown): Promise<void> {
+    return this.database.transaction(async (tables) => {
+      if ((await readValue(tables, OWNER)) !== this.owner) return;
+      await (draft === undefined ? tables.drafts.remove([key]) : tables.drafts.put([{ key, draft }]));
     });
-    return before ?? keys.map(() => level);
-  }
-
-  private whileOwned<Result>(work: (table: Table) => Promise<Result>): Promise<Result | undefined> {
-    return this.database.transaction(async (table) =>
-      (await read(table, 'device', 'owner')) === this.owner ? work(table) : undefined,
-    );
   }
 }
 
@@ -92,30 +74,30 @@ export class Shelves {
 export class DeviceStorage {
   constructor(private readonly database: Database) {}
 
-  read<Value>({ name }: Kept<Value, 'device'>): Promise<Value | undefined> {
-    return this.database.transaction((table) => read(table, 'device', name));
+  read<Value>(setting: Kept<Value, 'device'>): Promise<Value | undefined> {
+    return this.database.transaction((tables) => readValue(tables, setting));
   }
 
-  write<Value>({ name }: Kept<Value, 'device'>, value: NoInfer<Value> | undefined): Promise<void> {
-    return this.database.transaction((table) =>
-      value === undefined ? table.remove('device', name) : table.put('device', name, JSON.stringify(value)),
-    );
+  write<Value>(setting: Kept<Value, 'device'>, value: NoInfer<Value> | undefined): Promise<void> {
+    return this.database.transaction((tables) => writeValue(tables, setting, value));
   }
 
-  readSetting<Name extends keyof Settings>(name: Name): Promise<Settings[Name] | undefined> {
-    return this.database.transaction((table) => read(table, 'device', name));
+  readSetting(name: 'askedForNotifications'): Promise<boolean | undefined> {
+    return this.read(deviceSetting(name));
   }
 
-  writeSetting<Name extends Exclude<keyof Settings, 'owner'>>(name: Name, value: Settings[Name]): Promise<void> {
-    return this.database.transaction((table) => table.put('device', name, JSON.stringify(value)));
+  writeSetting(name: 'askedForNotifications' | 'serverUrl', value: unknown): Promise<void> {
+    return this.write(deviceSetting(name), value);
   }
 
-  readAccount(): Promise<SavedAccount | undefined> {
-    return this.database.transaction((table) => read(table, 'account', 'saved'));
+  /** The schema fills in the fields that an earlier release did not save. */
+  async readAccount(): Promise<SavedAccount | undefined> {
+    const account = await this.database.transaction((tables) => readValue(tables, ACCOUNT));
+    return account && { ...account, me: meSchema.parse(account.me) };
   }
 
-  shelvesOf(owner: string): Shelves {
-    return new Shelves(this.database, owner);
+  of(owner: string): OwnerStorage {
+    return new OwnerStorage(this.database, owner);
   }
 
   /**
@@ -123,19 +105,19 @@ export class DeviceStorage {
    * a tab that lags behind must not take the device back.
    */
   handTo(account: SavedAccount, from?: string): Promise<void> {
-    return this.database.transaction(async (table) => {
-      const saved = await read<SavedAccount>(table, 'account', 'saved');
-      if (from && (!saved || ownerOf(saved.me) !== from)) return;
-      await changeOwner(table, ownerOf(account.me));
-      await table.put('account', 'saved', JSON.stringify(account));
+    return this.database.transaction(async (tables) => {
+      if (from && !(await isSignedIn(tables, from))) return;
+      await changeOwner(tables, ownerOf(account.me));
+      await writeValue(tables, ACCOUNT, account);
     });
   }
 
-  eraseReadable(): Promise<void> {
-    return this.database.transaction((table) => empty(table, READABLE_SHELVES));
+  /** For a dead token. What the user wrote and has not sent waits for their next sign-in. */
+  eraseReceived(): Promise<void> {
+    return this.database.transaction(eraseReceived);
   }
 
   eraseAll(): Promise<void> {
-    return this.database.transaction((table) => changeOwner(table, null));
+    return this.database.transaction((tables) => changeOwner(tables, null));
   }
 }

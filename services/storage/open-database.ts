@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { type SQLiteDatabase, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from './database';
@@ -13,7 +13,7 @@ async function connect(): Promise<SQLiteDatabase> {
     // A file without its key, as after a move to another phone, can never be read again.
     await (await openDatabaseAsync(FILE)).closeAsync();
     await deleteDatabaseAsync(FILE);
-    key = Array.from(getRandomBytes(32), (byte) => byte.toString(16).padStart(2, '0')).join('');
+    key = Array.from(getRandomValues(new Uint8Array(32)), (byte) => byte.toString(16).padStart(2, '0')).join('');
     await writeSecret('storage-key', key);
   }
   const connection = await openDatabaseAsync(FILE);

@@ -1,11 +1,16 @@
-import type { AppFrameOf } from '@/contract/frames';
+import type { AppFrame } from '@/contract/frames';
 import { MAX_RECEIPT_IDS } from '@/contract/limits';
-import type { Message, Tap, TapKind } from '@/contract/records';
+import type { Message, Milestone, Tap, TapKind } from '@/contract/records';
 
-import { createSerial } from '../serial';
-import type { Shelves } from '../storage/device-storage';
+import { type MarkExchange, raiseMarks, readMarks } from './marks';
+import { type OwnMarks, PROGRESS } from './progress';
+import { coalesce } from '../serial';
+import type { Tables } from '../storage/database';
+import type { OwnerStorage } from '../storage/device-storage';
+import { readValue } from '../storage/kept';
+import { NOTHING_UNREAD, type Unread, readUnread } from '../storage/unread';
 
-/** What the partner sent, oldest first. */
+/** `count` things that the partner sent. `items` are the newest few, oldest first. */
 export type News =
   | { type: 'tap'; items: Tap[]; count: number; kinds: Record<TapKind, number> }
   | { type: 'message'; items: Message[]; count: number };
@@ -14,127 +19,131 @@ export type News =
 export type Audience = {
   isWatching(): boolean;
   canNotify(): Promise<boolean>;
-  /** `audible` is false when a notification has already made the sound. */
+  /** Only the first of a burst is `audible`. */
   show(news: News, audible: boolean): void;
   notify(news: News): Promise<void>;
 };
 
 export type InboxPorts = {
-  shelves: Shelves;
+  storage: OwnerStorage;
   audience: Audience;
-  send(frame: AppFrameOf<'tap.received'>): void;
+  marks: MarkExchange;
+  isLocked(): boolean;
+  send(frame: AppFrame): void;
+  onMilestone(milestone: Milestone): void;
   onError(error: unknown): void;
 };
 
-/** How far this device has gone with an item. Each step is taken once, across restarts and tabs. */
-const HEARD = { not: 0, notified: 1, shown: 2 } as const;
-const SHELF = { tap: 'heard-taps', message: 'heard-messages' } as const;
-/** The server repeats only what it has no receipt for, which is always the newest. */
-const REMEMBERED = 10_000;
+type Claim = { fresh: Unread; before: OwnMarks; after: OwnMarks };
 
-function only(news: News, keep: (index: number) => boolean): News {
-  const items = news.items.filter((_, index) => keep(index));
-  const kinds = { thinking: 0, hug: 0, miss: 0, goodnight: 0 };
-  for (const item of items) if ('kind' in item) kinds[item.kind] += 1;
-  return { ...news, items, count: items.length, kinds } as News;
+/** About as long as a pack plays. */
+const BURST_MS = 1000;
+
+function newsOf({ newestTaps, tapCount, taps, messages, messageCount }: Unread): News[] {
+  const news: News[] = [
+    { type: 'tap', items: newestTaps, count: tapCount, kinds: taps },
+    { type: 'message', items: messages, count: messageCount },
+  ];
+  return news.filter(({ count }) => count > 0);
 }
 
-/** Plays what arrives once, a backlog as one, and tells the server only afterwards. */
+/** What no device has announced. With `take`, it counts as announced from here on: of two tabs that race, one gets it. */
+async function claim(tables: Tables, take: boolean): Promise<Claim | undefined> {
+  const [before, progress] = await Promise.all([readMarks(tables), readValue(tables, PROGRESS)]);
+  const upTo = progress?.cursor ?? 0;
+  const fresh = await readUnread(tables, { tapsAfter: before.tapsAnnounced, after: before.announced, upTo });
+  if (fresh.count === 0 && before.tapsAnnounced <= before.announced) return undefined;
+  const taken = take && { announced: upTo, tapsAnnounced: Math.max(upTo, fresh.lastTapSeq) };
+  return { fresh, before, after: await raiseMarks(tables, { received: upTo, ...taken }) };
+}
+
+/** Announces what is on the device once across a person's devices, and only afterwards acknowledges it. */
 export class Inbox {
-  private readonly serial = createSerial();
-  private backlog: Tap[] = [];
-  private readonly unseen = { tap: new Map<string, Tap>(), message: new Map<string, Message>() };
-  /** Stands in for the storage when that fails. */
-  private readonly heardUnsaved = new Map<string, number>();
+  /** The stored taps that the server has not been told were seen, and whether it knows them to be delivered. */
+  private readonly unseen = new Map<string, { delivered: boolean }>();
+  /** The marks before the first notification since the user last looked. */
+  private awaySince: OwnMarks | undefined;
+  private soundedAt = 0;
+  private lastUnstoredSeq = 0;
   private closed = false;
+
+  readonly announce = coalesce(() => this.announceFresh().catch(this.ports.onError));
 
   constructor(private readonly ports: InboxPorts) {}
 
-  forgetOldest(): void {
-    for (const shelf of Object.values(SHELF)) this.ports.shelves.trim(shelf, REMEMBERED).catch(this.ports.onError);
+  isWatched(): boolean {
+    return this.ports.audience.isWatching() && !this.ports.isLocked();
   }
 
-  receiveTap(tap: Tap, more: boolean): void {
-    this.backlog.push(tap);
-    if (more) return;
-    const taps = this.backlog.splice(0);
-    this.run(async () => {
-      for (const each of taps) this.unseen.tap.set(each.id, each);
-      if (!(await this.announce('tap'))) this.acknowledge(taps, false);
-    });
+  /** Its receipt follows the next announcement. */
+  tapStored(id: string): void {
+    this.unseen.set(id, { delivered: false });
   }
 
-  receiveMessages(messages: Message[]): void {
-    this.run(async () => {
-      for (const message of messages) this.unseen.message.set(message.id, message);
-      await this.announce('message');
-    });
-  }
-
-  /** The next connection brings the whole backlog again. */
-  dropPartialBacklog(): void {
-    this.backlog = [];
-  }
-
-  hasUnseenTaps(): boolean {
-    return this.unseen.tap.size > 0;
-  }
-
-  /** For a new connection, which brings again those that no other device has shown meanwhile. */
-  forgetUnseenTaps(): void {
-    this.run(async () => this.unseen.tap.clear());
-  }
-
-  /** Shows what came while the user was away. */
-  catchUp(): void {
-    for (const type of ['tap', 'message'] as const) this.run(() => this.announce(type));
+  /** A phone with no room still feels a tap. It gets no receipt, so the server keeps it. */
+  tapNotStored(tap: Tap, seq: number): void {
+    if (this.closed || seq <= this.lastUnstoredSeq || !this.isWatched()) return;
+    this.lastUnstoredSeq = seq;
+    this.show([{ type: 'tap', items: [tap], count: 1, kinds: { ...NOTHING_UNREAD.taps, [tap.kind]: 1 } }], false);
   }
 
   close(): void {
     this.closed = true;
   }
 
-  private run(work: () => Promise<unknown>): void {
-    this.serial(work).catch(this.ports.onError);
-  }
-
-  /** Tells whether the user has now seen them. */
-  private async announce(type: News['type']): Promise<boolean> {
-    const { audience, onError } = this.ports;
-    const news = { type, items: [...this.unseen[type].values()] } as News;
-    if (news.items.length === 0) return true;
-    const watching = audience.isWatching();
-    if (!watching && !(await audience.canNotify())) return false;
-
-    const before = await this.markHeard(news, watching ? HEARD.shown : HEARD.notified);
-    if (this.closed) return false;
-    const unshown = only(news, (index) => before[index] !== HEARD.shown);
-    const anyNew = before.includes(HEARD.not);
-    if (!watching) {
-      if (anyNew) await audience.notify(unshown).catch(onError);
-      return false;
-    }
-    if (unshown.items.length > 0) audience.show(unshown, anyNew);
-    this.unseen[type].clear();
-    if (news.type === 'tap') this.acknowledge(news.items, true);
-    return true;
-  }
-
-  private async markHeard({ type, items }: News, level: number): Promise<number[]> {
-    const ids = items.map(({ id }) => id);
-    const stored = await this.ports.shelves.raise(SHELF[type], ids, level).catch(this.ports.onError);
-    return ids.map((id, index) => {
-      const before = Math.max(stored?.[index] ?? HEARD.not, this.heardUnsaved.get(id) ?? HEARD.not);
-      if (!stored) this.heardUnsaved.set(id, Math.max(before, level));
-      return before;
-    });
-  }
-
-  private acknowledge(taps: Tap[], seen: boolean): void {
+  private async announceFresh(): Promise<void> {
+    const { storage, audience, marks, onMilestone } = this.ports;
+    const stored = [...this.unseen];
+    const watched = this.isWatched();
+    const reachable = watched || (await audience.canNotify());
     if (this.closed) return;
-    for (let start = 0; start < taps.length; start += MAX_RECEIPT_IDS) {
-      const ids = taps.slice(start, start + MAX_RECEIPT_IDS).map(({ id }) => id);
-      this.ports.send({ type: 'tap.received', ids, seen });
+    const claimed = await storage.transaction((tables) => claim(tables, reachable));
+    if (this.closed) return;
+    if (claimed && watched) {
+      const { fresh, before } = claimed;
+      // After an absence the taps come by socket and the rest by a call, but it is all one arrival.
+      this.show(newsOf(fresh), fresh.tapCount === 0 && before.tapsAnnounced > before.announced);
+      fresh.milestones.forEach(onMilestone);
+    } else if (claimed && reachable) await this.notify(claimed);
+    if (watched) this.awaySince = undefined;
+
+    const due = stored.filter(([, { delivered }]) => watched || !delivered);
+    for (const [id, receipt] of due) {
+      receipt.delivered = true;
+      if (watched && this.unseen.get(id) === receipt) this.unseen.delete(id);
+    }
+    this.acknowledge(
+      due.map(([id]) => id),
+      watched,
+    );
+    if (claimed) marks.tell(claimed.after);
+  }
+
+  private show(news: News[], silent: boolean): void {
+    for (const each of news) {
+      const audible = !silent && Math.abs(Date.now() - this.soundedAt) > BURST_MS;
+      if (audible) this.soundedAt = Date.now();
+      this.ports.audience.show(each, audible);
+    }
+  }
+
+  /** A notification replaces the last of its type, so it counts all that has come since the user left. */
+  private async notify({ fresh, before, after }: Claim): Promise<void> {
+    const { storage, audience, onError } = this.ports;
+    const since = (this.awaySince ??= before);
+    const span = {
+      tapsAfter: Math.max(since.tapsAnnounced, after.read),
+      after: Math.max(since.announced, after.read),
+      upTo: after.announced,
+    };
+    const all = (await storage.transaction((tables) => readUnread(tables, span))) ?? NOTHING_UNREAD;
+    const types = newsOf(fresh).map(({ type }) => type);
+    for (const news of newsOf(all)) if (types.includes(news.type)) await audience.notify(news).catch(onError);
+  }
+
+  private acknowledge(ids: string[], seen: boolean): void {
+    for (let start = 0; start < ids.length; start += MAX_RECEIPT_IDS) {
+      this.ports.send({ type: 'tap.received', ids: ids.slice(start, start + MAX_RECEIPT_IDS), seen });
     }
   }
 }

@@ -1,126 +1,115 @@
-import type { AppFrameOf, ServerFrameOf } from '@/contract/frames';
-import type { Tap, TapKind } from '@/contract/records';
-
-import type { Clock, Stamp } from './clock';
-import type { Shelves } from '../storage/device-storage';
-
-export type QueuedTap = { clientId: string; coupleId: string; kind: TapKind; madeAt: Stamp };
+import type { Clock } from './clock';
+import { type Content, type Write, subjectOf, withWrite, withoutRefused } from './write';
+import type { Row } from '../storage/database';
+import type { OwnerStorage } from '../storage/device-storage';
+import { type OutboxChange, changeOutbox } from '../storage/outbox-table';
 
 export type OutboxPorts = {
-  shelves: Shelves;
+  storage: OwnerStorage;
   clock: Clock;
-  send(frame: AppFrameOf<'tap'>): void;
-  onQueue(queue: readonly QueuedTap[]): void;
-  /** The stored queue has changed, which other tabs should know. */
+  coupleId: string;
+  onWrites(writes: readonly Write[]): void;
+  /** The storage has changed, which other tabs should know. */
   onStored(): void;
   onError(error: unknown): void;
 };
 
-const RETRY_MS = 2000;
-
-/** Save, send, and only then remove. One tap is under way at a time, the oldest, so that order survives a refusal. */
+/** Everything that the user has written and the server may not have. Save, send, and only then remove. */
 export class Outbox {
-  private queue: readonly QueuedTap[] = [];
-  private readonly saving = new Set<string>();
-  /** Taps that the storage would not take. They still go out as long as the app lives. */
-  private readonly unsaved = new Set<string>();
-  private changes = 0;
-  private loaded = false;
-  private closed = false;
-  private online = false;
-  private underWay: string | null = null;
-  private pause: ReturnType<typeof setTimeout> | undefined;
-  private lastSentAt = -Infinity;
+  private stored: Write[] = [];
+  /** Taps show at once. One that the storage won't take still goes out, as long as the app lives. */
+  private readonly unstored = new Map<string, { tap: Write; saving: boolean }>();
+  /** Done with, though still stored. */
+  private readonly finished = new Set<string>();
+  private readonly lastOnSubject = new Map<string, string>();
 
   constructor(private readonly ports: OutboxPorts) {}
 
-  /** Reads the stored queue, at the start and whenever another tab has changed it. */
-  async load(): Promise<void> {
-    const { shelves, onError } = this.ports;
-    const changes = this.changes;
-    try {
-      const [stored, lastSentAt] = await Promise.all([
-        shelves.list<QueuedTap>('outbox'),
-        shelves.get<number>('marks', 'lastSentAt'),
-      ]);
-      if (this.changes !== changes) return await this.load();
-      this.lastSentAt = lastSentAt ?? this.lastSentAt;
-      this.setQueue([...stored, ...this.queue.filter(({ clientId }) => this.unsaved.has(clientId))]);
-    } catch (error) {
-      onError(error);
+  /** Those that may be sent, oldest first. */
+  get ready(): Write[] {
+    return this.writes().filter(({ clientId }) => !this.unstored.get(clientId)?.saving);
+  }
+
+  /** At the start, and whenever another tab has changed it. */
+  load(): Promise<void> {
+    return this.apply((writes) => writes).catch(this.ports.onError);
+  }
+
+  /** Resolves once the write would survive the app being killed. */
+  async add(clientId: string, content: Content, photo?: Row<'photos'>): Promise<void> {
+    const { coupleId, clock } = this.ports;
+    const write: Write = { ...content, clientId, coupleId, madeAt: clock.stamp() };
+    if (write.type === 'tap') return this.addTap(write);
+    const subject = subjectOf(write);
+    await this.change((writes) => {
+      const follows =
+        writes.findLast((each) => subjectOf(each) === subject)?.clientId ?? this.lastOnSubject.get(subject);
+      return withWrite(writes, { ...write, follows });
+    }, photo);
+    this.lastOnSubject.set(subject, clientId);
+  }
+
+  /** The server has these. */
+  async finish(clientIds: string[]): Promise<void> {
+    const done = this.writes().flatMap(({ clientId }) => (clientIds.includes(clientId) ? clientId : []));
+    if (done.length === 0) return;
+    for (const clientId of done) {
+      this.finished.add(clientId);
+      this.unstored.delete(clientId);
     }
-    this.loaded = true;
-    this.sendNext();
+    this.ports.onWrites(this.writes());
+    await this.change((writes) => writes.filter(({ clientId }) => !done.includes(clientId))).then(
+      () => done.forEach((clientId) => this.finished.delete(clientId)),
+      this.ports.onError,
+    );
   }
 
-  async add(tap: Omit<QueuedTap, 'madeAt'>): Promise<void> {
-    const { shelves, clock, onStored, onError } = this.ports;
-    const queued = { ...tap, madeAt: clock.stamp() };
-    this.saving.add(tap.clientId);
-    this.setQueue([...this.queue, queued]);
-    await shelves.put('outbox', tap.clientId, queued).then(onStored, (error: unknown) => {
-      this.unsaved.add(tap.clientId);
-      onError(error);
+  /** Tells whether the write still stands as given. If so it can no longer be amended, in this tab or another. */
+  async markTried(write: Write): Promise<boolean> {
+    const textOf = (each: Write): string => JSON.stringify({ ...each, tried: undefined });
+    const isIt = (each: Write): boolean => each.clientId === write.clientId && textOf(each) === textOf(write);
+    await this.apply((writes) => writes.map((each) => (isIt(each) && !each.tried ? { ...each, tried: true } : each)));
+    return this.stored.some(isIt);
+  }
+
+  /** Without a refusal, the write is queued again. */
+  setRefusal(clientId: string, refusal: string | undefined): Promise<void> {
+    this.unstored.delete(clientId);
+    return this.change((writes) => writes.map((each) => (each.clientId === clientId ? { ...each, refusal } : each)));
+  }
+
+  discardRefused(clientId: string): Promise<void> {
+    return this.change((writes) => withoutRefused(writes, clientId));
+  }
+
+  private async addTap(tap: Write): Promise<void> {
+    const held = { tap, saving: true };
+    this.unstored.set(tap.clientId, held);
+    this.ports.onWrites(this.writes());
+    await this.change((writes) => [...writes, tap]).catch((error: unknown) => {
+      held.saving = false;
+      this.ports.onWrites(this.writes());
+      this.ports.onError(error);
     });
-    this.saving.delete(tap.clientId);
-    this.sendNext();
   }
 
-  setOnline(online: boolean): void {
-    this.online = online;
-    this.underWay = null;
-    this.resume();
+  private writes(): Write[] {
+    const unstored = [...this.unstored.values()].map(({ tap }) => tap);
+    return [...this.stored, ...unstored].filter(({ clientId }) => !this.finished.has(clientId));
   }
 
-  accepted(tap: Tap): void {
-    if (tap.clientId !== this.underWay) return;
-    this.lastSentAt = Date.parse(tap.sentAt);
-    this.ports.shelves.put('marks', 'lastSentAt', this.lastSentAt).catch(this.ports.onError);
-    this.finish(tap.clientId);
+  private async change(change: OutboxChange, photo?: Row<'photos'>): Promise<void> {
+    await this.apply(change, photo);
+    this.ports.onStored();
   }
 
-  refused({ clientId, code, retryAfterMs }: ServerFrameOf<'tap.refused'>): void {
-    if (clientId !== this.underWay) return;
-    if (code === 'forbidden' || code === 'invalid') return this.finish(clientId);
-    this.underWay = null;
-    this.pause = setTimeout(() => this.resume(), retryAfterMs ?? RETRY_MS);
-  }
-
-  close(): void {
-    this.closed = true;
-    this.setOnline(false);
-  }
-
-  private resume(): void {
-    clearTimeout(this.pause);
-    this.pause = undefined;
-    this.sendNext();
-  }
-
-  private finish(clientId: string): void {
-    const { shelves, onStored, onError } = this.ports;
-    this.underWay = null;
-    this.unsaved.delete(clientId);
-    shelves.remove('outbox', clientId).then(onStored, onError);
-    this.setQueue(this.queue.filter((tap) => tap.clientId !== clientId));
-    this.sendNext();
-  }
-
-  private sendNext(): void {
-    const [next] = this.queue;
-    if (!next || !this.loaded || !this.online || this.underWay || this.pause || this.saving.has(next.clientId)) return;
-    const { clientId, coupleId, kind, madeAt } = next;
-    const { clock, send } = this.ports;
-    // A tap that travelled slowly is dated late by as much, and the next must not be dated before it.
-    const sincePrevious = clock.serverNow() - this.lastSentAt - 2;
-    const ageMs = Math.max(0, Math.floor(Math.min(clock.ageOf(madeAt), sincePrevious)));
-    this.underWay = clientId;
-    send({ type: 'tap', clientId, coupleId, kind, ageMs });
-  }
-
-  private setQueue(queue: readonly QueuedTap[]): void {
-    this.queue = queue;
-    this.changes += 1;
-    if (!this.closed) this.ports.onQueue(queue);
+  private async apply(change: OutboxChange, photo?: Row<'photos'>): Promise<void> {
+    const stored = await this.ports.storage.transaction(async (tables) => {
+      if (photo) await tables.photos.put([photo]);
+      return changeOutbox(tables, change);
+    });
+    this.stored = stored ?? [];
+    for (const { clientId } of this.stored) this.unstored.delete(clientId);
+    this.ports.onWrites(this.writes());
   }
 }

@@ -4,6 +4,7 @@ import { serverForTest } from '@/test/native/world';
 import { signUp } from '@/test/support/person';
 
 import { Socket } from './socket';
+import { Patience } from './waits';
 
 /** Only the socket's own timers are moved by hand. The network under it is real. */
 async function connectedSocket() {
@@ -11,8 +12,14 @@ async function connectedSocket() {
   const { token } = await signUp(server);
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'Date', 'performance'] });
   cleanUp(() => jest.useRealTimers());
-  const events = { onFrame: jest.fn(), onState: jest.fn(), onOffline: jest.fn(), onTokenRefused: jest.fn() };
-  const socket = new Socket(events);
+  const events = {
+    onFrame: jest.fn(),
+    onState: jest.fn(),
+    onOffline: jest.fn(),
+    onFailure: jest.fn(),
+    onTokenRefused: jest.fn(),
+  };
+  const socket = new Socket(events, new Patience());
   cleanUp(() => socket.connectTo(null));
   socket.connectTo({ serverUrl: proxy.url, token });
   const untilState = (state: string) => until(() => socket.state === state, state);

@@ -1,86 +1,141 @@
-import type { AppFrame, ServerFrame } from '@/contract/frames';
-import type { Me, TapKind } from '@/contract/records';
+import type { ServerFrame } from '@/contract/frames';
+import type { Me, Status, Streak, Tap } from '@/contract/records';
+import { serverConfigSchema } from '@/contract/replies';
 
-import type { Clock } from './clock';
-import { type Audience, Inbox } from './inbox';
-import { Outbox, type OutboxPorts } from './outbox';
+import { Gateway, type GatewayPorts } from './gateway';
+import type { Audience } from './inbox';
+import { Replica, type ReplicaHost } from './replica';
 import { Socket, type SocketEvents } from './socket';
+import { Patience } from './waits';
+import { peek } from '../api/http';
 import { type DeviceStorage, ownerOf } from '../storage/device-storage';
 
-export type LinkEvents = SocketEvents & Pick<OutboxPorts, 'onQueue' | 'onStored' | 'onError'>;
-export type LinkPorts = { storage: DeviceStorage; clock: Clock; audience: Audience; events: LinkEvents };
+export type LinkHost = ReplicaHost &
+  Pick<SocketEvents, 'onState' | 'onOffline' | 'onTokenRefused'> & {
+    /** Calls get through and the socket doesn't, as behind a proxy that drops `Upgrade`. */
+    onSocketBlocked(blocked: boolean): void;
+    /** If it names another couple, the host calls `enter` before it returns. */
+    onMe(me: Me): void;
+    onStreak(streak: Streak): void;
+    onOwnTap(tap: Tap): void;
+    onDelivered(receipt: { id: string; clientId: string; deliveredAt: string }): void;
+    onStatus(change: { userId: string; status: Status }): void;
+  };
 
-type Space = { userId: string; coupleId: string; outbox: Outbox; inbox: Inbox };
+export type LinkPorts = GatewayPorts & { storage: DeviceStorage; audience: Audience; host: LinkHost };
 
-/** The way between two partners: the socket, and the current couple's outbox and inbox on either side of it. */
+/** A server that has just come back answers once between two sockets. Twice is no coincidence. */
+const ANSWERS_TO_BE_BLOCKED = 2;
+
+/** The way between two partners: the socket, the one router of its frames, and the current couple's replica. */
 export class Link {
   readonly socket: Socket;
-  space: Space | null = null;
+  readonly gateway: Gateway;
+  replica: Replica | null = null;
+  private userId: string | undefined;
+  private answersWithoutSocket = 0;
 
   constructor(private readonly ports: LinkPorts) {
-    const { events } = ports;
-    this.socket = new Socket({
-      ...events,
-      onFrame: (frame) => this.route(frame),
-      onState: (state) => {
-        this.space?.outbox.setOnline(false);
-        this.space?.inbox.dropPartialBacklog();
-        events.onState(state);
+    const { host } = ports;
+    const patience = new Patience();
+    this.gateway = new Gateway(ports, patience);
+    this.socket = new Socket(
+      {
+        ...host,
+        onFrame: (frame) => this.route(frame),
+        onFailure: (opened) => (opened ? this.countAnswers(0) : void this.probe()),
+        onState: (state) => {
+          if (state === 'connecting') this.replica?.stream.connecting();
+          this.countAnswers(state === 'connecting' || state === 'waiting' ? this.answersWithoutSocket : 0);
+          host.onState(state);
+        },
       },
-    });
+      patience,
+    );
+  }
+
+  private get isBlocked(): boolean {
+    return this.answersWithoutSocket >= ANSWERS_TO_BE_BLOCKED;
   }
 
   /** Leaves the couple's space, and enters that of `me` if there is one. */
   enter(me: Me | null): void {
-    this.space?.outbox.close();
-    this.space?.inbox.close();
-    this.space = null;
+    this.replica?.close();
+    this.replica = null;
+    this.userId = me?.user.id;
     if (!me?.couple) return;
-    const { storage, clock, audience, events } = this.ports;
-    const ports = {
-      ...events,
-      shelves: storage.shelvesOf(ownerOf(me)),
-      send: (frame: AppFrame) => this.socket.send(frame),
-    };
-    const outbox = new Outbox({ ...ports, clock });
-    const inbox = new Inbox({ ...ports, audience });
-    this.space = { userId: me.user.id, coupleId: me.couple.id, outbox, inbox };
-    outbox.setOnline(this.socket.state === 'online');
-    void outbox.load();
-    inbox.forgetOldest();
+    const { storage, clock, audience, host } = this.ports;
+    // Work that was under way when the space was left must not be heard of.
+    const whileCurrent =
+      <Value>(tell: (value: Value) => void) =>
+      (value: Value) =>
+        void (this.replica === replica && tell(value));
+    const replica: Replica = new Replica({
+      ...host,
+      userId: me.user.id,
+      partnerId: me.couple.partner.id,
+      coupleId: me.couple.id,
+      timeZone: me.user.timeZone,
+      storage: storage.of(ownerOf(me)),
+      gateway: this.gateway,
+      clock,
+      audience,
+      send: whileCurrent((frame) => this.socket.send(frame)),
+      onWrites: whileCurrent(host.onWrites),
+      onSummary: whileCurrent(host.onSummary),
+      onCaughtUp: whileCurrent(host.onCaughtUp),
+    });
+    this.replica = replica;
   }
 
-  /** Resolves once the tap would survive the app being killed. */
-  async sendTap(clientId: string, kind: TapKind): Promise<void> {
-    await this.space?.outbox.add({ clientId, kind, coupleId: this.space.coupleId });
-  }
-
-  /** Has the server say which taps are still unseen, in place of showing all that came while the user was away. */
-  recheckUnseenTaps(): void {
-    if (this.socket.state !== 'online' || !this.space?.inbox.hasUnseenTaps()) return;
-    this.space.inbox.forgetUnseenTaps();
-    this.socket.reconnect();
+  /** For a Me that came in a reply. */
+  hear({ user, couple }: Me): void {
+    if (couple && (this.socket.state === 'online' || this.isBlocked)) this.replica?.hear(couple, user.timeZone, false);
   }
 
   private route(frame: ServerFrame): void {
-    if ('me' in frame) this.ports.clock.sync(frame.me.serverTime);
-    // The listener goes first: a frame that changes the couple makes it call `enter`.
-    this.ports.events.onFrame(frame);
-    if (!this.space) return;
-    const { userId, outbox, inbox } = this.space;
-    switch (frame.type) {
-      case 'ready':
-        inbox.forgetUnseenTaps();
-        return outbox.setOnline(true);
-      case 'tap.accepted':
-        return outbox.accepted(frame.tap);
-      case 'tap.refused':
-        return outbox.refused(frame);
-      case 'tap':
-        if (frame.tap.senderId !== userId) inbox.receiveTap(frame.tap, frame.more ?? false);
-        return;
-      case 'message':
-        if (frame.message.senderId !== userId) inbox.receiveMessages([frame.message]);
+    const { host, clock } = this.ports;
+    if ('me' in frame) {
+      clock.sync(frame.me.serverTime);
+      const before = this.replica;
+      host.onMe(frame.me);
+      const { user, couple } = frame.me;
+      if (couple) this.replica?.hear(couple, user.timeZone, frame.type === 'ready' || this.replica !== before);
     }
+    if ('seq' in frame) this.replica?.receive(frame);
+    switch (frame.type) {
+      case 'tap':
+      case 'tap.accepted':
+        if (frame.type === 'tap' && frame.more) return;
+        if (frame.tap.senderId === this.userId) host.onOwnTap(frame.tap);
+        return host.onStreak(frame.streak);
+      case 'tap.refused':
+        if (frame.code === 'forbidden') this.replica?.checkCouple();
+        return this.replica?.taps.refused(frame);
+      case 'tap.delivered':
+        return host.onDelivered(frame);
+      case 'message':
+        return host.onStreak(frame.streak);
+      case 'status':
+        return host.onStatus(frame);
+      case 'marks':
+        return this.replica?.hearMarks(frame.marks);
+    }
+  }
+
+  /** While the socket is blocked, each failed attempt is also the moment to ask what is new. */
+  private async probe(): Promise<void> {
+    const { access, host } = this.ports;
+    const serverUrl = access()?.serverUrl;
+    const config = serverUrl && (await peek(`${serverUrl}/config`).catch(() => undefined));
+    if (this.socket.state !== 'waiting' && this.socket.state !== 'connecting') return;
+    this.countAnswers(serverConfigSchema.safeParse(config).success ? this.answersWithoutSocket + 1 : 0);
+    if (this.isBlocked) await host.refreshMe().catch(() => undefined);
+  }
+
+  private countAnswers(count: number): void {
+    this.answersWithoutSocket = count;
+    this.replica?.loseSocket(this.isBlocked);
+    this.ports.host.onSocketBlocked(this.isBlocked);
   }
 }

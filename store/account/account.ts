@@ -1,6 +1,6 @@
 import type { Me } from '@/contract/records';
 import { reportError } from '@/services/crash-reports';
-import { type SavedAccount, ownerOf } from '@/services/storage/device-storage';
+import { SERVER_URL, type SavedAccount, ownerOf } from '@/services/storage/device-storage';
 import { readSecret, removeSecret, writeSecret } from '@/services/storage/secrets';
 import { builtInServerUrl } from '@/services/device/this-device';
 import { wipeTraces } from '@/services/device/traces';
@@ -38,7 +38,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return (dispatch, getState, { link, storage, copies }) =>
     copies
       .exclusively(async () => {
-        dispatch(serverChosen((await storage.readSetting('serverUrl')) ?? builtInServerUrl()));
+        dispatch(serverChosen((await storage.read(SERVER_URL)) ?? builtInServerUrl()));
         const account = await storage.readAccount();
         // A phone that won't give the token now is locked, which is not the same as signed out.
         const token = await readSecret('session-token').catch(() => undefined);
@@ -49,7 +49,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
           return;
         }
         if (selectPhase(getState()) !== 'signedOut') dispatch(switchAccount(null, null));
-        if (account) await storage.eraseReadable();
+        if (account) await storage.eraseReceived();
         // The iOS keychain outlives the app, so this token is from before a reinstall.
         if (token) await removeSecret('session-token');
       })
@@ -63,7 +63,7 @@ export function openSession(token: string, me: Me): AppThunk<Promise<void>> {
   return (dispatch, _, { clock, storage, copies }) =>
     copies.exclusively(async () => {
       clock.sync(me.serverTime);
-      const account = { me, clockOffset: clock.offset, signedInAt: me.serverTime };
+      const account = { me, clockOffset: clock.offset };
       // In this order, a crash never leaves one user's token beside another's data.
       await removeSecret('session-token');
       await storage.handTo(account);
@@ -74,7 +74,7 @@ export function openSession(token: string, me: Me): AppThunk<Promise<void>> {
     });
 }
 
-/** The server no longer knows the token. The outbox stays, for the same user's next sign-in. */
+/** The server no longer knows the token. The outbox and the drafts stay, for the same user's next sign-in. */
 export function expireSession(token: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { storage, copies }) =>
     copies
@@ -83,7 +83,7 @@ export function expireSession(token: string): AppThunk<Promise<void>> {
         const stored = await readSecret('session-token').catch(() => token);
         if (selectToken(getState()) !== token || (stored !== null && stored !== token)) return;
         dispatch(switchAccount(null, null, stored !== null));
-        await Promise.all([storage.eraseReadable(), removeSecret('session-token')]);
+        await Promise.all([storage.eraseReceived(), removeSecret('session-token')]);
         copies.tell({ about: 'account' });
       })
       .catch(reportError);
@@ -104,7 +104,7 @@ export function adoptMe(me: Me): AppThunk {
   return (dispatch, getState, { clock, storage, copies }) => {
     const current = selectAccount(getState());
     if (current?.me.user.id !== me.user.id) return;
-    const account = { ...current, me, clockOffset: clock.offset };
+    const account = { me, clockOffset: clock.offset };
     if (ownerOf(me) === ownerOf(current.me)) return void dispatch(accountUpdated(account));
     storage.handTo(account, ownerOf(current.me)).then(() => copies.tell({ about: 'account' }), reportError);
     dispatch(switchAccount(account, selectToken(getState())));
@@ -118,12 +118,14 @@ export function applyMe(me: Me): AppThunk {
     if (current?.user.id !== me.user.id) return;
     clock.sync(me.serverTime);
     const sameCouple = ownerOf(me) === ownerOf(current);
-    // A day that differs was worked out from the phone's clock, and the server's word is better.
-    const sameDay = me.couple?.streak.dayEndsAt === current.couple?.streak.dayEndsAt;
+    const streak = current.couple?.streak;
+    // A day that the device turned over by its own clock is a guess, and the server's word is better.
+    const sameDay = !streak?.assumed && me.couple?.streak.dayEndsAt === streak?.dayEndsAt;
     const socketKnowsBetter = sameCouple && sameDay && link.socket.state === 'online';
     dispatch(adoptMe(socketKnowsBetter ? { ...me, couple: current.couple } : me));
+    if (sameCouple) return link.hear(me);
     // Frames about the former couple may still be on their way.
-    if (!sameCouple) link.socket.reconnect();
+    link.socket.reconnect();
   };
 }
 

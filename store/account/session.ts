@@ -1,11 +1,11 @@
 import { type PayloadAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
-import { DEFAULT_PACK_ID } from '@/contract/packs';
+import { packInForce } from '@/contract/packs';
 import type { Couple, Me, Partner, PastCouple, Status, Streak, Tap, User } from '@/contract/records';
+import { turnOver } from '@/contract/streak';
 import { bearer } from '@/services/api/http';
 import { type SavedAccount, ownerOf } from '@/services/storage/device-storage';
-import { turnOver } from '@/services/streak-turnover';
 
 export type Phase = 'starting' | 'blocked' | 'signedOut' | 'needsProfile' | 'unpaired' | 'paired';
 
@@ -74,7 +74,7 @@ export const sessionSlice = createSlice({
       if (couple) couple.streak = turnOver(couple.streak, now, couple.timeZone);
       if (user.isPremium && user.premiumUntil && Date.parse(user.premiumUntil) <= now) {
         user.isPremium = false;
-        user.packId = DEFAULT_PACK_ID;
+        user.packId = packInForce(user.packId, false).id;
       }
     },
   },

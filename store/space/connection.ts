@@ -1,29 +1,28 @@
-import { type PayloadAction, createAction, createSlice } from '@reduxjs/toolkit';
+import { type PayloadAction, createSlice } from '@reduxjs/toolkit';
 
-import type { ServerFrame } from '@/contract/frames';
 import type { SocketState } from '@/services/sync/socket';
 
-export const frameReceived = createAction<ServerFrame>('connection/frameReceived');
+type Connection = { socket: SocketState; offline: boolean; socketBlocked: boolean };
 
-const initialState: { socket: SocketState; offline: boolean } = { socket: 'closed', offline: false };
+const initialState: Connection = { socket: 'closed', offline: false, socketBlocked: false };
 
 export const connectionSlice = createSlice({
   name: 'connection',
   initialState,
   reducers: {
-    socketChanged(state, { payload }: PayloadAction<SocketState>) {
-      state.socket = payload;
-    },
-    offlineChanged(state, { payload }: PayloadAction<boolean>) {
-      state.offline = payload;
+    connectionChanged(state, { payload }: PayloadAction<Partial<Connection>>) {
+      Object.assign(state, payload);
     },
   },
   selectors: {
     selectOnline: (state) => state.socket === 'online',
     /** Not simply the opposite of online: a blip is neither. */
-    selectOffline: (state) => state.offline,
+    selectOffline: (state) => state.offline || state.socketBlocked,
+    /** Calls get through and the socket doesn't, so only taps wait. */
+    selectSocketBlocked: (state) => state.socketBlocked,
+    selectReachable: (state) => state.socket === 'online' || state.socketBlocked,
   },
 });
 
-export const { offlineChanged, socketChanged } = connectionSlice.actions;
-export const { selectOffline, selectOnline } = connectionSlice.selectors;
+export const { connectionChanged } = connectionSlice.actions;
+export const { selectOffline, selectOnline, selectReachable, selectSocketBlocked } = connectionSlice.selectors;

@@ -3,7 +3,6 @@ import { TAP_LIMIT } from '@/contract/limits';
 import type { AppStore, RootState } from '..';
 import { refreshMe } from '../account/account';
 import { selectOnline } from './connection';
-import { outdated } from '../refetch';
 import { selectClockOffset, selectStreak, selectUser, timePassed } from '../account/session';
 import { restChanged, selectRestUntil } from './taps';
 import { type Stop, after, watch } from '../watch';
@@ -22,7 +21,6 @@ function selectNextDeadline(state: RootState): number {
 export function checkDeadlines({ dispatch, getState }: AppStore): void {
   if (Date.now() >= selectNextDeadline(getState())) {
     dispatch(timePassed(Date.now() + selectClockOffset(getState())));
-    dispatch(outdated(['Stats']));
   }
   if (selectOnline(getState())) dispatch(refreshMe()).catch(() => undefined);
 }

@@ -1,23 +1,25 @@
-import { ALERT_REACH } from '@/services/alerts/background';
 import { reportError } from '@/services/crash-reports';
 import type { Services } from '@/services/create-services';
 import { isInFront, onFrontChange, onNetworkChange } from '@/services/device/presence';
+import { removeLeftFiles } from '@/services/device/traces';
 import { ownerOf } from '@/services/storage/device-storage';
+import { isRefused } from '@/services/sync/write';
 
 import type { AppStore, RootState } from '..';
 import { selectOnline } from './connection';
 import { checkDeadlines, watchDeadlines } from './deadlines';
-import { selectQueuedCount } from './taps';
+import { selectWrites } from './space';
 import { restoreSession } from '../account/account';
 import { selectAccount, selectOwner, selectServerUrl, selectToken } from '../account/session';
 import { arrived } from '../alerts/arrivals';
+import { selectLocked } from '../privacy/lock';
 import { type Stop, watch } from '../watch';
 
-/** Holds the socket while it is of use: in front, for alerts, or to get the last taps out. */
+/** Holds the socket while it is of use: in front, for alerts, or to get the last writes out. */
 function connectWhileUseful(state: RootState, { link, push }: Services): void {
   const serverUrl = selectServerUrl(state);
   const token = selectToken(state);
-  const flushing = selectOnline(state) && selectQueuedCount(state) > 0;
+  const flushing = selectOnline(state) && !selectWrites(state).every(isRefused);
   const wanted = isInFront() || push.listensInBackground() || flushing;
   link.socket.connectTo(wanted && serverUrl && token ? { serverUrl, token } : null);
 }
@@ -29,19 +31,23 @@ function followPresence(store: AppStore, services: Services): Stop[] {
     if (!selectToken(store.getState())) void store.dispatch(restoreSession());
     checkDeadlines(store);
     link.socket.wake();
-    // A tab can lie hidden for days while the phone shows every tap.
-    if (ALERT_REACH === 'open-tab') link.recheckUnseenTaps();
-    link.space?.inbox.catchUp();
+    void link.replica?.inbox.announce();
   }
 
-  copies.setInFront(isInFront());
+  function setInFront(inFront: boolean): void {
+    copies.setInFront(inFront);
+    link.socket.setBackground(!inFront);
+  }
+
+  setInFront(isInFront());
   return [
     onFrontChange((inFront) => {
-      copies.setInFront(inFront);
+      setInFront(inFront);
       if (inFront) cameToFront();
       connectWhileUseful(store.getState(), services);
     }),
     onNetworkChange((connected) => (connected ? link.socket.wake() : link.socket.loseNetwork())),
+    watch(store, selectLocked, (locked) => void (locked || link.replica?.inbox.announce())),
     store.subscribe(() => connectWhileUseful(store.getState(), services)),
     () => link.socket.connectTo(null),
   ];
@@ -55,7 +61,7 @@ function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: 
     }),
     copies.listen((note) => {
       if (note.about === 'account') void dispatch(restoreSession());
-      if (note.about === 'outbox') void link.space?.outbox.load();
+      if (note.about === 'space') link.replica?.reload();
       // One tab makes the sound, and every tab in view shows the banner.
       if (note.about === 'arrival' && note.owner === selectOwner(getState()) && isInFront()) {
         dispatch(arrived(note.arrival));
@@ -66,12 +72,14 @@ function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: 
 
 /** Keeps the device's copy of the account and its space in step with the server. */
 export function followSpace(store: AppStore, services: Services): Stop[] {
+  // A kill may have left a plain copy behind.
+  removeLeftFiles().catch(reportError);
   return [
     ...followPresence(store, services),
     ...followCopies(store, services),
     ...watchDeadlines(store),
     watch(store, selectAccount, (account) => {
-      if (account) services.storage.shelvesOf(ownerOf(account.me)).saveAccount(account).catch(reportError);
+      if (account) services.storage.of(ownerOf(account.me)).saveAccount(account).catch(reportError);
     }),
     () => services.link.enter(null),
   ];

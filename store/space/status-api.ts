@@ -1,9 +1,33 @@
 import type { SavedStatus } from '@/contract/records';
 import type { SaveStatus, StatusInput } from '@/contract/requests';
+import { toProblem } from '@/services/api/problem';
+import { ownerValue } from '@/services/storage/kept';
 
+import { selectReachable } from './connection';
+import type { AppDispatch, RootState } from '..';
+import { keep, readKept } from '../kept';
+import type { AppThunk } from '../thunk';
 import { api, attempt, calling, servicesOf } from '../api';
 import { removeRecord } from '../remove-record';
 import { selectUser, statusChanged, type SessionRoot } from '../account/session';
+
+const SHORTCUTS = ownerValue<SavedStatus[]>('shortcuts');
+
+/** Those last seen stand in while the server is out of reach. */
+function readShortcuts(): AppThunk<Promise<SavedStatus[]>, RootState> {
+  return async (dispatch, getState, { http }) => {
+    const lastSeen = await dispatch(readKept(SHORTCUTS));
+    if (lastSeen && !selectReachable(getState())) return lastSeen;
+    try {
+      const { items } = await http.call('GET /saved-statuses');
+      await dispatch(keep(SHORTCUTS, items));
+      return items;
+    } catch (error) {
+      if (lastSeen && toProblem(error).kind === 'unreachable') return lastSeen;
+      throw error;
+    }
+  };
+}
 
 export const { useSetStatusMutation, useSavedStatusesQuery, useSaveStatusMutation, useRemoveSavedStatusMutation } =
   api.injectEndpoints({
@@ -18,7 +42,7 @@ export const { useSetStatusMutation, useSavedStatusesQuery, useSaveStatusMutatio
         invalidatesTags: ['Timeline'],
       }),
       savedStatuses: build.query<SavedStatus[], void>({
-        queryFn: calling(async (http) => (await http.call('GET /saved-statuses')).items),
+        queryFn: (_, { dispatch }) => attempt(() => (dispatch as AppDispatch)(readShortcuts())),
         providesTags: ['SavedStatuses'],
       }),
       saveStatus: build.mutation<SavedStatus, SaveStatus>({

@@ -1,10 +1,11 @@
 import { toProblem } from '@/services/api/problem';
+import { ownerValue } from '@/services/storage/kept';
 import { accountApi } from '@/store/account/account-api';
 import { refreshMe } from '@/store/account/account';
 import { signOut } from '@/store/account/sign-out';
 import { selectOnline } from '@/store/space/connection';
 import { deleteAccount } from '@/store/account/delete-account';
-import { readCached, writeCached } from '@/store/offline-cache';
+import { keep, readKept } from '@/store/kept';
 import { selectCouple, selectPartner, selectPhase, selectSessionExpired, selectUser } from '@/store/account/session';
 import { selectLastTap, selectQueuedCount } from '@/store/space/taps';
 
@@ -14,6 +15,7 @@ import { anaOnHerPhone, drive, serverForTest, storedTaps } from './world';
 import { call, newCouple, newEmail, pair, signUp } from '../support/person';
 
 const { endpoints } = accountApi;
+const WORDS = ownerValue<string>('words');
 const inPhase = (phase: string) => (state: any) => selectPhase(state) === phase;
 
 function gate() {
@@ -99,7 +101,7 @@ test('Late open', async () => {
 test('Next account', async () => {
   const { app, ben, server, proxy } = await anaOnHerPhone();
   const { a: cleo, b: dan } = await newCouple(server, { name: 'Cleo' }, { name: 'Dan' });
-  await app.dispatch(writeCached('timeline', 'What Ana and Ben wrote'));
+  await app.dispatch(keep(WORDS, 'What Ana and Ben wrote'));
   const reply = gate();
   proxy.loses = ({ type }) => type === 'tap';
   app.tap();
@@ -110,10 +112,11 @@ test('Next account', async () => {
     (resolve) => (proxy.holds = ({ url }) => (url === '/me' ? (resolve(url), reply.opened) : undefined)),
   );
   phone.tray.add('tap');
+  phone.removedFiles.length = 0;
 
   await app.dispatch(signOut());
   expect([phone.keychain.has('session-token'), phone.tray.size, phone.imageCacheWipes]).toEqual([false, 0, 1]);
-  expect(phone.removedFiles).toEqual(['ImagePicker', 'ImageManipulator', 'invitation.png']);
+  expect(phone.removedFiles).toEqual(['ImagePicker', 'ImageManipulator', 'outgoing', 'invitation.png']);
   expect(String(phone.readFile('couples.db'))).not.toMatch(/Ana|Ben/);
   await until(async () => (await call(server, 'GET', '/me', undefined, { token: anasToken })).status === 401);
 
@@ -122,7 +125,7 @@ test('Next account', async () => {
   await app.signIn(server, cleo.email);
   reply.open();
   expect(await fetching).toEqual({ kind: 'stale' });
-  expect([app.read(selectLastTap), await app.dispatch(readCached('timeline'))]).toEqual([null, undefined]);
+  expect([app.read(selectLastTap), await app.dispatch(readKept(WORDS))]).toEqual([null, undefined]);
   app.tap('hug');
   await app.untilTap('sent');
   expect(JSON.stringify(app.store.getState())).not.toMatch(/"Ana"|"Ben"/);
@@ -131,7 +134,7 @@ test('Next account', async () => {
 
 test('Next partner', async () => {
   const { app, ana, ben, server, proxy, goOffline } = await anaOnHerPhone();
-  await app.dispatch(writeCached('timeline', 'What Ana and Ben wrote'));
+  await app.dispatch(keep(WORDS, 'What Ana and Ben wrote'));
   await goOffline();
   app.tap('miss');
   await ben.ok('POST', '/unpair');
@@ -140,7 +143,7 @@ test('Next partner', async () => {
 
   proxy.setReachable(true);
   await app.until((state) => selectPartner(state)?.displayName === 'Cleo');
-  expect([app.read(selectQueuedCount), await app.dispatch(readCached('timeline'))]).toEqual([0, undefined]);
+  expect([app.read(selectQueuedCount), await app.dispatch(readKept(WORDS))]).toEqual([0, undefined]);
   expect(phone.imageCacheWipes).toBe(1);
   app.tap('hug');
   await app.untilTap('sent');

@@ -1,0 +1,108 @@
+import { type Day, addDays, daysOfMonth, startOfDay } from '@/contract/days';
+import type { Tap, TimelineEvent } from '@/contract/records';
+import type { PhotoSize } from '@/contract/requests';
+
+import { type EntryOf, toEntry } from './entry';
+import type { EntryScope, Gateway, MonthScope, Page } from './gateway';
+import { readMarks } from './marks';
+import { PROGRESS, type Progress } from './progress';
+import { UNREACHABLE } from '../api/problem';
+import { EVERYTHING } from '../storage/database';
+import type { OwnerStorage } from '../storage/device-storage';
+import {
+  type DayMark,
+  type Members,
+  findMemory,
+  isPhotoHeld,
+  placeOf,
+  readDayMarks,
+  readEvents,
+  readLane,
+} from '../storage/entries';
+import { readValue } from '../storage/kept';
+import { isQueuedPhoto, keepThumbnail, readPhoto } from '../storage/photos';
+import { type Unread, readUnread } from '../storage/unread';
+
+export type ReaderPorts = Members & { storage: OwnerStorage; gateway: Gateway; onError(error: unknown): void };
+
+/** What Home shows. Marking it read sets the mark to `cursor`. */
+export type Summary = { cursor: number; unread: Unread; messages: EntryOf<'message'>[]; partnerLastTap: Tap | null };
+
+export const RECENT_MESSAGES = 10;
+
+/** The place below which a scope's entries lie. */
+export function topOf({ to, before }: EntryScope, timeZone: string): string {
+  const ends = [before && placeOf(before), to && new Date(startOfDay(addDays(to, 1), timeZone)).toISOString()];
+  return ends.filter(Boolean).sort()[0] ?? EVERYTHING.below;
+}
+
+/** The place from which on the device lacks nothing. Before its first connection it shows what an earlier release kept. */
+function heldFrom(progress: Progress | undefined): string {
+  if (!progress || progress.filled) return EVERYTHING.from;
+  return progress.filledTo ? placeOf(progress.filledTo) : EVERYTHING.below;
+}
+
+/** Reads the current space from the device, and from the server whatever the fill has yet to bring. */
+export class Reader {
+  constructor(private readonly ports: ReaderPorts) {}
+
+  summary(): Promise<Summary | undefined> {
+    const { ports } = this;
+    return ports.storage.transaction(async (tables) => {
+      const [{ read }, progress] = await Promise.all([readMarks(tables), readValue(tables, PROGRESS)]);
+      const cursor = progress?.cursor ?? 0;
+      const [unread, messages, [tap]] = await Promise.all([
+        readUnread(tables, { tapsAfter: read, after: read, upTo: cursor }),
+        readEvents(tables, ports, { type: 'message', places: EVERYTHING, limit: RECENT_MESSAGES }),
+        readLane(tables, 'tap', ports.partnerId, 1),
+      ]);
+      const partnerLastTap = tap?.type === 'tap' ? tap.tap : null;
+      return { cursor, unread, messages: messages.map(toEntry) as Summary['messages'], partnerLastTap };
+    });
+  }
+
+  async page(scope: EntryScope, limit: number, timeZone: string): Promise<Page> {
+    const { ports } = this;
+    const page = await ports.storage.transaction(async (tables) => {
+      const progress = await readValue(tables, PROGRESS);
+      const places = { from: heldFrom(progress), below: topOf(scope, timeZone) };
+      const events = await readEvents(tables, ports, { type: scope.type, places, limit: limit + 1 });
+      return { events: events.slice(0, limit), more: events.length > limit || !progress?.filled };
+    });
+    return page && (page.events.length > 0 || !page.more) ? page : ports.gateway.fetchPage(scope, limit);
+  }
+
+  async dayMarks(scope: MonthScope, timeZone: string): Promise<Map<Day, DayMark>> {
+    const { ports } = this;
+    let end = startOfDay(`${scope.month}-01`, timeZone);
+    const monthStart = new Date(end).toISOString();
+    const days = daysOfMonth(scope.month).map((day) => ({
+      day,
+      start: end,
+      end: (end = startOfDay(addDays(day, 1), timeZone)),
+    }));
+    const marks = await ports.storage.transaction(async (tables) => {
+      const progress = await readValue(tables, PROGRESS);
+      return progress && heldFrom(progress) < monthStart ? readDayMarks(tables, ports, days, scope.type) : undefined;
+    });
+    return marks ?? ports.gateway.fetchDayMarks(scope);
+  }
+
+  memory(id: string): Promise<TimelineEvent | undefined> {
+    return this.ports.storage.transaction((tables) => findMemory(tables, id));
+  }
+
+  async photo(id: string, size: PhotoSize, signal: AbortSignal): Promise<string> {
+    const { storage, gateway, onError } = this.ports;
+    if (size === 'full' && !isQueuedPhoto(id)) return gateway.fetchPhoto(id, size, signal);
+    const stored = await storage.transaction((tables) => readPhoto(tables, id));
+    if (stored) return stored;
+    if (isQueuedPhoto(id)) throw UNREACHABLE;
+    const dataUri = await gateway.fetchPhoto(id, size, signal);
+    // Never that of a past space, nor of a memory that was removed meanwhile.
+    storage
+      .transaction(async (tables) => (await isPhotoHeld(tables, id)) && keepThumbnail(tables, id, dataUri))
+      .catch(onError);
+    return dataUri;
+  }
+}
