@@ -11,10 +11,10 @@ export type PartnerArrival =
 
 export type Arrival = PartnerArrival | { id: string; type: 'milestone'; milestone: Milestone };
 
-export function arrivalOf({ items }: News): PartnerArrival {
+export function arrivalOf({ items, count }: News): PartnerArrival {
   const newest = items[items.length - 1];
   if (!newest) throw new Error('News is never empty');
-  const summary = { id: newest.id, count: items.length };
+  const summary = { id: newest.id, count };
   return 'kind' in newest
     ? { ...summary, type: 'tap', kind: newest.kind }
     : { ...summary, type: 'message', text: newest.text };
