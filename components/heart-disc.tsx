@@ -2,17 +2,23 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { HEART, RADIUS } from '@/constants/theme';
+import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
+import { RADIUS } from '@/constants/theme';
+import type { TapKind } from '@/contract/records';
 
-/** The glowing rose disc of the tap button and of Welcome. */
-export function HeartDisc({ size, children }: { size: number; children: ReactNode }): ReactElement {
+type Props = { size: number; kind?: TapKind; children: ReactNode };
+
+/** The glowing disc of the tap button, its kinds and Welcome. */
+export function HeartDisc({ size, kind = 'thinking', children }: Props): ReactElement {
+  const { gradient } = TAP_KIND_LOOK[kind];
+  const boxShadow = `0 ${Math.round(size / 18)}px ${Math.round(size / 6)}px ${gradient[1]}59`;
   return (
     <LinearGradient
       aria-hidden
-      colors={HEART.gradient}
-      start={{ x: 0.2, y: 0 }}
-      end={{ x: 0.8, y: 1 }}
-      style={[styles.disc, { width: size, height: size }]}
+      colors={gradient}
+      start={{ x: 0.3, y: 0 }}
+      end={{ x: 0.7, y: 1 }}
+      style={[styles.disc, { width: size, height: size, boxShadow }]}
     >
       {children}
     </LinearGradient>
@@ -20,10 +26,5 @@ export function HeartDisc({ size, children }: { size: number; children: ReactNod
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    boxShadow: `0 10px 28px ${HEART.glow}`,
-  },
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
 });

@@ -66,8 +66,6 @@ export type Tone = 'ink' | 'quiet' | 'blue' | 'rose' | 'danger' | 'amber' | 'gre
 export const HEART = {
   gradient: ['#F48FB1', '#D9527F', '#B03E66'],
   glyph: '#FFFFFF',
-  glow: '#D9527F59',
-  halo: '#F5609A1A',
 } as const;
 
 export const FLAME = { body: '#F5803E', core: '#FFD58A' } as const;
@@ -100,3 +98,6 @@ export const TYPE = {
   hint: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
+
+/** How far text grows where it can't scroll, so that large text leaves room for the tap button. */
+export const PINNED_FONT_SCALE = 1.3;

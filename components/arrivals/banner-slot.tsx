@@ -14,7 +14,7 @@ function restack(slots: typeof slotsInView): void {
 }
 
 type Props = {
-  children: ReactNode;
+  children?: ReactNode;
   /** Called before the banner's subject opens, for whatever has to get out of its way. */
   onOpen?: () => void;
 };
@@ -38,4 +38,6 @@ export function BannerSlot({ children, onOpen }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ slot: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  slot: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', pointerEvents: 'box-none' },
+});

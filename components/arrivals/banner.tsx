@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useOpenMessages } from '@/hooks/home/use-open-messages';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { themedStyles } from '@/hooks/ui/use-theme';
@@ -45,6 +46,7 @@ export function Banner({ onOpen }: { onOpen?: () => void }): ReactElement | null
   const styles = useStyles();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const openMessages = useOpenMessages();
   const name = usePartnerName();
   const arrivals = useAppSelector(selectArrivals);
   const ranked = [...arrivals].sort((first, second) => SHOWN_MS[second.type] - SHOWN_MS[first.type]);
@@ -63,7 +65,7 @@ export function Banner({ onOpen }: { onOpen?: () => void }): ReactElement | null
   function open(): void {
     dispatch(bannerClosed());
     onOpen?.();
-    if (lead?.type === 'message') navigation.navigate('MessageComposer');
+    if (lead?.type === 'message') openMessages();
     else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }
 

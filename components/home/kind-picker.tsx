@@ -2,16 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HeartDisc } from '@/components/heart-disc';
+import { KindGlyph } from '@/components/kinds/kind-glyph';
 import { Button } from '@/components/ui/button';
 import { Overlay } from '@/components/ui/dialog';
-import { IconDisc } from '@/components/ui/icon';
 import { Intro } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { TAP_KIND_LOOK } from '@/constants/icons';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { HEART, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
-
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 type Props = { onChoose: (kind: TapKind) => void; onDismiss: () => void };
@@ -26,7 +25,9 @@ export function KindPicker({ onChoose, onDismiss }: Props): ReactElement {
       <View style={styles.grid}>
         {TAP_KINDS.map((kind) => (
           <Touchable key={kind} onPress={() => onChoose(kind)} style={styles.kind}>
-            <IconDisc name={TAP_KIND_LOOK[kind].icon} tone={TAP_KIND_LOOK[kind].tone} size={SIZE.bar} />
+            <HeartDisc kind={kind} size={SIZE.disc}>
+              <KindGlyph kind={kind} size={SIZE.disc * 0.56} color={HEART.glyph} />
+            </HeartDisc>
             <Text variant="label" centered>
               {t(`common.tapKinds.${kind}`)}
             </Text>

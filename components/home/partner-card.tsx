@@ -1,6 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,14 +7,20 @@ import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { SIZE, SPACE, tint } from '@/constants/theme';
-import { DAY_MS, daySpanAt } from '@/contract/days';
-import { formatInstant, isKnownZone } from '@/hooks/time/use-dates';
-import { HOUR_MS, MINUTE_MS, useNow } from '@/hooks/time/use-now';
+import { PINNED_FONT_SCALE, SIZE, SPACE, tint } from '@/constants/theme';
+import { HOUR_MS, hourOf } from '@/contract/days';
+import type { Status } from '@/contract/records';
+import { isKnownZone } from '@/contract/zones';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
-import { useColors } from '@/hooks/ui/use-theme';
-import { useAppSelector } from '@/store/hooks';
+import { formatInstant } from '@/hooks/time/use-dates';
+import { useNow } from '@/hooks/time/use-now';
+import { useRelativeDates } from '@/hooks/time/use-relative-dates';
+import { themedStyles, useColors } from '@/hooks/ui/use-theme';
 import { selectPartner } from '@/store/account/session';
+import { useAppSelector } from '@/store/hooks';
+
+/** "In meetings" is seldom still true after this long. */
+const STATUS_FRESH_MS = 12 * HOUR_MS;
 
 const SKIES = {
   morning: { icon: 'partly-sunny', tone: 'amber' },
@@ -24,23 +29,40 @@ const SKIES = {
   night: { icon: 'moon', tone: 'violet' },
 } as const;
 
-function skyAt(now: number, timeZone: string): keyof typeof SKIES {
-  const hour = 24 - (daySpanAt(now, timeZone).end - now) / HOUR_MS;
+function skyAt(hour: number): keyof typeof SKIES {
   if (hour < 6 || hour >= 22) return 'night';
   if (hour < 10) return 'morning';
   return hour < 18 ? 'day' : 'evening';
 }
 
-function describeAge(ageMs: number, t: TFunction): string {
-  if (ageMs < MINUTE_MS) return t('home.partner.updatedNow');
-  if (ageMs < HOUR_MS) return t('home.partner.updatedMinutes', { count: Math.floor(ageMs / MINUTE_MS) });
-  if (ageMs < DAY_MS) return t('home.partner.updatedHours', { count: Math.floor(ageMs / HOUR_MS) });
-  return t('home.partner.updatedDays', { count: Math.floor(ageMs / DAY_MS) });
+function StatusLine({ status: { emoji, message, updatedAt } }: { status: Status }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { age } = useRelativeDates();
+  const old = useNow() - Date.parse(updatedAt) > STATUS_FRESH_MS;
+  return (
+    <View style={styles.status}>
+      <Text allowFontScaling={false} variant="heading" style={old && styles.faded}>
+        {emoji}
+      </Text>
+      <View style={styles.statusWords}>
+        {!!message && (
+          <Text variant={old ? 'body' : 'label'} tone={old ? 'quiet' : 'ink'}>
+            {message}
+          </Text>
+        )}
+        <Text variant="caption" tone="quiet">
+          {t('home.partner.updated', { age: age(updatedAt) })}
+        </Text>
+      </View>
+    </View>
+  );
 }
 
-/** The partner, washed in the colour of their sky. */
-export function PartnerCard({ short }: { short: boolean }): ReactElement | null {
+/** The partner, washed in the colour of their sky, above what has come from them. */
+export function PartnerCard({ short, children }: { short: boolean; children: ReactNode }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const colors = useColors();
   const now = useNow();
   const name = usePartnerName();
@@ -48,56 +70,50 @@ export function PartnerCard({ short }: { short: boolean }): ReactElement | null 
   if (!partner) return null;
 
   const { status, timeZone, avatarEmoji } = partner;
-  const sky = isKnownZone(timeZone) ? SKIES[skyAt(now, timeZone)] : null;
+  const sky = isKnownZone(timeZone) ? SKIES[skyAt(hourOf(now, timeZone))] : null;
   const wash = colors[sky?.tone ?? 'rose'];
-  const avatarSize = short ? SIZE.tile : SIZE.bar;
   return (
     <Card testID="partner-card" style={[styles.card, short && styles.tight]}>
       <LinearGradient
         colors={[tint(wash), `${wash}00`]}
         start={{ x: 1, y: 0 }}
-        end={{ x: 0.35, y: 0.9 }}
+        end={{ x: 0.6, y: 0.7 }}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.row}>
-        <Avatar emoji={avatarEmoji} tone="rose" size={avatarSize} />
+        <Avatar emoji={avatarEmoji} tone="rose" size={short ? SIZE.tile : SIZE.touch} />
         <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant={short ? 'heading' : 'title'}>
+          <Text
+            role="heading"
+            variant={short ? 'heading' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
+          >
             {name}
           </Text>
           {sky && (
-            <Text variant="hint" tone="quiet">
+            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {t('home.partner.localTime', { time: formatInstant(now, 'weekdayTime', timeZone) })}
             </Text>
           )}
         </View>
         {sky && <Icon name={sky.icon} tone={sky.tone} size={short ? 22 : 28} />}
       </View>
-      <View aria-live="polite" style={styles.row}>
-        <View style={[styles.statusMark, { width: avatarSize }]}>
-          {status ? (
-            <Text allowFontScaling={false} variant={short ? 'title' : 'figure'}>
-              {status.emoji}
-            </Text>
-          ) : (
-            <Icon name="chatbubble-ellipses-outline" tone="quiet" />
-          )}
-        </View>
-        <View style={styles.words}>
-          {!!status?.message && <Text variant="label">{status.message}</Text>}
-          <Text variant="hint" tone="quiet">
-            {status ? describeAge(now - Date.parse(status.updatedAt), t) : t('home.partner.noStatus')}
-          </Text>
-        </View>
+      <View aria-live="polite" style={styles.rule}>
+        {status && <StatusLine status={status} />}
       </View>
+      {children}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  tight: { gap: SPACE.sm, padding: SPACE.md },
+const useStyles = themedStyles((colors) => ({
+  card: { overflow: 'hidden', gap: SPACE.sm, paddingVertical: SPACE.md },
+  tight: { gap: 6, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  words: { flex: 1 },
-  statusMark: { alignItems: 'center' },
-});
+  words: { flex: 1, alignItems: 'flex-start' },
+  rule: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  status: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.sm, paddingBottom: SPACE.sm },
+  statusWords: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  faded: { opacity: 0.45 },
+}));

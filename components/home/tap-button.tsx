@@ -1,27 +1,18 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
-import { Path, Svg } from 'react-native-svg';
 
-import { HeartDisc } from '@/components/heart-disc';
-import { HEART_PATH } from '@/constants/mark';
-import { HEART, RADIUS } from '@/constants/theme';
+import { Eased, useReducedMotion } from '@/components/ui/motion';
+import { RADIUS } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
+import { usePassingTap } from '@/hooks/home/use-passing-tap';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { isPressMeantFor } from '@/services/device/double-tap';
 
-import { Ripple } from './ripple';
+import { TapFace, TapHalo } from './tap-face';
 
 const HOLD_MS = 600;
-const SWELL = { pressed: 1.06, held: 1.16 };
-const HALO_SCALES = [1.14, 1.28];
+const RELEASE_MS = 180;
 /** react-native-web otherwise waits 50 ms before it reports a press. */
 const NO_PRESS_DELAY = { delayPressIn: 0 };
 
@@ -31,17 +22,8 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
   const { t } = useTranslation();
   const name = usePartnerName();
   const still = useReducedMotion();
+  const passingTap = usePassingTap();
   const held = useRef(false);
-  const scale = useSharedValue(1);
-  const swelling = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  function startPress(): void {
-    held.current = false;
-    if (still) return;
-    // The jump shows in the frame of the touch; the slow growth after it hints at the hold.
-    scale.set(SWELL.pressed);
-    scale.set(withTiming(SWELL.held, { duration: HOLD_MS }));
-  }
 
   function hold(): void {
     held.current = true;
@@ -60,11 +42,7 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
 
   return (
     <View style={resting && styles.resting}>
-      {HALO_SCALES.map((haloScale) => (
-        <View key={haloScale} style={[StyleSheet.absoluteFill, styles.halo, { transform: [{ scale: haloScale }] }]} />
-      ))}
-      <Ripple delayMs={0} />
-      <Ripple delayMs={280} />
+      <TapHalo tap={passingTap} />
       <Pressable
         role="button"
         aria-label={t('home.tap.send')}
@@ -74,20 +52,21 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
         disabled={resting}
         delayLongPress={HOLD_MS}
         {...NO_PRESS_DELAY}
-        onPressIn={startPress}
-        onPressOut={() => scale.set(withSpring(1, { damping: 11, stiffness: 260, mass: 0.7 }))}
+        onPressIn={() => (held.current = false)}
         onPress={() => isPressMeantFor('tap') && onTap('thinking')}
         onLongPress={hold}
         onTouchEnd={endTouch}
-        style={({ pressed }) => [styles.target, pressed && still && styles.dimmed]}
+        style={({ pressed }) => [styles.target, pressed && (still ? styles.dimmed : styles.touched)]}
       >
-        <Animated.View testID="tap-face" style={swelling}>
-          <HeartDisc size={size}>
-            <Svg width={size} height={size} viewBox="4 4 92 92">
-              <Path d={HEART_PATH} fill={HEART.glyph} />
-            </Svg>
-          </HeartDisc>
-        </Animated.View>
+        {({ pressed }) => (
+          <Eased
+            testID="tap-face"
+            durationMs={pressed ? HOLD_MS : RELEASE_MS}
+            style={[styles.face, pressed && !still && styles.swollen]}
+          >
+            <TapFace size={size} tap={passingTap} />
+          </Eased>
+        )}
       </Pressable>
     </View>
   );
@@ -95,7 +74,11 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
 
 const styles = StyleSheet.create({
   target: { borderRadius: RADIUS.pill, userSelect: 'none' },
-  halo: { borderRadius: RADIUS.pill, backgroundColor: HEART.halo, pointerEvents: 'none' },
+  // A touch that began on a glyph would be lost when an arriving tap replaces that glyph.
+  face: { pointerEvents: 'none', transform: [{ scale: 1 }] },
+  // The jump shows in the frame of the touch; the slow swelling after it hints at the hold.
+  touched: { transform: [{ scale: 1.05 }] },
+  swollen: { transform: [{ scale: 1.1 }] },
   resting: { opacity: 0.45 },
   dimmed: { opacity: 0.8 },
 });

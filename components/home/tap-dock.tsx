@@ -6,36 +6,46 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { SPACE } from '@/constants/theme';
+import { PINNED_FONT_SCALE, SPACE } from '@/constants/theme';
 import type { TapKind } from '@/contract/records';
+import { useUnsentMessage } from '@/hooks/home/use-unsent-message';
 import { pulse } from '@/services/alerts/feedback';
+import { tapLeft } from '@/store/alerts/arrivals';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/account/session';
+import { selectOwnStatus } from '@/store/space/space';
 import { selectRestUntil, sendTap } from '@/store/space/taps';
 
+import { Confetti } from './confetti';
 import { KindPicker } from './kind-picker';
 import { Shortcut } from './shortcut';
 import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
-const BUTTON_SIZE = { min: 96, max: 208 };
+const STAGE_HEIGHT = { short: 120, min: 152, max: 330 };
 /** The share of the stage's height that the button takes; its halos fill the rest. */
-const BUTTON_SHARE = 0.74;
-const MIN_STAGE_HEIGHT = BUTTON_SIZE.min / BUTTON_SHARE;
+const BUTTON_SHARE = 0.76;
+const MAX_BUTTON_SIZE = 216;
 
-/** The tap button and its state, between the ways to a status and a message. It takes what room the cards leave. */
-export function TapDock(): ReactElement {
+type Props = { short: boolean; celebrating: string | null; onTapped: () => void };
+
+/** The tap button and its state, above the ways to a status and a message. It takes what room the cards leave. */
+export function TapDock({ short, celebrating, onTapped }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   const restUntil = useAppSelector(selectRestUntil);
-  const status = useAppSelector((state) => selectUser(state)?.status);
+  const status = useAppSelector(selectOwnStatus);
+  const unsentMessage = useUnsentMessage();
   const [picking, setPicking] = useState(false);
-  const [stageHeight, setStageHeight] = useState(MIN_STAGE_HEIGHT);
+  const [room, setRoom] = useState(0);
+  const minHeight = short ? STAGE_HEIGHT.short : STAGE_HEIGHT.min;
+  const height = Math.min(Math.max(room, minHeight), STAGE_HEIGHT.max);
 
   function tap(kind: TapKind): void {
     setPicking(false);
-    dispatch(sendTap(kind));
+    if (!dispatch(sendTap(kind))) return;
+    dispatch(tapLeft(kind));
+    onTapped();
   }
 
   function openPicker(): void {
@@ -46,44 +56,48 @@ export function TapDock(): ReactElement {
   return (
     <View style={styles.dock}>
       <View
-        style={styles.stage}
-        onLayout={({ nativeEvent }) => setStageHeight(Math.max(nativeEvent.layout.height, MIN_STAGE_HEIGHT))}
+        style={[styles.stage, { minHeight }]}
+        onLayout={({ nativeEvent: { layout } }) => setRoom((known) => layout.height || known)}
       >
-        <View style={styles.centre}>
+        <View style={[styles.centre, { height }]}>
+          {celebrating && <Confetti key={celebrating} />}
           <TapButton
-            size={Math.round(Math.min(stageHeight * BUTTON_SHARE, BUTTON_SIZE.max))}
+            size={Math.round(Math.min(height * BUTTON_SHARE, MAX_BUTTON_SIZE))}
             resting={restUntil !== null}
             onTap={tap}
             onHold={openPicker}
           />
         </View>
       </View>
+      {restUntil === null ? <TapState /> : <RestState until={restUntil} />}
       <View style={styles.row}>
         <Shortcut
           icon="happy-outline"
           emoji={status?.emoji}
           caption={t('home.actions.status')}
-          label={status ? t('home.actions.yourStatus', status) : t('home.actions.setStatus')}
+          label={
+            status
+              ? t('home.actions.yourStatus', { emoji: status.emoji, message: status.message })
+              : t('home.actions.setStatus')
+          }
+          pending={status?.pending}
           onPress={() => navigate('StatusEditor')}
         />
-        <View style={styles.middle}>
-          {restUntil === null ? (
-            <>
-              <TapState />
-              <Touchable aria-label={t('home.tap.moreLabel')} onPress={openPicker} style={styles.more}>
-                <Text variant="hint" tone="quiet" centered maxFontSizeMultiplier={1.3} style={styles.moreLabel}>
-                  {t('home.tap.more')}
-                </Text>
-                <Icon name="chevron-up" size={14} tone="quiet" />
-              </Touchable>
-            </>
-          ) : (
-            <RestState until={restUntil} />
-          )}
-        </View>
+        <Touchable
+          aria-label={t('home.tap.moreLabel')}
+          disabled={restUntil !== null}
+          onPress={openPicker}
+          style={styles.more}
+        >
+          <Text variant="hint" tone="quiet" centered maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.moreLabel}>
+            {t('home.tap.more')}
+          </Text>
+          <Icon name="chevron-up" size={14} tone="quiet" />
+        </Touchable>
         <Shortcut
           icon="chatbubble-outline"
           caption={t('home.actions.message')}
+          pending={unsentMessage}
           onPress={() => navigate('MessageComposer')}
         />
       </View>
@@ -94,11 +108,11 @@ export function TapDock(): ReactElement {
 
 const styles = StyleSheet.create({
   dock: { flexGrow: 1, paddingHorizontal: SPACE.lg },
-  stage: { flexGrow: 1, minHeight: MIN_STAGE_HEIGHT },
-  // Out of the flow, so that the button's size never feeds back into the stage's.
-  centre: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  stage: { flexGrow: 1 },
+  // Out of the flow, so that the button's size never feeds back into the stage's. It grows from the bottom, so a
+  // thumb that was on the small button is on the large one too.
+  centre: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  middle: { flex: 1, justifyContent: 'center' },
-  more: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  more: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
   moreLabel: { flexShrink: 1 },
 });

@@ -1,13 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { SPACE } from '@/constants/theme';
+import { PINNED_FONT_SCALE, SPACE } from '@/constants/theme';
 import { TAP_LIMIT } from '@/contract/limits';
-import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { SECOND_MS, useDeviceNow } from '@/hooks/time/use-now';
+import { useRelativeDates } from '@/hooks/time/use-relative-dates';
+import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { useAppSelector } from '@/store/hooks';
 import { selectLastTap, selectQueuedCount } from '@/store/space/taps';
 
@@ -17,9 +18,30 @@ const LOOKS = {
   delivered: { icon: 'checkmark-done', tone: 'blue' },
 } as const;
 
-/** How far the latest tap has got. */
+/** `until` is on the device's clock. */
+function useSecondsLeft(until: number): number {
+  return Math.max(Math.ceil((until - useDeviceNow(SECOND_MS, -until % SECOND_MS)) / SECOND_MS), 1);
+}
+
+/** Not live, so that a screen reader isn't made to count down. */
+function Detail({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text aria-live="off" variant="hint" tone="quiet" centered maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+      {children}
+    </Text>
+  );
+}
+
+function LimitWait({ until }: { until: number }): ReactElement {
+  const { t } = useTranslation();
+  const seconds = useSecondsLeft(until);
+  return <Detail>{t('home.tap.waitsForLimit', { limit: TAP_LIMIT.count, seconds })}</Detail>;
+}
+
+/** How far the latest tap has got, and when; or why it waits. */
 export function TapState(): ReactElement {
   const { t } = useTranslation();
+  const { stamp } = useRelativeDates();
   const lastTap = useAppSelector(selectLastTap);
   const queued = useAppSelector(selectQueuedCount);
   const deliveredId = lastTap?.state === 'delivered' ? lastTap.clientId : null;
@@ -30,32 +52,39 @@ export function TapState(): ReactElement {
   return (
     <View role="status" testID="tap-state" style={styles.line}>
       {look && <Icon name={look.icon} tone={look.tone} size={18} />}
-      <Text variant="label" tone={look?.tone ?? 'rose'} centered style={styles.words}>
+      <Text variant="label" tone={look?.tone ?? 'rose'} centered maxFontSizeMultiplier={PINNED_FONT_SCALE}>
         {queued > 1 ? t('home.tap.queuedMany', { count: queued }) : t(`home.tap.${lastTap?.state ?? 'first'}`)}
       </Text>
+      {lastTap && lastTap.state !== 'queued' && <Detail>{stamp(lastTap.deliveredAt ?? lastTap.sentAt)}</Detail>}
+      {lastTap?.waitsFor === 'connection' && <Detail>{t('home.tap.waitsForConnection')}</Detail>}
+      {lastTap?.waitsFor === 'limit' && lastTap.leavesAt !== null && <LimitWait until={lastTap.leavesAt} />}
     </View>
   );
 }
 
-/** Why the button is resting, and for how long. `until` is on the device's clock. */
+/** Why the button is resting, and for how long. */
 export function RestState({ until }: { until: number }): ReactElement {
   const { t } = useTranslation();
-  const seconds = Math.ceil((until - useDeviceNow(SECOND_MS, -until % SECOND_MS)) / SECOND_MS);
+  const seconds = useSecondsLeft(until);
   const reason = t('home.tap.resting', { limit: TAP_LIMIT.count });
   useAnnouncement(reason);
   return (
-    <>
-      <Text role="alert" variant="hint" centered>
+    <View style={styles.line}>
+      <Text role="alert" variant="hint" centered maxFontSizeMultiplier={PINNED_FONT_SCALE}>
         {reason}
       </Text>
-      <Text variant="hint" tone="quiet" centered>
-        {t('home.tap.restLeft', { seconds: Math.max(seconds, 1) })}
-      </Text>
-    </>
+      <Detail>{t('home.tap.restLeft', { seconds })}</Detail>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
-  words: { flexShrink: 1 },
+  line: {
+    minHeight: 20,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.xs,
+  },
 });

@@ -31,6 +31,12 @@ function unscaleText() {
   }
 }
 
+/** Returns the way back to the usual size. */
+export async function enlargeText(page: Page) {
+  await page.evaluate(scaleText, LARGE_TEXT);
+  return () => page.evaluate(unscaleText);
+}
+
 /** Visible words and controls that stick out of the screen's sides or their own box, sideways scrollers aside. */
 function findOverflow() {
   const scrollsSideways = (element: Element | null): boolean =>
@@ -82,9 +88,9 @@ export async function audit(page: Page, name: string) {
     await show(`${colorScheme}-small`);
   }
 
-  await page.evaluate(scaleText, LARGE_TEXT);
+  const restoreText = await enlargeText(page);
   await show('light-small-large-text');
   expect.soft(await page.evaluate(findOverflow), `overflow on ${name}`).toEqual([]);
-  await page.evaluate(unscaleText);
+  await restoreText();
   await page.setViewportSize(usualSize);
 }

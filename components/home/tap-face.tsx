@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+
+import { HeartDisc } from '@/components/heart-disc';
+import { KindGlyph } from '@/components/kinds/kind-glyph';
+import { Motion } from '@/components/ui/motion';
+import { Text } from '@/components/ui/text';
+import { HEART_PATH } from '@/constants/mark';
+import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
+import { HEART, RADIUS, faintTint } from '@/constants/theme';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import type { RootState } from '@/store';
+import type { PassingTap } from '@/store/alerts/arrivals';
+import { useAppSelector } from '@/store/hooks';
+import { selectPartnerLastTap } from '@/store/space/space';
+import { selectLastTap } from '@/store/space/taps';
+
+const HALO_SCALES = [1.14, 1.28];
+const RING_DELAYS_MS = [0, 280];
+/** What a sentence with the partner's name needs. Otherwise the kind stands alone. */
+const SENTENCE = { minSize: 170, maxNameLength: 10 };
+
+function selectOwesTap(state: RootState): boolean {
+  return (selectPartnerLastTap(state)?.sentAt ?? '') > (selectLastTap(state)?.sentAt ?? '');
+}
+
+/** The glow around the button. Rings leave it with a tap that is sent, and close in on it with one that comes. */
+export function TapHalo({ tap }: { tap: PassingTap | null }): ReactElement {
+  const [light, deep] = TAP_KIND_LOOK[tap?.kind ?? 'thinking'].gradient;
+  return (
+    <>
+      {HALO_SCALES.map((scale) => (
+        <View key={scale} style={[styles.round, { backgroundColor: faintTint(deep), transform: [{ scale }] }]} />
+      ))}
+      {tap &&
+        RING_DELAYS_MS.map((delayMs) => (
+          <Motion
+            key={`${tap.id} ${delayMs}`}
+            testID="ripple"
+            name={tap.mine ? 'spread' : 'gather'}
+            delayMs={delayMs}
+            style={[styles.round, { backgroundColor: light, opacity: 0 }]}
+          />
+        ))}
+    </>
+  );
+}
+
+/** A heart at rest, which becomes each tap that passes through it. */
+export function TapFace({ size, tap }: { size: number; tap: PassingTap | null }): ReactElement {
+  const { t } = useTranslation();
+  const name = usePartnerName();
+  const owesTap = useAppSelector(selectOwesTap);
+  const roomy = size >= SENTENCE.minSize;
+
+  function captionOf({ kind, mine }: PassingTap): string {
+    const named = !mine && roomy && name.length <= SENTENCE.maxNameLength;
+    return named ? t(`home.tap.from.${kind}`, { name }) : t(`common.tapKinds.${kind}`);
+  }
+
+  const caption = tap ? captionOf(tap) : owesTap && t('home.tap.back');
+  const glyphSize = Math.round(size * (caption ? 0.38 : 0.44));
+  return (
+    <HeartDisc size={size} kind={tap?.kind}>
+      {tap ? (
+        <Motion key={tap.id} name={tap.kind}>
+          <KindGlyph kind={tap.kind} size={glyphSize} color={HEART.glyph} />
+        </Motion>
+      ) : (
+        <Svg width={glyphSize} height={glyphSize} viewBox="30 30 40 40">
+          <Path d={HEART_PATH} fill={HEART.glyph} />
+        </Svg>
+      )}
+      {caption && (
+        <Text
+          variant={roomy ? 'label' : 'caption'}
+          centered
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={styles.caption}
+        >
+          {caption}
+        </Text>
+      )}
+    </HeartDisc>
+  );
+}
+
+const styles = StyleSheet.create({
+  round: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, pointerEvents: 'none' },
+  caption: { maxWidth: '72%', marginTop: 4, color: HEART.glyph, fontWeight: '700' },
+});

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MessageBubble } from '@/components/messages/message-bubble';
+import { IconButton } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE, faintTint } from '@/constants/theme';
+import { MINUTE_MS } from '@/contract/days';
+import { memoryEvent } from '@/contract/events';
+import type { Milestone } from '@/contract/records';
+import { milestoneKey } from '@/hooks/home/use-celebration';
+import { useOpenMessages } from '@/hooks/home/use-open-messages';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useNow } from '@/hooks/time/use-now';
+import { useRelativeDates } from '@/hooks/time/use-relative-dates';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { selectCouple } from '@/store/account/session';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { markRead, selectUnread } from '@/store/space/space';
+
+import { PartnerTaps } from './partner-taps';
+
+export const MESSAGES_ON_HOME = 3;
+/** What has waited longer than this came during an absence. */
+const ABSENCE_MS = 5 * MINUTE_MS;
+
+function UnreadMessages(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const openMessages = useOpenMessages();
+  const name = usePartnerName();
+  const { stamp } = useRelativeDates();
+  const { messages, messageCount } = useAppSelector(selectUnread);
+
+  function open(): void {
+    openMessages();
+    dispatch(markRead());
+  }
+
+  return (
+    <Touchable role="link" accessibilityHint={t('home.unread.reply')} onPress={open} style={styles.messages}>
+      {messageCount > MESSAGES_ON_HOME && (
+        <Text variant="hint" tone="blue" style={styles.strong}>
+          {t('home.unread.all', { count: messageCount })}
+        </Text>
+      )}
+      {messages.slice(-MESSAGES_ON_HOME).map(({ id, text, sentAt }) => (
+        <MessageBubble key={id} mine={false} author={name} text={text} time={stamp(sentAt)} />
+      ))}
+    </Touchable>
+  );
+}
+
+function NewMemory(): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const { memories, memoryCount } = useAppSelector(selectUnread);
+  const memory = memories.at(-1);
+  const couple = useAppSelector(selectCouple);
+  if (!memory || !couple) return null;
+
+  const params = { entryId: memory.id, at: memoryEvent(memory, couple.timeZone).at };
+  return (
+    <Touchable
+      role="link"
+      onPress={() => navigate('Tabs', { screen: 'Timeline', params })}
+      style={[styles.plate, styles.memory]}
+    >
+      <Icon name="image" tone="violet" />
+      <Text variant="label" numberOfLines={2} style={styles.filling}>
+        {t('home.unread.memories', { count: memoryCount, title: memory.title })}
+      </Text>
+      <Icon name="chevron-forward" tone="quiet" size={16} />
+    </Touchable>
+  );
+}
+
+/** All that the user has yet to answer, open or dismiss; with nothing of the sort, the partner's last tap. */
+export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const { count, tapCount, messageCount, oldestAt } = useAppSelector(selectUnread);
+  const away = oldestAt !== null && now - Date.parse(oldestAt) > ABSENCE_MS;
+  const moreThanLastTap = count > Math.min(tapCount, 1);
+  return (
+    <>
+      {tapCount === 0 && <PartnerTaps />}
+      {(away || moreThanLastTap) && (
+        <View style={styles.heading}>
+          <Text role="heading" aria-level={2} variant="hint" style={[styles.strong, styles.filling]}>
+            {t(away ? 'home.unread.away' : 'home.unread.fresh')}
+          </Text>
+          <IconButton
+            icon="close-outline"
+            tone="quiet"
+            label={t('home.unread.dismiss')}
+            onPress={() => dispatch(markRead())}
+            style={styles.dismiss}
+          />
+        </View>
+      )}
+      {tapCount > 0 && <PartnerTaps />}
+      {milestones.map((milestone) => (
+        <View key={milestoneKey(milestone)} style={[styles.plate, styles.milestone]}>
+          <Icon name="trophy" tone="amber" />
+          <Text variant="label" tone="amber" style={styles.filling}>
+            {t(`common.milestones.${milestone.kind}`, { count: milestone.value })}
+          </Text>
+          <Icon name="sparkles" tone="amber" size={16} />
+        </View>
+      ))}
+      {messageCount > 0 && <UnreadMessages />}
+      <NewMemory />
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Its button reaches over the rows on either side, which saves their room.
+  heading: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
+  dismiss: { margin: -SPACE.md, marginLeft: 0 },
+  strong: { fontWeight: '700' },
+  filling: { flex: 1 },
+  messages: { justifyContent: 'center', gap: SPACE.xs },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.control,
+  },
+  memory: { backgroundColor: faintTint(colors.violet) },
+  milestone: { backgroundColor: colors.amberWash },
+}));
