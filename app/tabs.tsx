@@ -7,21 +7,26 @@ import { Icon } from '@/components/ui/icon';
 import { SIZE, TYPE } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
 import { isPressMeantFor } from '@/services/device/double-tap';
+import { useAppSelector } from '@/store/hooks';
+import { selectUnread } from '@/store/space/space';
 
-import { HomeScreen } from './space/home-screen';
+import { later } from './later';
 import type { TabParams } from './routes';
-import { SettingsScreen } from './settings/settings-screen';
-import { StatsScreen } from './space/stats-screen';
-import { TimelineScreen } from './space/timeline-screen';
+import { HomeScreen } from './space/home-screen';
 
 const Tab = createBottomTabNavigator<TabParams>();
+const TimelineScreen = later('TimelineScreen');
+const StatsScreen = later('StatsScreen');
+const SettingsScreen = later('SettingsScreen');
 
 const ICONS = { Home: 'heart', Timeline: 'calendar', Stats: 'stats-chart', Settings: 'settings' } as const;
+const MAX_BADGE = 99;
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const unread = useAppSelector((state) => selectUnread(state).messageCount + selectUnread(state).memoryCount);
   return (
     <Tab.Navigator
       screenListeners={({ route }) => ({
@@ -44,7 +49,24 @@ export function Tabs(): ReactElement {
       })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen
+        name="Timeline"
+        component={TimelineScreen}
+        options={
+          unread > 0
+            ? {
+                tabBarBadge: unread > MAX_BADGE ? `${MAX_BADGE}+` : unread,
+                tabBarBadgeStyle: {
+                  backgroundColor: colors.rose,
+                  color: colors.onFill,
+                  fontSize: 12,
+                  fontWeight: '700',
+                },
+                tabBarAccessibilityLabel: t('home.unread.tab', { tab: t('common.tabs.Timeline'), count: unread }),
+              }
+            : {}
+        }
+      />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
