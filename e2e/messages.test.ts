@@ -1,21 +1,30 @@
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { alert, button, field, openTab, streakOf } from './support/steps';
 import { entry, loseNextReply, storedEvents } from './support/story';
 
 const textsOf = async (...args: Parameters<typeof storedEvents>) =>
   (await storedEvents(...args)).map(({ text }: any) => text);
+const recent = (page: Page) => page.getByTestId('recent-message');
+
+/** With a double tap, which must send it once. */
+async function sendMessage(page: Page, text: string) {
+  await button(page, 'Message').click();
+  await field(page, 'Message').fill(text);
+  await button(page, 'Send').dblclick();
+  await expect(field(page, 'Message')).toBeHidden();
+}
 
 test('a message notifies the partner, appears live on the timeline and counts for the streak', async ({
   couple: { ana, ben },
 }) => {
   await ben.person.tap();
   await openTab(ben.page, 'Timeline');
-  await button(ana.page, 'Message').click();
-  await field(ana.page, 'Message').fill('Landed safely.\nCall you at nine');
-  await button(ana.page, 'Send').click();
+  await sendMessage(ana.page, 'Landed safely.\nCall you at nine');
 
   await expect(alert(ben.page, 'Landed safely.')).toBeVisible();
-  await expect(entry(ben.page, 'Call you at nine')).toContainText('Ana');
+  await expect(entry(ben.page, 'Call you at nine').getByRole('img', { name: 'Ana' })).toBeVisible();
   await expect(streakOf(ana.page, 1)).toBeVisible();
 });
 
@@ -39,54 +48,77 @@ test('an empty or overlong message is refused with the reason, and leaving asks 
   expect(await textsOf(ana, 'message')).toEqual([]);
 });
 
-test('a message written offline is kept, and Retry sends it as it stands by then', async ({
+test('a message written offline is Queued, survives a restart, and is sent once, dated when it was written', async ({
+  server,
   people: { ana },
-  openPhoneOnTrain,
+  openPhone,
 }) => {
-  const { page, network } = await openPhoneOnTrain(ana);
-  await button(page, 'Message').click();
-  await network.cut();
-  await field(page, 'Message').fill('In a tunel');
-  await button(page, 'Send').click();
-  await expect(alert(page, "Can't reach the server")).toBeVisible();
-  await expect(field(page, 'Message')).toHaveValue('In a tunel');
-
-  await field(page, 'Message').fill('In a tunnel');
-  await network.restore();
-  await button(page, 'Retry').click();
-
-  await expect(alert(page, 'Message sent')).toBeVisible();
-  expect(await textsOf(ana, 'message')).toEqual(['In a tunnel']);
-});
-
-test('after a lost reply, Retry writes the message once', async ({ people: { ana }, openPhone }) => {
   const page = await openPhone(ana);
-  await loseNextReply(page, '/messages');
-  await button(page, 'Message').click();
-  await field(page, 'Message').fill('Only once');
-  await button(page, 'Send').click();
-  await button(page, 'Retry').click();
+  await page.route('**/messages', (route) => route.abort());
+  await sendMessage(page, 'In a tunnel');
+  await expect(button(page, 'Message')).toContainText('Queued');
 
-  await expect(alert(page, 'Message sent')).toBeVisible();
-  expect(await textsOf(ana, 'message')).toEqual(['Only once']);
+  await page.reload();
+  await button(page, 'Message').click();
+  await expect(recent(page)).toHaveText([/In a tunnel.*Queued/]);
+  const reconnectedAt = server.now();
+  await page.unroute('**/messages');
+  await page.reload();
+
+  await expect.poll(() => textsOf(ana, 'message')).toEqual(['In a tunnel']);
+  expect(Date.parse((await storedEvents(ana, 'message'))[0].sentAt)).toBeLessThan(reconnectedAt);
 });
 
-test('a message edited after a lost reply is neither dropped nor sent unasked', async ({
+test('after a lost reply the composer has closed, and the message is one entry, shown as sent', async ({
   people: { ana },
   openPhone,
 }) => {
   const page = await openPhone(ana);
   await loseNextReply(page, '/messages');
-  await button(page, 'Message').click();
-  await field(page, 'Message').fill('At eight');
-  await button(page, 'Send').click();
-  await expect(button(page, 'Retry')).toBeVisible();
-  await field(page, 'Message').fill('At nine');
-  await button(page, 'Send').click();
+  await sendMessage(page, 'Only once');
 
-  await expect(alert(page, 'Your earlier wording had already arrived')).toBeVisible();
-  expect(await textsOf(ana, 'message')).toEqual(['At eight']);
-  await button(page, 'Send').click();
   await expect(alert(page, 'Message sent')).toBeVisible();
-  expect(await textsOf(ana, 'message')).toEqual(['At nine', 'At eight']);
+  await button(page, 'Message').click();
+  await expect(recent(page)).toHaveText([/^Only once\d+:\d\d\s[AP]M$/]);
+  await expect(field(page, 'Message')).toHaveValue('');
+  expect(await textsOf(ana, 'message')).toEqual(['Only once']);
+});
+
+test('a refused message stays with its text and the reason, and can be sent again', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await page.route('**/messages', (route) => route.fulfill({ status: 413 }), { times: 1 });
+  await sendMessage(page, 'Through the proxy');
+  await expect(button(page, 'Message')).toContainText('Not sent');
+
+  await button(page, 'Message').click();
+  await expect(recent(page)).toHaveText([/Through the proxy.*Not sent: .*proxy/]);
+  await button(page, 'Retry').click();
+  await expect.poll(() => textsOf(ana, 'message')).toEqual(['Through the proxy']);
+});
+
+test('the composer shows the last five messages, and keeps a draft until it is discarded', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  for (const number of [1, 2, 3, 4, 5, 6]) await (number % 2 ? ana : ben).post('/messages', { text: `No. ${number}!` });
+  const page = await openPhone(ana);
+  await button(page, 'Message').click();
+  await expect(recent(page)).toContainText(['No. 2!', 'No. 3!', 'No. 4!', 'No. 5!', 'No. 6!']);
+  await expect(recent(page)).toHaveCount(5);
+  await field(page, 'Message').fill('Half a thought');
+  await button(page, 'Close').click();
+  await button(page, 'Finish later').click();
+  await expect(field(page, 'Message')).toBeHidden();
+
+  await page.reload();
+  await button(page, 'Message').click();
+  await expect(field(page, 'Message')).toHaveValue('Half a thought');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Message').click();
+  await expect(recent(page)).toHaveCount(5);
+  await expect(field(page, 'Message')).toHaveValue('');
 });

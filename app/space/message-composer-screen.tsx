@@ -1,57 +1,64 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RecentMessages } from '@/components/messages/recent-messages';
 import { Button } from '@/components/ui/button';
 import { EditorScreen } from '@/components/ui/editor-screen';
 import { FormField } from '@/components/ui/text-field';
 import { MAX_LENGTH } from '@/contract/limits';
 import { messageInputSchema } from '@/contract/requests';
-import { useCoupleId } from '@/hooks/space/use-couple-id';
-import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useFormDraft } from '@/hooks/forms/use-form-draft';
 import { useSubmit } from '@/hooks/forms/use-submit';
-import { useToast } from '@/hooks/ui/use-toast';
-import { useSendMessageMutation } from '@/store/message-api';
+import { MESSAGES_IN_COMPOSER } from '@/hooks/home/use-open-messages';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useIsLooking } from '@/hooks/ui/use-is-looking';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { markRead, selectUnread } from '@/store/space/space';
+import { sendMessage } from '@/store/space/writes';
 
 export function MessageComposerScreen(): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToast();
-  const coupleId = useCoupleId();
+  const dispatch = useAppDispatch();
   const partnerName = usePartnerName();
   const form = useForm({ resolver: zodResolver(messageInputSchema), defaultValues: { text: '' } });
-  const { isDirty, isSubmitting } = form.formState;
-  const [sendMessage] = useSendMessageMutation();
-  const clientId = useRef<string>(undefined);
+  const dropDraft = useFormDraft('message', form);
   const [done, setDone] = useState(false);
 
-  const send = useSubmit(form, 'text', async ({ text }) => {
-    clientId.current ??= randomUUID();
-    const message = await sendMessage({ clientId: clientId.current, coupleId, text }).unwrap();
-    // A try whose reply was lost did arrive, and the text has been edited since. A message can't be taken back.
-    const edited = message.text !== text;
-    clientId.current = undefined;
-    showToast({ message: t(edited ? 'editors.message.earlierWordingSent' : 'editors.message.sent') });
-    setDone(!edited);
+  const unread = useAppSelector(selectUnread);
+  const showsAllUnread = unread.messageCount <= MESSAGES_IN_COMPOSER;
+  // One mark covers everything, so reading here must not clear a memory that the user has yet to hear of.
+  const reading = useIsLooking() && showsAllUnread && unread.messageCount > 0 && unread.memoryCount === 0;
+  useEffect(() => {
+    if (reading) dispatch(markRead());
+  }, [dispatch, reading, unread]);
+
+  const send = useSubmit(form, 'text', async (message) => {
+    // The write takes only a moment, so the second half of a double tap can find the screen still closing.
+    if (done) return;
+    await dispatch(sendMessage(message));
+    dropDraft();
+    setDone(true);
+    if (showsAllUnread) dispatch(markRead());
   });
 
   return (
     <EditorScreen
-      title={t('editors.message.title')}
-      dirty={isDirty}
+      title={t('home.composer.title')}
+      dirty={form.formState.isDirty}
       done={done}
-      footer={<Button icon="send" label={t('editors.message.send')} busy={isSubmitting} onPress={send} />}
+      onDiscard={dropDraft}
+      footer={<Button icon="send" label={t('home.composer.send')} onPress={send} />}
     >
+      <RecentMessages />
       <FormField
         control={form.control}
         name="text"
-        label={t('editors.message.label')}
-        placeholder={t('editors.message.placeholder')}
-        hint={t('editors.message.hint', { name: partnerName })}
+        label={t('home.composer.label')}
+        placeholder={t('home.composer.placeholder')}
+        hint={t('home.composer.hint', { name: partnerName })}
         max={MAX_LENGTH.message}
-        // What was typed during a slow send would be lost when the screen closes.
-        readOnly={isSubmitting}
         multiline
         autoFocus
       />

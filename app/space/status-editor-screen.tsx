@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CurrentStatus } from '@/components/editors/current-status';
 import { ShortcutList } from '@/components/editors/shortcut-list';
 import { Button } from '@/components/ui/button';
 import { EditorScreen } from '@/components/ui/editor-screen';
@@ -13,13 +14,15 @@ import { EmojiGrid } from '@/components/ui/emoji-grid';
 import { FormField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/theme';
 import { MAX_LENGTH } from '@/contract/limits';
-import { statusInputSchema, type StatusInput } from '@/contract/requests';
+import { statusInputSchema } from '@/contract/requests';
+import { useFormDraft } from '@/hooks/forms/use-form-draft';
 import { useAttempt } from '@/hooks/forms/use-problem';
 import { useSubmit } from '@/hooks/forms/use-submit';
 import { useToast } from '@/hooks/ui/use-toast';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/account/session';
-import { useSavedStatusesQuery, useSaveStatusMutation, useSetStatusMutation } from '@/store/space/status-api';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectOwnStatus } from '@/store/space/space';
+import { useSavedStatusesQuery, useSaveStatusMutation } from '@/store/space/status-api';
+import { clearStatus, setStatus } from '@/store/space/writes';
 
 // prettier-ignore
 const EMOJIS = [
@@ -34,26 +37,30 @@ export function StatusEditorScreen(): ReactElement {
   const navigation = useNavigation();
   const attempt = useAttempt();
   const showToast = useToast();
-  const current = useAppSelector((state) => selectUser(state)?.status);
+  const dispatch = useAppDispatch();
+  const current = useAppSelector(selectOwnStatus);
   const form = useForm({
     resolver: zodResolver(statusInputSchema),
     defaultValues: { emoji: current?.emoji ?? EMOJIS[0], message: current?.message ?? '' },
   });
+  const dropDraft = useFormDraft('status', form);
+  const typed = !!form.formState.dirtyFields.message;
   const { field: emoji } = useController({ control: form.control, name: 'emoji' });
   const { data: shortcuts } = useSavedStatusesQuery();
-  const [setStatus, setting] = useSetStatusMutation();
   const [saveStatus, saving] = useSaveStatusMutation();
   const [done, setDone] = useState(false);
   // One id for each wording, so that a retry after a lost reply saves nothing twice.
   const [unansweredIds] = useState(() => new Map<string, string>());
 
   const set = useSubmit(form, 'message', async (status) => {
-    await setStatus(status).unwrap();
+    if (done) return;
+    await dispatch(setStatus(status));
+    dropDraft();
     setDone(true);
   });
 
   const save = useSubmit(form, 'message', async (status) => {
-    const typed = form.getValues();
+    const saved = form.getValues();
     const wording = JSON.stringify(status);
     if (!shortcuts?.some(({ emoji, message }) => emoji === status.emoji && message === status.message)) {
       const clientId = unansweredIds.get(wording) ?? randomUUID();
@@ -61,48 +68,51 @@ export function StatusEditorScreen(): ReactElement {
       await saveStatus({ ...status, clientId }).unwrap();
     }
     unansweredIds.delete(wording);
-    form.reset(typed, { keepValues: true });
-    showToast({ message: t('editors.status.saved') });
+    form.reset(saved, { keepValues: true });
+    showToast({ message: t('home.status.saved') });
   });
 
-  function setFromShortcut({ emoji, message }: StatusInput): void {
+  /** Leaving this way still asks about anything that was typed. */
+  function writeAndLeave(write: ReturnType<typeof setStatus>): void {
+    if (!navigation.isFocused()) return;
     void attempt(async () => {
-      await setStatus({ emoji, message }).unwrap();
-      // Leaving this way still asks about anything that was typed.
+      await dispatch(write);
+      if (!typed) dropDraft();
       if (navigation.isFocused()) navigation.goBack();
     });
   }
 
   return (
     <EditorScreen
-      title={t('editors.status.title')}
-      dirty={!!form.formState.dirtyFields.message}
+      title={t('home.status.title')}
+      dirty={typed}
       done={done}
+      onDiscard={dropDraft}
       footer={
         <View style={styles.actions}>
           <Button
             variant="soft"
-            label={t('editors.status.save')}
+            label={t('home.status.save')}
             busy={saving.isLoading}
             onPress={save}
             style={styles.action}
           />
-          <Button label={t('editors.status.set')} busy={setting.isLoading} onPress={set} style={styles.action} />
+          <Button label={t('home.status.set')} onPress={set} style={styles.action} />
         </View>
       }
     >
-      <EmojiGrid label={t('editors.status.emoji')} emojis={EMOJIS} value={emoji.value} onChange={emoji.onChange} />
+      <CurrentStatus onClear={() => writeAndLeave(clearStatus())} />
+      <EmojiGrid label={t('home.status.emoji')} emojis={EMOJIS} value={emoji.value} onChange={emoji.onChange} />
       <FormField
         control={form.control}
         name="message"
-        label={t('editors.status.message')}
-        placeholder={t('editors.status.placeholder')}
+        label={t('home.status.message')}
+        placeholder={t('home.status.placeholder')}
         max={MAX_LENGTH.statusMessage}
-        readOnly={setting.isLoading}
         returnKeyType="done"
         onSubmitEditing={set}
       />
-      <ShortcutList onUse={setFromShortcut} />
+      <ShortcutList onUse={({ emoji, message }) => writeAndLeave(setStatus({ emoji, message }))} />
     </EditorScreen>
   );
 }

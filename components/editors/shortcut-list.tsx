@@ -24,14 +24,14 @@ function Shortcut({ shortcut, onUse }: Props & { shortcut: SavedStatus }): React
   const status = `${shortcut.emoji} ${shortcut.message}`.trim();
   return (
     <View style={styles.shortcut}>
-      <Touchable aria-label={t('editors.status.use', { status })} onPress={() => onUse(shortcut)} style={styles.use}>
+      <Touchable aria-label={t('home.status.use', { status })} onPress={() => onUse(shortcut)} style={styles.use}>
         <Text variant="title">{shortcut.emoji}</Text>
         <Text style={styles.message}>{shortcut.message}</Text>
       </Touchable>
       <IconButton
         icon="close-circle-outline"
         tone="quiet"
-        label={t('editors.status.remove', { status })}
+        label={t('home.status.remove', { status })}
         disabled={removal.isLoading}
         onPress={() => void attempt(() => remove(shortcut.id).unwrap())}
       />
@@ -47,11 +47,11 @@ export function ShortcutList({ onUse }: Props): ReactElement {
   const used = shortcuts?.length ?? 0;
   return (
     <>
-      <RowGroup title={t('editors.status.shortcuts')}>
+      <RowGroup title={t('home.status.shortcuts')}>
         {!shortcuts && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
         {shortcuts?.length === 0 && (
           <Text tone="quiet" style={styles.none}>
-            {t('editors.status.none')}
+            {t('home.status.none')}
           </Text>
         )}
         {shortcuts?.map((shortcut) => (
@@ -61,8 +61,8 @@ export function ShortcutList({ onUse }: Props): ReactElement {
       {!isPremium && used > 0 && (
         <Text variant="hint" tone="quiet" centered>
           {used > FREE_SAVED_STATUSES
-            ? t('editors.status.overAllowance')
-            : t('editors.status.allowance', { used, limit: FREE_SAVED_STATUSES })}
+            ? t('home.status.overAllowance')
+            : t('home.status.allowance', { used, limit: FREE_SAVED_STATUSES })}
         </Text>
       )}
     </>
