@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Modal, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { ErrorText } from '@/components/ui/error-text';
 import { Icon } from '@/components/ui/icon';
+import { Modal } from '@/components/ui/modal';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
@@ -13,19 +14,19 @@ import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { listZones, searchZones } from '@/services/device/time-zones';
+import { zoneCity, zoneLabel } from '@/services/device/time-zones';
+import { searchZones } from '@/services/device/zone-search';
 
 type PickerProps = { value: string; onClose: (zone: string) => void };
 
 function ZonePicker({ value, onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [zones] = useState(listZones);
   const [query, setQuery] = useState('');
   const title = t('account.profile.timeZone');
   const keep = (): void => onClose(value);
   return (
-    <Modal aria-label={title} statusBarTranslucent navigationBarTranslucent onRequestClose={keep}>
+    <Modal label={title} onClose={keep}>
       <Screen
         title={title}
         scroll={false}
@@ -41,15 +42,15 @@ function ZonePicker({ value, onClose }: PickerProps): ReactElement {
           />
         </View>
         <FlatList
-          data={searchZones(zones, query)}
+          data={searchZones(query)}
           keyboardShouldPersistTaps="handled"
           automaticallyAdjustKeyboardInsets
           ListEmptyComponent={<EmptyState icon="earth" tone="blue" message={t('account.profile.noZone')} />}
           renderItem={({ item }) => (
             <Row
-              label={item.city}
-              hint={item.countries[0]}
-              trailing={item.id === value && <Icon name="checkmark" tone="blue" />}
+              label={zoneCity(item.id)}
+              hint={[item.country, item.cities.slice(1).join(', ')].filter(Boolean).join(' · ') || undefined}
+              trailing={item.group.includes(value) && <Icon name="checkmark" tone="blue" />}
               onPress={() => onClose(item.id)}
             />
           )}
@@ -65,7 +66,7 @@ export function TimeZoneField({ value, error, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [picking, setPicking] = useState(false);
-  const zone = value.replaceAll('_', ' ');
+  const zone = zoneLabel(value);
 
   function finish(chosen: string): void {
     setPicking(false);
