@@ -13,11 +13,12 @@ import { selectUser } from '@/store/account/session';
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useAppSelector(selectUser);
-  const { form, submit, saving, saved } = useProfileForm({
+  const profile = {
     displayName: user?.displayName ?? '',
     avatarEmoji: user?.avatarEmoji ?? null,
     timeZone: user?.timeZone ?? '',
-  });
+  };
+  const { form, submit, saving, saved } = useProfileForm(profile, profile);
   const { isDirty } = useFormState({ control: form.control });
   return (
     <EditorScreen
