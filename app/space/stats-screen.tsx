@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Analytics } from '@/components/stats/analytics';
 import { Counts } from '@/components/stats/counts';
 import { LockedAnalytics } from '@/components/stats/locked-analytics';
+import { useRefetchInView } from '@/components/stats/use-refetch-in-view';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ErrorState, LoadingState } from '@/components/ui/states';
@@ -15,6 +16,7 @@ import { useStatsQuery } from '@/store/space/stats-api';
 export function StatsScreen(): ReactElement {
   const { t } = useTranslation();
   const { currentData: stats, error, refetch } = useStatsQuery();
+  useRefetchInView(refetch);
   const offline = useAppSelector(selectOffline);
   const isPremium = useIsPremium();
   return (

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Month } from '@/contract/days';
+import { useIsAwayFrom, useProfileZone } from '@/hooks/time/use-zone';
+import { zoneCity } from '@/services/device/time-zones';
 import { useAdvancedStatsQuery } from '@/store/space/stats-api';
 
 import { MonthStepper } from '../month-stepper';
@@ -12,12 +14,20 @@ import { HoursChart } from './hours-chart';
 import { LookBack } from './look-back';
 import { MonthsChart } from './months-chart';
 import { StreakHistory } from './streak-history';
+import { useRefetchInView } from './use-refetch-in-view';
 
 export function Analytics(): ReactElement {
   const { t } = useTranslation();
   const [chosen, setChosen] = useState<Month>();
+  const profileZone = useProfileZone();
+  // Days and hours are counted in the profile's zone, which is named when the device is elsewhere.
+  const zone = useIsAwayFrom(profileZone) ? t('stats.placeTime', { place: zoneCity(profileZone) }) : undefined;
   // `data` outlasts a change of month, which keeps the page still; `currentData` is only ever the chosen month's.
-  const { data, currentData, error, refetch } = useAdvancedStatsQuery({ month: chosen });
+  const { data, currentData, error, refetch } = useAdvancedStatsQuery(
+    { month: chosen },
+    { refetchOnMountOrArgChange: true },
+  );
+  useRefetchInView(refetch);
   const waiting = error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   if (!data) return <Card>{waiting}</Card>;
 
@@ -32,9 +42,9 @@ export function Analytics(): ReactElement {
           latest={data.months.at(-1)?.month ?? month}
           onChange={setChosen}
         />
-        {currentData ? <LookBack lookBack={currentData.lookBack} /> : waiting}
+        {currentData ? <LookBack lookBack={currentData.lookBack} zone={zone} /> : waiting}
       </ChartCard>
-      <HoursChart lookBack={data.lookBack} />
+      <HoursChart lookBack={data.lookBack} zone={zone} />
       <StreakHistory streaks={data.streaks} />
     </>
   );

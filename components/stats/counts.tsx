@@ -24,7 +24,8 @@ const COUNTS = [
 function NextMilestone({ kind, value, dueAt }: Stats['nextMilestone']): ReactElement {
   const { t } = useTranslation();
   const day = dayOf(Date.parse(dueAt), useTimeZone());
-  const days = Math.max(0, daysBetween(useToday(), day));
+  const today = useToday();
+  const days = Math.max(0, daysBetween(today, day));
   const when = (['today', 'tomorrow'] as const)[days] ?? 'later';
   return (
     <Card accessible style={styles.milestone}>
@@ -35,7 +36,7 @@ function NextMilestone({ kind, value, dueAt }: Stats['nextMilestone']): ReactEle
         </Text>
         <Text variant="heading">{t(`common.milestones.${kind}`, { count: value })}</Text>
         <Text variant="hint" tone="quiet">
-          {t(`stats.due.${when}`, { days, date: formatDay(day, 'shortDate') })}
+          {t(`stats.due.${when}`, { days, date: formatDay(day, 'shortDate', today) })}
         </Text>
       </View>
     </Card>

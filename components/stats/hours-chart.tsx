@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HOUR_MS } from '@/contract/days';
 import type { AdvancedStats } from '@/contract/replies';
 import { formatInstant } from '@/hooks/time/use-dates';
 import { formatDay } from '@/hooks/time/use-days';
-import { HOUR_MS } from '@/hooks/time/use-now';
 
 import { Text } from '../ui/text';
 import { BarChart } from './bar-chart';
@@ -16,7 +16,9 @@ function nameOfHour(hour: number): string {
   return formatInstant(hour * HOUR_MS, 'hour', 'UTC');
 }
 
-export function HoursChart({ lookBack }: Pick<AdvancedStats, 'lookBack'>): ReactElement {
+type Props = Pick<AdvancedStats, 'lookBack'> & { zone?: string };
+
+export function HoursChart({ lookBack, zone }: Props): ReactElement {
   const { t } = useTranslation();
   const { tapsByHour } = lookBack;
   const most = Math.max(...tapsByHour);
@@ -35,7 +37,11 @@ export function HoursChart({ lookBack }: Pick<AdvancedStats, 'lookBack'>): React
       />
       <Text variant="hint" tone="quiet">
         {most > 0
-          ? t('stats.hours.busiest', { month, hour: nameOfHour(tapsByHour.indexOf(most)) })
+          ? t('stats.hours.busiest', {
+              month,
+              hour: nameOfHour(tapsByHour.indexOf(most)),
+              zone: zone ?? t('stats.yourTime'),
+            })
           : t('stats.hours.none', { month })}
       </Text>
     </ChartCard>

@@ -7,7 +7,7 @@ import { usePartnerName } from '@/hooks/space/use-partner-name';
 
 import { Fact } from './fact';
 
-export function LookBack({ lookBack }: Pick<AdvancedStats, 'lookBack'>): ReactElement {
+export function LookBack({ lookBack, zone }: Pick<AdvancedStats, 'lookBack'> & { zone?: string }): ReactElement {
   const { t } = useTranslation();
   const name = usePartnerName();
   const { busiestDay } = lookBack;
@@ -18,7 +18,7 @@ export function LookBack({ lookBack }: Pick<AdvancedStats, 'lookBack'>): ReactEl
       ))}
       {busiestDay && (
         <Fact
-          label={t('stats.lookBack.busiestDay')}
+          label={zone ? t('stats.lookBack.busiestDayElsewhere', { zone }) : t('stats.lookBack.busiestDay')}
           value={t('stats.lookBack.busiest', { day: formatDay(busiestDay.day, 'shortDate'), count: busiestDay.taps })}
         />
       )}

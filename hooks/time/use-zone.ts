@@ -1,10 +1,12 @@
 import { useSyncExternalStore } from 'react';
 import { AppState, type NativeEventSubscription } from 'react-native';
 
-import { isKnownZone } from '@/contract/zones';
+import { isKnownZone, offsetMs } from '@/contract/zones';
 import { deviceTimeZone } from '@/services/device/time-zones';
 import { selectUser } from '@/store/account/session';
 import { useAppSelector } from '@/store/hooks';
+
+import { useNow } from './use-now';
 
 // Asking the system is slow and every row of a list wants to know, so all of them share one answer.
 const listeners = new Set<() => void>();
@@ -36,4 +38,10 @@ export function useTimeZone(): string {
   const zone = useSyncExternalStore(subscribe, () => (deviceZone ??= deviceTimeZone()));
   const profileZone = useProfileZone();
   return isKnownZone(zone) ? zone : profileZone;
+}
+
+/** Whether the device's clock shows another time than the zone's does. */
+export function useIsAwayFrom(timeZone: string): boolean {
+  const now = useNow();
+  return offsetMs(now, useTimeZone()) !== offsetMs(now, timeZone);
 }
