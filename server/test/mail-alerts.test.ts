@@ -54,7 +54,7 @@ test('one mail, naming no one, tells of a tap or message that has waited two min
 
   await server.advanceClock(1.5 * MINUTE);
   await fresh.a.tap();
-  await late.a.tap({ ageMs: 1.5 * MINUTE });
+  await late.a.post('/messages', { text: 'From the train', ageMs: 1.5 * MINUTE });
   await server.advanceClock(0.6 * MINUTE);
   await mailNumber(1, witness.b);
 
