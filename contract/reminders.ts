@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, daySpanAt, hourOf } from './days';
-import type { Streak } from './streak';
+import { isAlive, type Streak } from './streak';
 
 export type Reminder = { at: number; dayEndsAt: number };
 
@@ -14,7 +14,7 @@ export function isWakingHour(instant: number, timeZone: string): boolean {
 }
 
 /** The last moment that leaves two hours of the couple's day, and an hour of the person's own. */
-function reminderBefore(dayEndsAt: number, ownZone: string): Reminder {
+export function reminderBefore(dayEndsAt: number, ownZone: string): Reminder {
   let at = dayEndsAt - NOTICE_MS;
   while (!isWakingHour(at, ownZone) || !isWakingHour(at + HOUR_MS - 1, ownZone)) at -= STEP_MS;
   return { at, dayEndsAt };
@@ -29,7 +29,7 @@ export function streakReminders(
   coupleZone: string,
   ownZone: string,
 ): Reminder[] {
-  if (streak.current === 0 || streak.lapsed) return [];
+  if (!isAlive(streak)) return [];
   const todayEnds = Date.parse(streak.dayEndsAt);
   const dayEnds = streak.youToday ? [] : [todayEnds];
   if (streak.youToday || streak.partnerToday) dayEnds.push(daySpanAt(todayEnds, coupleZone).end);

@@ -30,6 +30,10 @@ export const streakSchema = z.object({
 
 export type Streak = z.infer<typeof streakSchema>;
 
+export function isAlive({ current, lapsed }: Pick<Streak, 'current' | 'lapsed'>): boolean {
+  return current > 0 && !lapsed;
+}
+
 /** A partner's place in their couple, as a bit of `ActiveDay.actors`. */
 export type Seat = 1 | 2;
 export const BOTH_SEATS = 3;

@@ -1,81 +1,78 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
+import { useOutlook } from '@/components/streak/use-outlook';
+import { Week, type WeekProps } from '@/components/streak/week';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { SPACE, type Tone } from '@/constants/theme';
-import type { Streak } from '@/contract/records';
-import { useDates } from '@/hooks/time/use-dates';
-import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { SPACE } from '@/constants/theme';
+import { isAlive } from '@/contract/streak';
+import { themedStyles } from '@/hooks/ui/use-theme';
+import { selectCouple } from '@/store/account/session';
 import { useAppSelector } from '@/store/hooks';
-import { selectStreak } from '@/store/account/session';
 
 import { Flame } from './flame';
 
-function outlookOf({ current, lapsed, youToday, partnerToday }: Streak): 'lapsed' | 'counted' | 'start' | 'open' {
-  if (lapsed) return 'lapsed';
-  if (youToday && partnerToday) return 'counted';
-  return current === 0 ? 'start' : 'open';
-}
+/** Home doesn't scroll the card, so its text grows only this far. */
+const LARGEST_TEXT = 1.3;
 
-function TodayMark({ name, tapped, tone }: { name: string; tapped: boolean; tone: Tone }): ReactElement {
+function CardOf(props: WeekProps): ReactElement {
+  const { streak, timeZone, short } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { outlook, words } = useOutlook(streak, timeZone);
+  const atRisk = outlook === 'atRisk';
+  const alight = isAlive(streak);
+  const count = streak.current;
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={tapped ? t('home.streak.tapped', { name }) : t('home.streak.waiting', { name })}
-      style={styles.mark}
-    >
-      <Text variant="hint" tone={tapped ? 'ink' : 'quiet'} numberOfLines={1} style={styles.name}>
-        {name}
-      </Text>
-      <Icon name={tapped ? 'checkmark-circle' : 'ellipse-outline'} tone={tapped ? tone : 'quiet'} />
-    </View>
-  );
-}
-
-export function StreakCard({ short }: { short: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  const { time } = useDates();
-  const partnerName = usePartnerName();
-  const streak = useAppSelector(selectStreak);
-  if (!streak) return null;
-
-  const alight = streak.current > 0 && !streak.lapsed;
-  return (
-    <Card style={[styles.card, short && styles.tight]}>
+    <Card testID="streak-card" style={[styles.card, short && styles.tight, atRisk && styles.atRisk]}>
       <View style={styles.row}>
-        <View accessible role="img" aria-label={t('home.streak.label', { count: streak.current })} style={styles.count}>
-          <Flame size={short ? 34 : 52} alight={alight} />
-          <Text variant={short ? 'figure' : 'hero'} tone={alight ? 'ink' : 'quiet'} maxFontSizeMultiplier={1.2}>
-            {streak.current}
+        <View accessible role="img" aria-label={t('streak.label', { count })} style={styles.count}>
+          <Flame size={short ? 32 : 40} alight={alight} />
+          <Text
+            variant="figure"
+            tone={alight ? 'ink' : 'quiet'}
+            maxFontSizeMultiplier={1.1}
+            style={streak.lapsed && styles.lost}
+          >
+            {count}
           </Text>
-          <Text variant="hint" tone="quiet" style={styles.unit}>
-            {t('home.streak.unit')}
+          <Text variant="hint" tone="quiet" maxFontSizeMultiplier={LARGEST_TEXT} style={styles.unit}>
+            {t('streak.unit', { count })}
           </Text>
         </View>
-        <View style={styles.marks}>
-          <TodayMark name={t('common.you')} tapped={streak.youToday} tone="blue" />
-          <TodayMark name={partnerName} tapped={streak.partnerToday} tone="rose" />
-        </View>
+        <Week {...props} />
       </View>
-      <Text variant={short ? 'caption' : 'hint'} tone="quiet">
-        {t(`home.streak.${outlookOf(streak)}`, { time: time(streak.dayEndsAt) })}
+      <Text
+        variant={short ? 'caption' : 'hint'}
+        tone={atRisk ? 'amber' : streak.mended ? 'green' : 'quiet'}
+        maxFontSizeMultiplier={LARGEST_TEXT}
+        style={atRisk && styles.urgent}
+      >
+        {words}
       </Text>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
-  tight: { gap: SPACE.xs, padding: SPACE.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  count: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  unit: { flexShrink: 1 },
-  marks: { flex: 1, minWidth: 72, gap: 2 },
-  mark: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: SPACE.xs },
-  name: { flexShrink: 1 },
-});
+export function StreakCard({ short }: { short: boolean }): ReactElement | null {
+  // Not the whole couple, which changes with every tap.
+  const shown = useAppSelector((state) => {
+    const couple = selectCouple(state);
+    return couple && { streak: couple.streak, timeZone: couple.timeZone, pairedAt: couple.pairedAt };
+  }, shallowEqual);
+  return shown && <CardOf {...shown} short={short} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { gap: SPACE.xs, paddingVertical: SPACE.md },
+  tight: { gap: 2, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
+  atRisk: { backgroundColor: colors.amberWash, borderColor: colors.amber },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
+  count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  unit: { marginTop: SPACE.sm },
+  lost: { textDecorationLine: 'line-through' },
+  urgent: { fontWeight: '700' },
+}));

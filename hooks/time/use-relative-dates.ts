@@ -14,6 +14,8 @@ export type RelativeDates = {
   stamp(instant: Instant): string;
   /** "just now", "20 min ago", "yesterday at 2:40 PM", "3 days ago". */
   age(instant: Instant): string;
+  /** For the end of a day under way: "3:00 PM tomorrow", "midnight today". */
+  deadline(instant: Instant): string;
 };
 
 const NEAR_DAYS = ['yesterday', 'today', 'tomorrow'] as const;
@@ -41,7 +43,13 @@ export function relativeDates(now: number, timeZone: string): RelativeDates {
     return days === 1 ? when(instant) : t('time.daysAgo', { count: days });
   }
 
-  return { when, age, stamp: (instant) => (dateOf(instant) === today ? timeOf(instant) : when(instant)) };
+  function deadline(instant: Instant): string {
+    const lastDay = dateOf(new Date(instant).getTime() - 1);
+    const time = lastDay === dateOf(instant) ? timeOf(instant) : t('time.midnight');
+    return t(lastDay > today ? 'time.deadline.tomorrow' : 'time.deadline.today', { time });
+  }
+
+  return { when, age, deadline, stamp: (instant) => (dateOf(instant) === today ? timeOf(instant) : when(instant)) };
 }
 
 /** In the zone that the device is in, and worded afresh each minute. */

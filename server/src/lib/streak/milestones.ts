@@ -1,6 +1,6 @@
 import { addDays, dayOf, startOfDay } from '@couples/contract/days';
 import type { MilestoneKind } from '@couples/contract/records';
-import { STREAK_MILESTONES, type ActiveDay, type Streak } from '@couples/contract/streak';
+import { STREAK_MILESTONES, isAlive, type ActiveDay, type Streak } from '@couples/contract/streak';
 import { addToCalendar } from '@couples/contract/zones';
 
 export type DatedMilestone = { kind: MilestoneKind; value: number; reachedAt: number };
@@ -39,7 +39,7 @@ export function streakMilestonesPassed(
 /** The earliest that a live streak can reach its next milestone. */
 function nextStreakMilestone(now: number, timeZone: string, streak: Streak): DatedMilestone | undefined {
   const value = STREAK_MILESTONES.find((each) => each > streak.best);
-  if (!value || streak.current === 0 || streak.lapsed) return undefined;
+  if (!value || !isAlive(streak)) return undefined;
   const daysAway = value - streak.current - (streak.youToday && streak.partnerToday ? 0 : 1);
   const dayStarts = startOfDay(addDays(dayOf(now, timeZone), daysAway), timeZone);
   return { kind: 'streak', value, reachedAt: Math.max(now, dayStarts) };
