@@ -139,6 +139,29 @@ test.each([
   expect((await everythingStored(server)).includes(wrappedKey)).toBe(false);
 });
 
+test('a long history is out of reach at once, and is cleared in steps that go on after kill -9', async () => {
+  const server = await ownServer();
+  const { a, b, coupleId } = await newCouple(server);
+  const { photoId } = await writeEverything(a, 'marzipan');
+  const taps = Array.from(
+    { length: 8000 },
+    (_, n) => `('${n}', '${coupleId}', ${n + 99}, '${a.id}', '${n}', 'hug', ${server.now()})`,
+  );
+  await server.query(`INSERT INTO Tap (id, coupleId, seq, senderId, clientId, kind, sentAt) VALUES ${taps.join()}`);
+
+  a.call('DELETE', '/me').catch(() => {});
+  await until(async () => (await b.me()).couple === null);
+  expect(await eventsOf(b, `coupleId=${coupleId}`)).toEqual([]);
+  expect((await b.call('GET', `/photos/${photoId}`)).status).toBe(403);
+  expect((await b.me()).pastCouples).toMatchObject([{ partnerName: null }]);
+  await server.kill();
+  expect(await tablesNaming(server, a.id)).toContain('Tap');
+
+  await server.start();
+  await until(async () => (await tablesNaming(server, a.id)).length === 0);
+  expect(photoFiles(server)).toEqual([]);
+});
+
 test("a file that can't be removed is tried again until it is gone", async () => {
   const server = await ownServer();
   const { a } = await newCouple(server);
@@ -152,7 +175,7 @@ test("a file that can't be removed is tried again until it is gone", async () =>
   await until(() => photoFiles(server).length === 0);
 });
 
-test('the support page deletes an account with an e-mailed code, and shows typed text as text', async () => {
+test('the support page deletes by an e-mailed code, tells the truth when there is no account, and shows typed text as text', async () => {
   const server = await ownServer();
   const { a, b } = await newCouple(server);
   const headers = { 'content-type': 'application/x-www-form-urlencoded' };
@@ -168,6 +191,17 @@ test('the support page deletes an account with an e-mailed code, and shows typed
 
   expect((await submit('/support/delete', form)).body).toContain('Your account is deleted');
   expect([(await a.call('GET', '/me')).status, (await b.me()).couple]).toEqual([401, null]);
+  expect(await submit('/support/delete', form)).toMatchObject({
+    status: 200,
+    body: expect.stringContaining('that went through'),
+  });
+
+  const email = 'nobody@example.com';
+  await submit('/support/code', { email });
+  const absent = await submit('/support/delete', { ...form, email, code: await server.codeFor(email) });
+  expect(absent.body).toContain('There is no such account');
+  for (const route of ['/support/', '/support/delete'])
+    expect((await call(server, 'GET', route)).headers.location).toBe('/support');
 });
 
 test.skipIf(onMysql)('the data is readable by its owner alone', async () => {

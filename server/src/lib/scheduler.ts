@@ -4,7 +4,7 @@ import { log } from './log';
 import { forgetOldPairingCodes } from './pairing/codes';
 import { removeDueFiles } from './photos/photo-files';
 import type { Resources } from './resources';
-import { destroyExpiredSpaces, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
+import { destroyExpiredSpaces, eraseLeftovers, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
 
 const INTERVAL_MS = 5000;
 
@@ -17,6 +17,7 @@ const JOBS = {
   expireSignInCodes,
   expireSessions,
   forgetOldPairingCodes,
+  eraseLeftovers,
 };
 
 async function runJobs(resources: Resources): Promise<void> {

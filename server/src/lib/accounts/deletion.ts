@@ -1,14 +1,29 @@
-import { removeDueFiles } from '../photos/photo-files';
+import type { Queries } from '../database/database';
+import { log } from '../log';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { leaveEverySpace } from '../space/erasure';
 import { dissolveCouple } from '../space/lifecycle';
+import { eraseLeftovers } from '../space/upkeep';
 import { lockAccount } from './account';
 import type { EmailedCode } from './code-mail';
 import { findUserByEmail, hashMailbox } from './mailbox';
 import { closeSockets, deleteSessions } from './sessions';
 import { redeemCode } from './sign-in-codes';
 
+/** Enough for an account with a short history to be gone without trace by the reply. */
+const STEPS_BEFORE_REPLY = 20;
+
+/** The row itself goes with its last membership. Until then it holds no address, key or way in. */
+async function blankAccount({ orm }: Queries, id: string): Promise<void> {
+  await orm.savedStatus.deleteMany({ where: { userId: id } });
+  await orm.pairingCode.deleteMany({ where: { ownerId: id } });
+  const blank = { emailHash: id, passwordHash: null, wrappedKey: '', sealedProfile: '', mailAlerts: false };
+  await orm.user.update({ where: { id }, data: { ...blank, deletedAt: Date.now() } });
+  await orm.user.deleteMany({ where: { id, memberships: { none: {} } } });
+}
+
+/** One short transaction shuts the door. The rows behind it are cleared in steps, which go on after a restart. */
 export async function deleteAccount(resources: Resources, userId: string, { keepCodes = false } = {}): Promise<void> {
   const { db, keys, broadcasts } = resources;
   const { revoked, formerPartnerIds } = await db.write(async (queries) => {
@@ -20,12 +35,14 @@ export async function deleteAccount(resources: Resources, userId: string, { keep
     };
     if (!keepCodes)
       await queries.orm.signInCode.deleteMany({ where: { emailHash: hashMailbox(keys, account.profile.email) } });
-    await queries.orm.user.delete({ where: { id: userId } });
+    await blankAccount(queries, userId);
     return outcome;
   });
   closeSockets(resources, revoked);
   broadcasts.changed(formerPartnerIds);
-  await removeDueFiles(resources);
+  await eraseLeftovers(resources, STEPS_BEFORE_REPLY).catch((error: unknown) =>
+    log.warn({ error }, "Couldn't clear a deleted account yet"),
+  );
   await db.eraseJournal();
 }
 

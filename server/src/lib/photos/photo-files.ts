@@ -10,6 +10,8 @@ import type { Resources } from '../resources';
 
 export type Renditions = Record<PhotoSize, Buffer>;
 
+const REMOVALS_A_ROUND = 100;
+const RETRY_MS = 1000;
 const SIZES: PhotoSize[] = ['full', 'thumbnail'];
 
 export function photosDir(dataDir: string): string {
@@ -52,18 +54,27 @@ export function cancelFileRemoval(sql: Sql, photoId: string): Promise<void> {
   return sql.run('DELETE FROM FileRemoval WHERE photoId = ?', [photoId]);
 }
 
-/** What fails stays queued for the next round. */
+/** Removes some of the files that are due. What fails goes to the back of the queue. */
 export async function removeDueFiles(resources: Resources): Promise<void> {
   const { db } = resources;
-  const due = await db.read.sql.rows<{ photoId: string }>('SELECT photoId FROM FileRemoval WHERE dueAt <= ?', [
-    Date.now(),
-  ]);
+  const now = Date.now();
+  const due = await db.read.orm.fileRemoval.findMany({
+    where: { dueAt: { lte: now } },
+    orderBy: { dueAt: 'asc' },
+    take: REMOVALS_A_ROUND,
+  });
+  if (due.length === 0) return;
+  const failed: string[] = [];
   for (const { photoId } of due) {
     try {
       for (const size of SIZES) await rm(fileOf(resources, photoId, size), { force: true });
-      await db.write(({ sql }) => cancelFileRemoval(sql, photoId));
     } catch (error) {
       log.warn({ error }, "Couldn't remove a photo's files yet");
+      failed.push(photoId);
     }
   }
+  await db.write(async ({ orm, sql }) => {
+    await orm.fileRemoval.deleteMany({ where: { photoId: { in: due.map(({ photoId }) => photoId) } } });
+    for (const photoId of failed) await queueFileRemoval(sql, photoId, now + RETRY_MS);
+  });
 }

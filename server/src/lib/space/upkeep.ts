@@ -1,12 +1,18 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { DAY_MS } from '@couples/contract/days';
 
 import { milestoneBroadcasts } from '../broadcasts/broadcasts';
+import { removeDueFiles } from '../photos/photo-files';
 import type { Resources } from '../resources';
-import { deletePhotos, destroySpace } from './erasure';
+import { deleteSomePhotos, destroySpace, eraseStep } from './erasure';
 import { catchUpMilestones } from './lifecycle';
 
 /** Long enough for someone to finish writing the memory that an upload was for. */
 const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;
+
+/** Erasing rests this many times as long as it works, so that most taps meet none of it. */
+const REST_FACTOR = 3;
 
 async function couplesDue({ db }: Resources, column: 'nextMilestoneAt' | 'deleteAt'): Promise<string[]> {
   const rows = await db.read.sql.rows<{ id: string }>(`SELECT id FROM Couple WHERE ${column} <= ?`, [Date.now()]);
@@ -22,12 +28,26 @@ export async function writeDueMilestones(resources: Resources): Promise<void> {
 
 export async function destroyExpiredSpaces(resources: Resources): Promise<void> {
   const { db, broadcasts } = resources;
-  for (const coupleId of await couplesDue(resources, 'deleteAt')) {
+  for (const coupleId of await couplesDue(resources, 'deleteAt'))
     broadcasts.changed(await db.write((queries) => destroySpace(queries, coupleId)));
-    await db.eraseJournal();
-  }
 }
 
-export function sweepUnusedPhotos({ db }: Resources): Promise<void> {
-  return db.write((queries) => deletePhotos(queries, { unusedSince: { lte: Date.now() - UNUSED_PHOTO_LIFETIME_MS } }));
+/** Clears what deleted accounts and destroyed spaces left. What these steps don't reach waits for the next round. */
+export async function eraseLeftovers(resources: Resources, steps = 200): Promise<void> {
+  const { db } = resources;
+  let taken = 0;
+  for (; taken < steps; taken += 1) {
+    const startedAt = performance.now();
+    if (!(await db.write(eraseStep))) break;
+    const workedMs = performance.now() - startedAt;
+    await removeDueFiles(resources);
+    await sleep(workedMs * REST_FACTOR);
+  }
+  if (taken > 0) await db.eraseJournal();
+}
+
+export async function sweepUnusedPhotos({ db }: Resources): Promise<void> {
+  await db.write((queries) =>
+    deleteSomePhotos(queries, { unusedSince: { lte: Date.now() - UNUSED_PHOTO_LIFETIME_MS } }),
+  );
 }
