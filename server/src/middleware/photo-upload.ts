@@ -17,12 +17,14 @@ const parseUpload = promisify(
 );
 
 async function receivePhoto(request: Request, response: Response): Promise<Buffer> {
-  await parseUpload(request, response).catch((error: unknown) => {
-    if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
-      throw new Refusal('too_large', `A photo can be at most ${PHOTO_LIMIT.uploadBytes / 2 ** 20} MB`, {
-        field: 'photo',
-      });
-  });
+  // The parser would wait for ever for a caller who has already left.
+  if (!request.destroyed)
+    await parseUpload(request, response).catch((error: unknown) => {
+      if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
+        throw new Refusal('too_large', `A photo can be at most ${PHOTO_LIMIT.uploadBytes / 2 ** 20} MB`, {
+          field: 'photo',
+        });
+    });
   if (!request.file) throw new Refusal('invalid', 'Send one file in the multipart field "photo"', { field: 'photo' });
   return request.file.buffer;
 }

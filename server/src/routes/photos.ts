@@ -7,7 +7,7 @@ export const photoRoutes = {
   'POST /photos': async ({ resources, userId, request, response, query }) => {
     const space = await readSpace(resources, userId, query.coupleId);
     await resources.attempts.count({ photosByUser: userId });
-    return withUpload(userId, request, response, (upload) => addPhoto(resources, space, upload));
+    return withUpload(userId, request, response, (upload) => addPhoto(resources, space, upload, query.clientId));
   },
   'GET /photos/:id': async ({ resources, userId, response, id, query }) => {
     const jpeg = await readPhoto(resources, userId, id, query.size);
