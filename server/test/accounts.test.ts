@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
 
 import { meSchema } from '../../contract/records';
-import { DAY, MINUTE, call, newCouple, newEmail, ownServer, sharedServer, signIn, signUp } from './fixtures';
+import { Keyring } from '../src/lib/crypto/keyring';
+import { DAY, MINUTE, call, newCouple, newEmail, ownServer, sharedServer, signIn, signUp, until } from './fixtures';
 
 const server = await sharedServer();
 const post = (route, body, on = server, headers = {}) => call(on, 'POST', route, body, { headers });
@@ -19,6 +20,22 @@ describe('e-mailed codes', () => {
     const me = meSchema.parse((await call(server, 'GET', '/me', undefined, { token: body.token })).body);
     expect(me).toMatchObject({ user: { email: 'ana@example.com', displayName: null }, couple: null });
     expect((await signIn(server, 'ana@example.com')).id).toBe(me.user.id);
+  });
+
+  test('both spellings of a domain are one account, also one that is stored under the other', async () => {
+    const SECRET_KEY = 'a key for this test, and long enough';
+    const on = await ownServer({ env: { SECRET_KEY, ALLOWED_EMAILS: 'a@bücher.example' } });
+    const { id } = await signIn(on, 'a@xn--bcher-kva.example');
+    expect((await signIn(on, 'a@bücher.example')).id).toBe(id);
+    await on.query('UPDATE User SET emailHash = ?', [new Keyring(SECRET_KEY).hash('email', 'a@bücher.example')]);
+    for (const email of ['a@bücher.example', 'a@xn--bcher-kva.example']) expect((await signIn(on, email)).id).toBe(id);
+  });
+
+  test('stay good beside a newer one, until one of them is used', async () => {
+    const email = newEmail();
+    const codes = [await requestCode(email), await requestCode(email)];
+    expect((await post('/auth/verify-code', { email, code: codes[0] })).status).toBe(200);
+    expect((await post('/auth/verify-code', { email, code: codes[1] })).status).toBe(401);
   });
 
   test('work once, also when sent twice at the same moment', async () => {
@@ -109,6 +126,35 @@ describe('guessing', () => {
     expect((await victim.call('PUT', '/me', { displayName: 'Still here' })).status).toBe(200);
   });
 
+  test("30 wrong codes end a stranger's guessing, and the mailbox's owner still gets in", async () => {
+    const on = await ownServer();
+    const { email } = await signUp(on);
+    const enter = async (code) => (await post('/auth/verify-code', { email, code }, on)).status;
+    for (let round = 0; round < 6; round += 1) {
+      const code = await requestCode(email, on);
+      for (let n = 0; n < 5; n += 1) expect(await enter(otherThan(code))).toBe(401);
+    }
+    const code = await requestCode(email, on);
+    expect(code).toMatch(/^\d{16}$/);
+    for (let n = 0; n < 6; n += 1)
+      for (const guess of [code.slice(0, 6), '0'.repeat(16)]) expect(await enter(guess)).toBe(401);
+    expect(await enter(code)).toBe(200);
+  });
+
+  test('asking for many codes buys a stranger no more than 30 chances', async () => {
+    const email = newEmail();
+    const codes = [];
+    for (let n = 0; n < 10; n += 1) codes.push(await requestCode(email));
+    for (let n = 0; n < 3; n += 1) await post('/auth/verify-code', { email, code: otherThan(codes[0]) });
+    expect((await post('/auth/verify-code', { email, code: codes[0] })).status).toBe(429);
+  });
+
+  test('behind a proxy that names no visitor, wrong guesses are not held against everyone', async () => {
+    const on = await ownServer({ env: { TRUST_PROXY: '1', ALLOWED_EMAILS: 'anyone' } });
+    for (let n = 0; n < 101; n += 1) await post('/auth/verify-code', { email: newEmail(), code: '999999' }, on);
+    expect((await signUp(on)).token).toBeTruthy();
+  });
+
   test.each([
     ['a forwarded address is believed behind a trusted proxy', { TRUST_PROXY: '1', ALLOWED_EMAILS: 'anyone' }, 401],
     ['a forwarded address is ignored without one', {}, 429],
@@ -138,6 +184,37 @@ describe('devices', () => {
     await phoneSocket.roundTrip();
     await phone.ok('POST', '/auth/signout');
     expect(await phoneSocket.closed()).toBe(4401);
+  });
+
+  test.each([
+    ['a sign-in leaves 25', 25, ({ email }) => signIn(server, email)],
+    ['a reset leaves one', 1, ({ email }) => signIn(server, email, { password: 'a new password' })],
+    ['the others can be signed out', 1, (person) => person.ok('DELETE', '/devices')],
+    ['the account can be deleted', 0, (person) => person.ok('DELETE', '/me')],
+    ['they expire', 1, () => server.advanceClock(100 * DAY)],
+  ])('after 1,050 sign-ins, %s', async (_name, left, act) => {
+    const person = await signUp(server);
+    const long = server.now() - 100 * DAY;
+    const rows = Array.from(
+      { length: 1050 },
+      (_, n) => `('${person.id}${n}', '${person.id}${n}', '${person.id}', '', ${long}, ${long})`,
+    );
+    await server.query(
+      `INSERT INTO Session (id, tokenHash, userId, sealedName, createdAt, lastUsedAt) VALUES ${rows.join()}`,
+    );
+    await act(person);
+    const count = async () => (await server.query('SELECT id FROM Session WHERE userId = ?', [person.id])).length;
+    await until(async () => (await count()) < 1000);
+    expect(await count()).toBe(left);
+  });
+
+  test('hear of a new sign-in, also of one that has signed out again', async () => {
+    const phone = await signUp(server, { device: 'Phone' });
+    const socket = await phone.connect();
+    const stranger = await signIn(server, phone.email, { device: 'Laptop' });
+    expect((await socket.next('partner')).me.user.signIns).toMatchObject([{ name: 'Laptop' }, { name: 'Phone' }]);
+    await stranger.ok('POST', '/auth/signout');
+    expect((await phone.me()).user.signIns[0].name).toBe('Laptop');
   });
 
   test('stay signed in while they are used, and not after 180 idle days', async () => {

@@ -98,10 +98,10 @@ export class Person {
     return this.ok('POST', route, { clientId: randomUUID(), coupleId: (await this.me()).couple.id, ...fields });
   }
 
-  upload(file: Buffer, field = 'photo') {
+  upload(file: Buffer, field = 'photo', query = '') {
     const head = `--cut\r\nContent-Disposition: form-data; name="${field}"; filename="photo.jpg"\r\n\r\n`;
     const body = Buffer.concat([Buffer.from(head), file, Buffer.from('\r\n--cut--\r\n')]);
-    return this.call('POST', '/photos', body, { 'content-type': 'multipart/form-data; boundary=cut' });
+    return this.call('POST', `/photos?${query}`, body, { 'content-type': 'multipart/form-data; boundary=cut' });
   }
 }
 
