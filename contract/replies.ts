@@ -87,7 +87,7 @@ export const statsSchema = z.object({
   currentStreak: z.int(),
   bestStreak: z.int(),
   totalTaps: z.int(),
-  /** Couple days since pairing: 0 on the first. */
+  /** The day of pairing is day 1. */
   daysTogether: z.int(),
   nextMilestone: z.object({ kind: z.enum(MILESTONE_KINDS), value: z.int(), dueAt: z.iso.datetime() }),
 });
@@ -97,13 +97,14 @@ const tapCounts = z.object({ month: z.string(), you: z.int(), partner: z.int() }
 export const advancedStatsSchema = statsSchema.extend({
   /** Taps in each month since pairing, oldest first. */
   months: z.array(tapCounts),
-  /** Every run of counted days, newest first. */
+  /** Every streak, newest first. `length` counts the days on which both acted. */
   streaks: z.array(z.object({ from: z.iso.date(), to: z.iso.date(), length: z.int() })),
   /** The month asked for, or the current one. */
   lookBack: tapCounts.extend({
     messages: z.int(),
     memories: z.int(),
     daysCounted: z.int(),
+    /** A day of the viewer's. */
     busiestDay: z.object({ day: z.iso.date(), taps: z.int() }).nullable(),
     /** 24 counts, by the viewer's clock. */
     tapsByHour: z.array(z.int()),

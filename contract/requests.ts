@@ -6,6 +6,7 @@ import { PACK_IDS } from './packs';
 import { EVENT_TYPES } from './records';
 import { PLAN_IDS } from './replies';
 import { emailSchema, emojiSchema, newPasswordSchema, passwordSchema, signInCodeSchema, typedText } from './text';
+import { zoneNamed } from './zones';
 
 export const clientIdSchema = z.guid('clientId must be a UUID');
 export const recordIdSchema = z.string('An id must be text').min(1).max(80);
@@ -16,14 +17,9 @@ const daySchema = z.iso
 const monthSchema = z.string().regex(/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/, 'Enter a month as YYYY-MM');
 
 function knownTimeZone(name: string, context: z.RefinementCtx): string {
-  try {
-    const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-    // Intl may answer with an older name, such as Calcutta for Kolkata: take only its spelling.
-    return known.toLowerCase() === name.toLowerCase() ? known : name;
-  } catch {
-    context.addIssue('Choose a time zone from the list, such as Europe/Lisbon');
-    return z.NEVER;
-  }
+  const known = zoneNamed(name);
+  if (!known) context.addIssue('Choose a time zone from the list, such as Europe/Lisbon');
+  return known ?? z.NEVER;
 }
 
 /** What Settings calls this device, such as "iPhone". */
@@ -58,10 +54,16 @@ export const updateMeSchema = profileSchema
   })
   .partial();
 
-export const deleteConfirmationSchema = z
-  .string('Type DELETE to confirm')
-  .max(64, { error: 'Type DELETE to confirm', abort: true })
-  .refine((text) => text.normalize('NFKC').trim().toUpperCase() === 'DELETE', 'Type DELETE to confirm');
+/** A word that is typed to confirm what can't be undone. */
+export function typedWordSchema(word: string): z.ZodString {
+  const hint = `Type ${word} to confirm`;
+  return z
+    .string(hint)
+    .max(64, { error: hint, abort: true })
+    .refine((text) => text.normalize('NFKC').trim().toUpperCase() === word, hint);
+}
+
+export const deleteConfirmationSchema = typedWordSchema('DELETE');
 
 export const joinSchema = z.object({ code: pairingCodeSchema });
 
