@@ -4,6 +4,7 @@ import { log } from './log';
 import { forgetOldPairingCodes } from './pairing/codes';
 import { removeDueFiles } from './photos/photo-files';
 import type { Resources } from './resources';
+import { recountStreaks } from './space/recount';
 import { destroyExpiredSpaces, eraseLeftovers, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
 
 const INTERVAL_MS = 5000;
@@ -27,6 +28,7 @@ async function runJobs(resources: Resources): Promise<void> {
 
 /** Catches up on what fell due while the server was off, then keeps up. Returns how to stop. */
 export async function startScheduler(resources: Resources): Promise<() => Promise<void>> {
+  await recountStreaks(resources);
   await runJobs(resources);
   let round: Promise<void> | undefined;
   const timer = setInterval(() => {

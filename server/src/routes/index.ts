@@ -1,5 +1,6 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
+import { mailRoutes } from './mail';
 import { pairingRoutes } from './pairing';
 import { photoRoutes } from './photos';
 import { serverInfoRoutes } from './server-info';
@@ -11,6 +12,7 @@ import type { Handlers } from './route';
 export const HANDLERS: Partial<Handlers> = {
   ...accountRoutes,
   ...authRoutes,
+  ...mailRoutes,
   ...pairingRoutes,
   ...photoRoutes,
   ...serverInfoRoutes,

@@ -3,7 +3,15 @@ import { createHmac, hkdfSync } from 'node:crypto';
 import { SealingKey } from './sealing-key';
 
 type HashPurpose =
-  'key-check' | 'email' | 'token' | 'sign-in-code' | 'deletion-code' | 'pairing-code' | 'network' | 'channel';
+  | 'key-check'
+  | 'email'
+  | 'token'
+  | 'sign-in-code'
+  | 'deletion-code'
+  | 'pairing-code'
+  | 'mail-off'
+  | 'network'
+  | 'channel';
 type KeyOwner = 'user' | 'couple';
 
 /** Everything that is derived from the server's key. */
