@@ -1,4 +1,3 @@
-import { randomBytes, randomFillSync, randomUUID } from 'node:crypto';
 import { performance as nodePerformance } from 'node:perf_hooks';
 
 import { AppState, Vibration } from 'react-native';
@@ -10,7 +9,6 @@ import { runCleanUps } from './clean-up';
 import { phone } from './phone';
 
 const mockPhone = () => phone;
-const mockRandom = () => ({ randomUUID, getRandomBytes: randomBytes, getRandomValues: randomFillSync });
 
 function mockListen(event: string, listener: (...values: any[]) => void) {
   phone.events.on(event, listener);
@@ -31,7 +29,7 @@ jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./
 jest.mock('expo-local-authentication', () => jest.requireActual('./fakes/system').localAuthentication);
 jest.mock('expo-screen-capture', () => jest.requireActual('./fakes/system').screenCapture);
 jest.mock('expo-localization', () => jest.requireActual('./fakes/system').localization);
-jest.mock('expo-crypto', () => mockRandom());
+jest.mock('expo-crypto', () => jest.requireActual('./fakes/system').crypto);
 jest.mock('expo-network', () => ({
   addNetworkStateListener: (listener: () => void) => mockListen('network', listener),
 }));

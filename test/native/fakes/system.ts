@@ -1,4 +1,14 @@
+import { createHash, randomBytes, randomFillSync, randomUUID } from 'node:crypto';
+
 import { phone } from '../phone';
+
+export const crypto = {
+  randomUUID,
+  getRandomBytes: randomBytes,
+  getRandomValues: randomFillSync,
+  CryptoDigestAlgorithm: { SHA256: 'sha256' },
+  digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'),
+};
 
 export const localAuthentication = {
   AuthenticationType: { FINGERPRINT: 1, FACIAL_RECOGNITION: 2, IRIS: 3 },
