@@ -1,34 +1,22 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { Switch } from 'react-native';
 
 import { HEART, SPACE } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
+import { isPressMeantFor } from '@/services/device/double-tap';
 
-/** react-native-web colours the thumb teal when on, unless told otherwise. */
-const WEB_THUMB = { activeThumbColor: HEART.glyph };
+import type { ToggleProps } from './toggle-props';
 
-export function Toggle({
-  label,
-  on,
-  onChange,
-}: {
-  label: string;
-  on: boolean;
-  onChange: (on: boolean) => void;
-}): ReactElement {
+export function Toggle({ label, on, onChange }: ToggleProps): ReactElement {
   const colors = useColors();
   return (
     <Switch
       aria-label={label}
       value={on}
-      onValueChange={onChange}
+      onValueChange={(next) => void (isPressMeantFor(label) && onChange(next))}
       hitSlop={SPACE.md}
       trackColor={{ false: colors.outline, true: colors.blue }}
       thumbColor={HEART.glyph}
-      {...WEB_THUMB}
-      style={styles.toggle}
     />
   );
 }
-
-const styles = StyleSheet.create({ toggle: { height: 28 } });

@@ -1,0 +1,1 @@
+export type ToggleProps = { label: string; on: boolean; onChange: (on: boolean) => void };
