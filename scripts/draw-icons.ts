@@ -1,4 +1,4 @@
-// Draws the app's icons into assets/images/. Run it with `npx tsx scripts/draw-icons.ts` after changing the mark.
+// Draws the app's icons for the phones and the web. Run `npx tsx scripts/draw-icons.ts` after changing the mark.
 import path from 'node:path';
 import sharp from 'sharp';
 
@@ -9,10 +9,15 @@ type Icon = { name: string; pixels: number; markScale: number; markColor?: strin
 
 /** An icon without `cornerRadius` has no ground. The adaptive one, also the splash, keeps to Android's safe middle. */
 const ICONS: Icon[] = [
-  { name: 'icon', pixels: 1024, markScale: 0.9, cornerRadius: 0 },
-  { name: 'adaptive-icon', pixels: 1024, markScale: 0.62, markColor: HEART.gradient[1] },
-  { name: 'favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
-  { name: 'notification-icon', pixels: 96, markScale: 1.08 },
+  { name: 'assets/images/icon', pixels: 1024, markScale: 0.9, cornerRadius: 0 },
+  { name: 'assets/images/adaptive-icon', pixels: 1024, markScale: 0.62, markColor: HEART.gradient[1] },
+  { name: 'assets/images/favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
+  { name: 'assets/images/notification-icon', pixels: 96, markScale: 1.08 },
+  { name: 'public/icons/192', pixels: 192, markScale: 0.9, cornerRadius: 24 },
+  { name: 'public/icons/512', pixels: 512, markScale: 0.9, cornerRadius: 24 },
+  { name: 'public/icons/maskable', pixels: 512, markScale: 0.75, cornerRadius: 0 },
+  { name: 'public/icons/apple', pixels: 180, markScale: 0.9, cornerRadius: 0 },
+  { name: 'public/icons/badge', pixels: 96, markScale: 1.08 },
 ];
 
 function drawing({ pixels, markScale, markColor = HEART.glyph, cornerRadius }: Icon): string {
@@ -32,5 +37,5 @@ for (const icon of ICONS) {
   const image = sharp(Buffer.from(drawing(icon)));
   // The App Store refuses an icon with an alpha channel.
   if (icon.cornerRadius === 0) image.removeAlpha();
-  void image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '../assets/images', `${icon.name}.png`));
+  void image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '..', `${icon.name}.png`));
 }
