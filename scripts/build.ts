@@ -1,17 +1,17 @@
 /** Builds the parts named, or else whichever of `server` and `web` is missing or out of date. */
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildSync } from 'esbuild';
-
-import { dependencies } from '../package.json';
-import { ENGINES, generateClients, migrationsDir, schemaFile } from './database-schema';
+import { ENGINES, migrationsDir, schemaFile } from './database-schema';
+import { buildServer } from './server-bundle';
 import { compressFiles } from './web/compress';
+import { iconNamesIn, writeIconFont } from './web/icon-font';
 
 const distDir = path.resolve(process.env.DIST_DIR ?? 'dist');
 const SHARED_INPUTS = ['contract', 'package.json', 'package-lock.json', 'scripts/build.ts'];
+const APP_FOLDERS = ['app', 'components', 'hooks', 'store', 'services', 'constants'];
 
 function filesUnder(entry: string): string[] {
   if (!existsSync(entry)) return [];
@@ -22,54 +22,33 @@ function filesUnder(entry: string): string[] {
     .flatMap((name) => filesUnder(path.join(entry, name)));
 }
 
-function buildServer(): void {
-  generateClients();
-  for (const folder of ['server', 'migrations']) rmSync(path.join(distDir, folder), { recursive: true, force: true });
-  buildSync({
-    entryPoints: ['server/src/cli.ts', 'server/src/tap-thread.ts'],
-    outdir: path.join(distDir, 'server'),
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    target: 'node20',
-    // What has native code stays a dependency of the package; all else is bundled.
-    external: Object.keys(dependencies),
-    banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
-    logLevel: 'error',
-  });
-  for (const engine of ENGINES)
-    cpSync(migrationsDir(engine), path.join(distDir, 'migrations', engine), { recursive: true });
-  mkdirSync(path.join(distDir, 'web'), { recursive: true });
-}
-
 async function buildWeb(): Promise<void> {
   const webDir = path.join(distDir, 'web');
+  await writeIconFont(APP_FOLDERS.flatMap(filesUnder).flatMap((file) => iconNamesIn(readFileSync(file, 'utf8'))));
   const expo = require.resolve('expo/bin/cli');
   execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', webDir], {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', process.stderr, process.stderr],
   });
+  // Workbox takes seconds to load, which a build of the server alone is spared.
+  const { writeServiceWorker } = await import('./web/service-worker');
+  await writeServiceWorker(webDir);
   await compressFiles(webDir);
 }
 
 const PARTS = {
-  server: { build: buildServer, inputs: ['server/src', schemaFile('sqlite'), ...ENGINES.map(migrationsDir)] },
+  server: {
+    build: () => buildServer(distDir),
+    inputs: ['server/src', 'scripts/server-bundle.ts', schemaFile('sqlite'), ...ENGINES.map(migrationsDir)],
+  },
   web: {
     build: buildWeb,
     inputs: [
       'index.ts',
       'app.config.ts',
       'babel.config.js',
-      'app',
-      'components',
-      'hooks',
-      'store',
-      'services',
-      'constants',
+      'metro.config.js',
+      ...APP_FOLDERS,
       'assets',
       'public',
       'scripts/web',

@@ -1,6 +1,6 @@
 import type { ErrorEvent, StackFrame } from '@sentry/react-native';
 
-type Sentry = typeof import('@sentry/react-native');
+type Sentry = typeof import('./sentry');
 
 /** What catches unhandled errors and makes their stacks readable. The others collect context, which we don't send. */
 const INTEGRATIONS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe', 'RewriteFrames'];
@@ -35,7 +35,7 @@ function scrub(event: ErrorEvent): ErrorEvent {
 }
 
 async function loadSentry(dsn: string, release: string): Promise<Sentry> {
-  const sentry = await import('@sentry/react-native');
+  const sentry = await import('./sentry');
   sentry.init({
     dsn,
     release,

@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SIZE, tint, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
+
+import { IconGlyph } from './icon-glyph';
 
 type IconProps = { name: IconName; size?: number; tone?: Tone | 'onFill'; color?: string };
 
@@ -14,7 +15,7 @@ export function Icon({ name, size = 20, tone = 'ink', color }: IconProps): React
   // The box keeps the glyph's room while its font loads.
   return (
     <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
-      <Ionicons name={name} size={size} color={color ?? colors[tone]} selectable={false} />
+      <IconGlyph name={name} size={size} color={color ?? colors[tone]} />
     </View>
   );
 }

@@ -12,6 +12,7 @@ export function securityHeaders({ sentryDsn }: Settings): RequestHandler[] {
         directives: {
           defaultSrc: ["'none'"],
           scriptSrc: [self],
+          workerSrc: [self],
           // react-native-web writes its styles at run time.
           styleSrc: [self, "'unsafe-inline'"],
           imgSrc: [self, 'blob:', 'data:'],

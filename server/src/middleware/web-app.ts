@@ -1,13 +1,12 @@
+import { APP_PAGE, NAMED_BY_CONTENT } from '@couples/contract/pages';
 import type { RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
-const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
-
-/** Serves the web build, which is compressed ahead of time. An invitation link opens the same page. */
+/** Serves the web build, which is compressed ahead of time. Invitations and screens all open its one page. */
 export function webApp(webDir: string): RequestHandler[] {
   return [
     (request, _response, next) => {
-      if (/^\/join\/?$/.test(request.path)) request.url = '/';
+      if (APP_PAGE.test(request.path)) request.url = '/';
       next();
     },
     expressStaticGzip(webDir, {

@@ -1,0 +1,32 @@
+import { Workbox } from 'workbox-window';
+
+import { onFrontChange } from '../device/presence';
+
+let waiting: Workbox | null = null;
+
+/**
+ * Has the service worker store the app's files, and looks for newer ones each time the app comes to the front.
+ * They take over once every tab has closed, or at `restartApp`, and so never under someone's fingers.
+ */
+export async function keepAppOnDevice(onUpdateReady: () => void): Promise<void> {
+  // Firefox's private windows and some in-app browsers have no workers.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const workbox = new Workbox('/service-worker.js');
+  workbox.addEventListener('waiting', () => {
+    waiting = workbox;
+    onUpdateReady();
+  });
+  workbox.addEventListener('controlling', () => (waiting = null));
+  await workbox.register();
+  onFrontChange((inFront) => {
+    // Offline, the next return asks again.
+    if (inFront) workbox.update().catch(() => undefined);
+  });
+}
+
+/** Into the newest version that the device holds. */
+export function restartApp(): void {
+  if (!waiting) return location.reload();
+  waiting.addEventListener('controlling', () => location.reload());
+  waiting.messageSkipWaiting();
+}
