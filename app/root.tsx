@@ -3,7 +3,8 @@ import '@/constants/text';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Platform, useColorScheme } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
@@ -11,8 +12,13 @@ import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ToastProvider } from '@/components/ui/toast';
 import { PALETTES } from '@/constants/theme';
 import { SchemeContext } from '@/hooks/ui/use-theme';
+import { reportError } from '@/services/crash-reports';
+import { keepAppOnDevice } from '@/services/installed-app/worker';
 import type { AppStore } from '@/store';
+import { updateFound } from '@/store/alerts/notifications';
 
+import { CrashScreen } from './crash-screen';
+import { fetchLaterScreens } from './fetch-later-screens';
 import { RootStack } from './root-stack';
 
 function navigationTheme(scheme: keyof typeof PALETTES): Theme {
@@ -24,6 +30,13 @@ function navigationTheme(scheme: keyof typeof PALETTES): Theme {
   };
 }
 
+/** Once the first screen is painted. In this order, the service worker finds every file in the browser's cache. */
+function fetchTheRest(store: AppStore): void {
+  if (Platform.OS !== 'web') return;
+  const keepApp = (): Promise<void> => keepAppOnDevice(() => store.dispatch(updateFound()));
+  requestAnimationFrame(() => setTimeout(() => fetchLaterScreens().finally(keepApp).catch(reportError)));
+}
+
 export function Root({ store }: { store: AppStore }): ReactElement {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
@@ -33,9 +46,15 @@ export function Root({ store }: { store: AppStore }): ReactElement {
           <SchemeContext value={scheme}>
             <ToastProvider>
               <StatusBar style="auto" />
-              <NavigationContainer theme={navigationTheme(scheme)} documentTitle={{ enabled: false }}>
-                <RootStack />
-              </NavigationContainer>
+              <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
+                <NavigationContainer
+                  theme={navigationTheme(scheme)}
+                  documentTitle={{ enabled: false }}
+                  onReady={() => fetchTheRest(store)}
+                >
+                  <RootStack />
+                </NavigationContainer>
+              </ErrorBoundary>
             </ToastProvider>
           </SchemeContext>
         </KeyboardProvider>

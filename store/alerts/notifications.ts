@@ -5,7 +5,10 @@ import type { NotificationPermission } from '@/services/alerts/system-notificati
 
 import type { AppThunk } from '../thunk';
 
-const initialState: { permission: NotificationPermission | null } = { permission: null };
+const initialState: { permission: NotificationPermission | null; updateReady: boolean } = {
+  permission: null,
+  updateReady: false,
+};
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
@@ -14,12 +17,18 @@ export const notificationsSlice = createSlice({
     permissionRead(state, { payload }: PayloadAction<NotificationPermission>) {
       state.permission = payload;
     },
+    updateFound(state) {
+      state.updateReady = true;
+    },
   },
-  selectors: { selectNotificationPermission: (state) => state.permission },
+  selectors: {
+    selectNotificationPermission: (state) => state.permission,
+    selectUpdateReady: (state) => state.updateReady,
+  },
 });
 
-const { permissionRead } = notificationsSlice.actions;
-export const { selectNotificationPermission } = notificationsSlice.selectors;
+export const { permissionRead, updateFound } = notificationsSlice.actions;
+export const { selectNotificationPermission, selectUpdateReady } = notificationsSlice.selectors;
 
 export function readNotificationPermission(): AppThunk<Promise<void>> {
   return (dispatch, _, { push }) =>
