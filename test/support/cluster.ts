@@ -10,8 +10,8 @@ import { until } from './wait';
 /** Debian keeps mariadbd in /usr/sbin, which is not on a user's PATH. */
 const env = { ...process.env, PATH: `${process.env.PATH}${path.delimiter}/usr/sbin` };
 
-/** A database or Redis server of our own on loopback, which can be killed and started again. */
-class Daemon {
+/** A database, Redis or proxy of our own on loopback, which can be killed and started again. */
+export class Daemon {
   private process!: ChildProcess;
 
   constructor(

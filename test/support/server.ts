@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import { queryDatabase, throwawayMysql } from './database';
 import { until } from './wait';
@@ -56,7 +57,7 @@ export class TestServer {
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
     });
     for (const stream of [this.process.stdout!, this.process.stderr!])
-      stream.setEncoding('utf8').on('data', (text) => (this.output += text));
+      stream.setEncoding('utf8').on('data', (printed) => (this.output += printed));
     let ended = false;
     this.process.on('close', () => (ended = true));
 
@@ -71,6 +72,24 @@ export class TestServer {
     );
     this.env.PORT = new URL(this.url).port;
     return this;
+  }
+
+  /** Starts one of the host's commands, in this server's folder and with its settings. */
+  spawnCommand(args: string[], env: Record<string, string> = {}) {
+    const options = { cwd: this.folder, env: { ...this.env, ...env }, timeout: 50_000 };
+    return spawn(process.execPath, [this.options.cli ?? CLI, ...args], options);
+  }
+
+  /** The same, to its end. */
+  async run(args: string[], { env = {}, input = '' } = {}) {
+    const command = this.spawnCommand(args, env);
+    command.stdin.end(input);
+    const [[status], stdout, stderr] = await Promise.all([
+      once(command, 'close'),
+      text(command.stdout),
+      text(command.stderr),
+    ]);
+    return { status, stdout, stderr };
   }
 
   setClock(instant: string) {
@@ -90,8 +109,8 @@ export class TestServer {
     const marker = `Sign-in code for ${email}: `;
     return until(() => {
       const at = this.output.lastIndexOf(marker);
-      const code = this.output.slice(at + marker.length, at + marker.length + 6);
-      if (at <= (this.codesRead.get(email) ?? -1) || code.length < 6) return '';
+      const code = /^(\d+)\n/.exec(this.output.slice(at + marker.length))?.[1];
+      if (at <= (this.codesRead.get(email) ?? -1) || !code) return '';
       this.codesRead.set(email, at);
       return code;
     }, `a code for ${email}`);
