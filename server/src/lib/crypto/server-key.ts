@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { Database } from '../database/database';
@@ -19,13 +19,16 @@ async function storedKeyHash(db: Database): Promise<string | undefined> {
 
 async function readOrMakeKey({ secretKey, keyFile, databaseUrl }: Settings, hasData: boolean): Promise<string> {
   if (secretKey) return secretKey;
-  if (existsSync(keyFile)) return (await readFile(keyFile, 'utf8')).trim();
+  const stored = existsSync(keyFile) && (await readFile(keyFile, 'utf8')).trim();
+  if (stored) return stored;
   if (hasData)
     throw new SetupError(`The data is sealed, but its key is not at ${keyFile}. Restore that file, or set SECRET_KEY.`);
   if (databaseUrl) throw new SetupError(`DATABASE_URL needs a key in SECRET_KEY or KEY_FILE. ${HOW_TO_MAKE_ONE}`);
 
   const key = randomBytes(32).toString('hex');
   await mkdir(path.dirname(keyFile), { recursive: true });
+  // A start that was killed just here has left the file empty.
+  await rm(keyFile, { force: true });
   await writeFile(keyFile, `${key}\n`, { mode: 0o600, flag: 'wx', flush: true });
   console.log(`Made a new key at ${keyFile}. Keep a copy: the data can't be read without it.`);
   return key;
