@@ -54,9 +54,9 @@ async function watchServer(port: number): Promise<void> {
 }
 
 function watchApp(port: number): void {
-  const expo = [require.resolve('expo/bin/cli'), 'start', '--localhost', '--port', String(port)];
-  // Headless, Expo opens no window, downloads no debugger and does not advertise itself to the network.
-  const quiet = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+  const expo = [require.resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', String(port)];
+  // So that Expo opens no window, downloads no debugger and does not advertise itself to the network.
+  const quiet = { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
   runNode(expo, quiet).on('exit', (status) => process.exit(status));
 }
 
