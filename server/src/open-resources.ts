@@ -5,11 +5,18 @@ import { Broadcasts } from './lib/broadcasts/broadcasts';
 import type { RedisRelay } from './lib/broadcasts/redis-relay';
 import { createMailer } from './lib/mail/mailer';
 import type { Resources } from './lib/resources';
+import { lockDataFolder } from './lib/hosting/folder-lock';
+import { adoptCopiedBackup } from './lib/hosting/restore';
 import type { Settings } from './lib/hosting/settings';
 
 export type OpenResources = { resources: Resources; redisRelay?: RedisRelay; close: () => Promise<void> };
 
 export async function openResources(settings: Settings, migrationsDir: string): Promise<OpenResources> {
+  let unlockFolder: (() => void) | undefined;
+  if (!settings.databaseUrl) {
+    unlockFolder = lockDataFolder(settings.dataDir);
+    await adoptCopiedBackup(settings.dataDir);
+  }
   const db = await Database.open(settings);
   try {
     const keys = await unlockDatabase(settings, db, migrationsDir);
@@ -24,6 +31,7 @@ export async function openResources(settings: Settings, migrationsDir: string): 
       async close() {
         await redisRelay?.close();
         await db.close();
+        unlockFolder?.();
       },
     };
   } catch (error) {
