@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
-import { isIPv6, type AddressInfo } from 'node:net';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createHttpApp } from './http-app';
 import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
-import type { Settings } from './lib/hosting/settings';
+import { listeningUrl, type Settings } from './lib/hosting/settings';
 import { TapCommitter } from './lib/taps/committer';
 import { openResources } from './open-resources';
 import { SocketServer } from './socket/socket-server';
@@ -28,7 +28,8 @@ function createListener({ tls }: Settings): http.Server {
   }
 }
 
-async function listen(listener: http.Server, { host, port, tls }: Settings): Promise<string> {
+async function listen(listener: http.Server, settings: Settings): Promise<string> {
+  const { host, port } = settings;
   try {
     await once(listener.listen({ host, port, backlog: PENDING_CONNECTIONS }), 'listening');
   } catch (error) {
@@ -39,7 +40,7 @@ async function listen(listener: http.Server, { host, port, tls }: Settings): Pro
         : `Can't listen on ${host}:${port} (${code}): check HOST and PORT.`,
     );
   }
-  return `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${(listener.address() as AddressInfo).port}`;
+  return listeningUrl({ ...settings, port: (listener.address() as AddressInfo).port });
 }
 
 /** `buildDir` holds the server's bundle, the web app and the migrations. */

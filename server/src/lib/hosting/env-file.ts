@@ -1,4 +1,4 @@
-import { lstatSync, readFileSync } from 'node:fs';
+import { chmodSync, lstatSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { parse } from 'dotenv';
 
@@ -14,7 +14,8 @@ const STATEMENT = /^(?:[^\n#=]*=[ \t]*(?:"[^"=]*"|'[^'=]*'))?.*/gm;
 function readText(): string {
   try {
     // lstat, so that a link to nothing counts as a file that can't be read.
-    return lstatSync(ENV_FILE, { throwIfNoEntry: false }) ? readFileSync(ENV_FILE, 'utf8') : '';
+    if (!lstatSync(ENV_FILE, { throwIfNoEntry: false })) return '';
+    return readFileSync(ENV_FILE, 'utf8').replace(/\r\n?/g, '\n');
   } catch (error) {
     throw new SetupError(`${ENV_FILE} is there but can't be read (${(error as NodeJS.ErrnoException).code}).`);
   }
@@ -34,7 +35,7 @@ function findLoss(statement: string, earlier: EnvValues): string | undefined {
 
 /** What `.env` in the current folder sets. */
 export function readEnvFile(): EnvValues {
-  const text = readText().replace(/\r\n?/g, '\n');
+  const text = readText();
   const values: EnvValues = {};
   for (const { 0: statement, index } of text.matchAll(STATEMENT)) {
     if (/^\s*(#|$)/.test(statement)) continue;
@@ -43,4 +44,21 @@ export function readEnvFile(): EnvValues {
     Object.assign(values, parse(statement));
   }
   return values;
+}
+
+/** As both dotenv and Compose read it. */
+function quoted(value: string): string {
+  if (/^[\w@%+=:,./-]+$/.test(value)) return value;
+  return value.includes("'") ? `"${value}"` : `'${value}'`;
+}
+
+/** An empty value unsets its name. What is replaced stays as a comment, and all else as it is. */
+export function updateEnvFile(values: EnvValues): void {
+  const kept = readText().replace(STATEMENT, (statement) =>
+    Object.keys(parse(statement)).some((name) => name in values) ? statement.replace(/^/gm, '# ') : statement,
+  );
+  const added = Object.entries(values).flatMap(([name, value]) => (value ? `${name}=${quoted(value)}\n` : []));
+  writeFileSync(ENV_FILE, `${kept.trimEnd()}\n\n${added.join('')}`.trimStart(), { flush: true });
+  // It may hold the mail password.
+  chmodSync(ENV_FILE, 0o600);
 }

@@ -1,3 +1,4 @@
+import { isIPv6 } from 'node:net';
 import path from 'node:path';
 
 import { emailSchema } from '@couples/contract/text';
@@ -20,12 +21,11 @@ function isCutByPassword(text: string): boolean {
   return [pathname, ...searchParams.keys(), hash].some((part) => part.includes('@'));
 }
 
-function address(protocol: RegExp, example: string): z.ZodOptional<z.ZodType<string, string>> {
+function address(protocol: RegExp, example: string): z.ZodType<string, string> {
   return z
     .string()
     .refine((text) => !isCutByPassword(text), PASSWORD_HINT)
-    .pipe(z.url({ protocol, hostname: /./, error: `must be an address such as ${example}` }))
-    .optional();
+    .pipe(z.url({ protocol, hostname: /./, error: `must be an address such as ${example}` }));
 }
 
 function commaSeparated(text: string): string[] {
@@ -59,20 +59,22 @@ export const environmentSchema = z.object({
   DATA_DIR: z.string().default('data'),
   KEY_FILE: z.string().default('secret.key'),
   SECRET_KEY: z.string().optional(),
-  DATABASE_URL: address(/^(mysql|mariadb)$/, 'mysql://user:password@host:3306/couples'),
-  REDIS_URL: address(/^rediss?$/, 'redis://host:6379'),
-  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
+  DATABASE_URL: address(/^(mysql|mariadb)$/, 'mysql://user:password@host:3306/couples').optional(),
+  REDIS_URL: address(/^rediss?$/, 'redis://host:6379').optional(),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host').optional(),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
-  PUBLIC_URL: address(/^https$/, 'https://us.example.com').refine(
-    (url) => !url || !URL.canParse(url) || new URL(url).pathname === '/',
-    'must have no path: the app is served from the root',
-  ),
+  PUBLIC_URL: address(/^https$/, 'https://us.example.com')
+    .refine(
+      (url) => !URL.canParse(url) || new URL(url).pathname === '/',
+      'must have no path: the app is served from the root',
+    )
+    .optional(),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
   TRUST_PROXY: z.string().transform(trustedProxies).optional(),
   ALLOWED_EMAILS: z.string().transform(allowedEmails).optional(),
   TEST_BILLING: z.stringbool('must be on or off').optional(),
-  SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1'),
+  SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.com/1').optional(),
 });
 
 type Environment = z.infer<typeof environmentSchema>;
@@ -96,6 +98,10 @@ export type Settings = {
   testBilling: boolean;
   sentryDsn?: string;
 };
+
+export function listeningUrl({ host, port, tls }: Settings): string {
+  return `${tls ? 'https' : 'http'}://${isIPv6(host) ? `[${host}]` : host}:${port}`;
+}
 
 function isLoopback(host: string): boolean {
   const name = host.toLowerCase().replace(/^\[|\]$/g, '');
