@@ -6,6 +6,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 
 import { createHttpApp } from './http-app';
+import { MailAlerts } from './lib/mail/alerts';
 import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
 import { listeningUrl, type Settings } from './lib/hosting/settings';
@@ -53,20 +54,23 @@ export async function startServer(settings: Settings, buildDir: string): Promise
   redisRelay?.onGap(() => sockets.refreshEveryone());
   const stopScheduler = await startScheduler(resources);
 
+  let mailAlerts: MailAlerts | undefined;
   const stop = async (): Promise<void> => {
     const closed = new Promise((resolve) => listener.close(resolve));
     const impatience = setTimeout(() => {
       listener.closeAllConnections();
       sockets.terminateAll();
     }, DRAIN_MS);
-    await Promise.all([sockets.drain(), stopScheduler(), closed]);
+    await Promise.all([sockets.drain(), stopScheduler(), mailAlerts?.stop(), closed]);
     clearTimeout(impatience);
     await taps.close();
     await close();
   };
 
   try {
-    return { url: await listen(listener, settings), stop };
+    const url = await listen(listener, settings);
+    mailAlerts = new MailAlerts(resources, settings.publicUrl ?? url);
+    return { url, stop };
   } catch (error) {
     await stop();
     throw error;
