@@ -17,6 +17,15 @@ const PORT = Number(process.env.PORT ?? 4000);
 const BUILD_DIR = path.resolve('dist/dev');
 /** Each child announces its own port, which is not the one to open. */
 const OWN_ADDRESS = /is listening on|^Open .*to be|^Waiting on http/;
+/** Expo opens no window, downloads nothing and does not advertise itself to the network. */
+const EXPO_SETTINGS = {
+  BROWSER: 'none',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  // Headless, it would leave the web out.
+  EXPO_NO_WEB_SETUP: '0',
+};
 
 const firstSegment = (address: string): string | undefined => address.split(/[/?]/)[1];
 const SERVER_SEGMENTS = new Set([SOCKET_PATH, ...Object.keys(ROUTES)].map(firstSegment));
@@ -55,9 +64,7 @@ async function watchServer(port: number): Promise<void> {
 
 function watchApp(port: number): void {
   const expo = [require.resolve('expo/bin/cli'), 'start', '--web', '--localhost', '--port', String(port)];
-  // So that Expo opens no window, downloads no debugger and does not advertise itself to the network.
-  const quiet = { BROWSER: 'none', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
-  runNode(expo, quiet).on('exit', (status) => process.exit(status));
+  runNode(expo, EXPO_SETTINGS).on('exit', (status) => process.exit(status));
 }
 
 async function develop(): Promise<void> {
