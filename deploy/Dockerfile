@@ -1,12 +1,12 @@
 # Build from the repository's root: docker build -f deploy/Dockerfile .
-FROM node:20-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp
 WORKDIR /app
 RUN npm install /tmp/couples-private-connection-*.tgz
 
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /app /app
 # A new volume takes its owner from these folders.
 RUN install -d -o node -g node -m 700 /data /key

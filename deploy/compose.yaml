@@ -1,4 +1,5 @@
-# docker compose -f deploy/compose.yaml up -d, behind an HTTPS proxy on the same host such as nginx.conf.
+# With Caddy for HTTPS:  docker compose -f deploy/compose.yaml --env-file .env --profile https up -d
+# Behind your own proxy: docker compose -f deploy/compose.yaml up -d
 name: couples-private-connection
 
 services:
@@ -22,7 +23,24 @@ services:
       - data:/data
       - key:/key
 
+  caddy:
+    image: caddy:2
+    profiles: [https]
+    restart: unless-stopped
+    depends_on: [server]
+    environment:
+      PUBLIC_URL: ${PUBLIC_URL:-}
+      UPSTREAM: server:4000
+    ports:
+      # IPv4 alone: Docker would relay IPv6 from one address of its own, and those visitors would share their limits.
+      - 0.0.0.0:80:80
+      - 0.0.0.0:443:443
+    volumes:
+      - ./Caddyfile:/etc/caddy/Caddyfile:ro
+      - certificates:/data
+
 # Apart, so that the key outlives the container and a copy of the data never carries it.
 volumes:
   data:
   key:
+  certificates:
