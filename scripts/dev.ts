@@ -2,8 +2,10 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SOCKET_PATH } from '@couples/contract/frames';
 import { ROUTES } from '@couples/contract/routes';
@@ -15,6 +17,7 @@ import { prepareServerFolders, serverBundleOptions } from './server-bundle';
 
 const PORT = Number(process.env.PORT ?? 4000);
 const BUILD_DIR = path.resolve('dist/dev');
+const START_WAIT_MS = 30_000;
 /** Each child announces its own port, which is not the one to open. */
 const OWN_ADDRESS = /is listening on|^Open .*to be|^Waiting on http/;
 /** Expo opens no window, downloads nothing and does not advertise itself to the network. */
@@ -67,11 +70,24 @@ function watchApp(port: number): void {
   runNode(expo, EXPO_SETTINGS).on('exit', (status) => process.exit(status));
 }
 
+/** Holds a request while its side is starting. */
+async function whenListening(port: number): Promise<string> {
+  const giveUpAt = Date.now() + START_WAIT_MS;
+  while (Date.now() < giveUpAt) {
+    const socket = connect(port, '127.0.0.1');
+    const connected = await once(socket, 'connect').catch(() => false);
+    socket.destroy();
+    if (connected) break;
+    await sleep(100);
+  }
+  return `http://127.0.0.1:${port}`;
+}
+
 async function develop(): Promise<void> {
   const [serverPort, appPort] = await Promise.all([freePort(), freePort()]);
   const proxy = createProxyMiddleware({
     router: ({ url = '' }: IncomingMessage) =>
-      `http://127.0.0.1:${SERVER_SEGMENTS.has(firstSegment(url)) ? serverPort : appPort}`,
+      whenListening(SERVER_SEGMENTS.has(firstSegment(url)) ? serverPort : appPort),
   });
   await once(createServer(proxy).on('upgrade', proxy.upgrade).listen(PORT, '127.0.0.1'), 'listening');
   watchApp(appPort);
