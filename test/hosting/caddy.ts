@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { Daemon } from '../support/cluster';
+import { until } from '../support/wait';
 
 const ON_THIS_MACHINE_ALONE = `{
   admin off
@@ -22,7 +23,8 @@ export async function startCaddy(publicUrl: string, serverUrl: string, directive
   const ownFolders = [`XDG_DATA_HOME=${folder}`, `XDG_CONFIG_HOME=${folder}`];
   const settings = [`PUBLIC_URL=${publicUrl}`, `UPSTREAM=${new URL(serverUrl).host}`];
   const command = ['env', ...ownFolders, ...settings, 'caddy', 'run', '--config', config];
-  const caddy = await new Daemon(publicUrl, command, /certificate obtained successfully/, folder).start();
+  const caddy = await new Daemon(publicUrl, command, /serving initial configuration/, folder).start();
+  await until(() => caddy.output.includes('certificate obtained successfully'), "Caddy's certificate");
   const trust = { NODE_EXTRA_CA_CERTS: path.join(folder, 'caddy/pki/authorities/local/root.crt') };
-  return { trust, remove: () => caddy.remove() };
+  return Object.assign(caddy, { trust });
 }

@@ -12,6 +12,8 @@ const env = { ...process.env, PATH: `${process.env.PATH}${path.delimiter}/usr/sb
 
 /** A database, Redis or proxy of our own on loopback, which can be killed and started again. */
 export class Daemon {
+  /** What it has printed since it last started. */
+  output = '';
   private process!: ChildProcess;
 
   constructor(
@@ -23,13 +25,14 @@ export class Daemon {
 
   async start() {
     const [program = '', ...args] = this.command;
-    let output = '';
+    this.output = '';
     this.process = spawn(program, args, { env, stdio: ['ignore', 'pipe', 'pipe'] });
-    for (const stream of [this.process.stdout, this.process.stderr]) stream?.on('data', (text) => (output += text));
+    for (const stream of [this.process.stdout, this.process.stderr])
+      stream?.on('data', (text) => (this.output += text));
     await once(this.process, 'spawn');
     const isReady = () => {
-      if (this.process.exitCode !== null) throw new Error(output);
-      return this.ready.test(output);
+      if (this.process.exitCode !== null) throw new Error(this.output);
+      return this.ready.test(this.output);
     };
     await until(isReady, program, 120_000);
     return this;
