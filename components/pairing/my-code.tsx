@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE, faintTint } from '@/constants/theme';
@@ -31,7 +32,7 @@ function CurrentCode({ fetched }: { fetched: PairingCodeReply }): ReactElement {
   const showToast = useToast();
   const [regenerateCode, { isLoading, data: made }] = useRegenerateCodeMutation();
   // The replaced code must not stay on show while the refetch is slow or fails.
-  const { code, expiresAt } = made && made.expiresAt >= fetched.expiresAt ? made : fetched;
+  const { code, expiresAt, expiredCode } = made && made.expiresAt >= fetched.expiresAt ? made : fetched;
   const ownUrl = useAppSelector(selectServerUrl);
   const serverUrl = useServerConfigQuery().data?.publicUrl ?? ownUrl ?? '';
   const secondsLeft = Math.floor((Date.parse(expiresAt) - useNow(SECOND_MS)) / SECOND_MS);
@@ -50,9 +51,13 @@ function CurrentCode({ fetched }: { fetched: PairingCodeReply }): ReactElement {
 
   return (
     <>
-      <Text tone="quiet" centered>
-        {t('pairing.mine.message')}
-      </Text>
+      {expiredCode && !expired ? (
+        <Notice icon="time-outline" tone="amber" message={t('pairing.mine.renewed', { expiredCode })} />
+      ) : (
+        <Text tone="quiet" centered>
+          {t('pairing.mine.message')}
+        </Text>
+      )}
       <View style={styles.ticket}>
         <Text
           testID="pairing-code"

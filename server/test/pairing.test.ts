@@ -46,6 +46,7 @@ test('an expired code stays "Code expired" after its owner has made a new one, a
   const expired = await newCode(a);
   await server.advanceClock(DAY);
   const fresh = await newCode(a);
+  expect(await a.ok('GET', '/pairing/code')).toMatchObject({ code: fresh, expiredCode: expired });
   expect(await refusal(b, expired)).toEqual([410, 'Code expired']);
   await join(c, fresh);
   expect(await refusal(b, expired)).toEqual([410, 'Code expired']);

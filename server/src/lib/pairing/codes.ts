@@ -5,8 +5,9 @@ import { INVITATION_SYMBOLS } from '@couples/contract/invitation';
 import { SYMBOLS_PER_INVITATION } from '@couples/contract/limits';
 import type { PairingCodeReply } from '@couples/contract/replies';
 
-import type { Prisma } from '../../generated/sqlite/client';
+import type { PairingCode, Prisma } from '../../generated/sqlite/client';
 import { lockAccount, readAccount, type Account } from '../accounts/account';
+import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { toIso } from '../values';
@@ -31,6 +32,18 @@ function drawCode(): string {
   ).join('');
 }
 
+async function liveCodeOf({ orm }: Queries, { id, key }: Account): Promise<PairingCodeReply> {
+  const live = await orm.pairingCode.findFirst({ where: liveCodesOf([id]) });
+  if (!live) throw new Refusal('code_not_found', 'Code not found');
+  const previous = await orm.pairingCode.findFirst({
+    where: { ownerId: id, codeHash: { not: live.codeHash } },
+    orderBy: { expiresAt: 'desc' },
+  });
+  const open = (row: PairingCode): string => key.open<string>(row.sealedCode, `pairing-code:${row.codeHash}`);
+  const expiredCode = previous?.coupleId === null ? open(previous) : undefined;
+  return { code: open(live), expiresAt: toIso(live.expiresAt), expiredCode };
+}
+
 export async function createPairingCode(
   { db, keys, broadcasts }: Resources,
   ownerId: string,
@@ -47,7 +60,7 @@ export async function createPairingCode(
       const sealedCode = account.key.seal(code, `pairing-code:${codeHash}`);
       await pairingCode.deleteMany({ where: liveCodesOf([ownerId]) });
       await pairingCode.create({ data: { codeHash, ownerId, sealedCode, expiresAt } });
-      return { code, expiresAt: toIso(expiresAt) };
+      return liveCodeOf(queries, account);
     }
   });
   // The owner's other devices may be showing the code that this one replaces.
@@ -56,10 +69,7 @@ export async function createPairingCode(
 }
 
 export async function currentPairingCode({ db, keys }: Resources, ownerId: string): Promise<PairingCodeReply> {
-  const { key } = await readAccount(db.read, keys, ownerId);
-  const row = await db.read.orm.pairingCode.findFirst({ where: liveCodesOf([ownerId]) });
-  if (!row) throw new Refusal('code_not_found', 'Code not found');
-  return { code: key.open<string>(row.sealedCode, `pairing-code:${row.codeHash}`), expiresAt: toIso(row.expiresAt) };
+  return liveCodeOf(db.read, await readAccount(db.read, keys, ownerId));
 }
 
 export async function forgetOldPairingCodes({ db }: Resources): Promise<void> {
