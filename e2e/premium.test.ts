@@ -148,10 +148,15 @@ test('a chosen pack plays for taps until premium ends, which also brings back th
 test.describe('with test billing off', () => {
   test.use({ serverOptions: { env: { TEST_BILLING: 'off' } } });
 
-  test('Premium says that it is not on sale here', async ({ people, openPhone }) => {
+  test('the ad offers the free download instead, and only Premium itself says that it is not on sale', async ({
+    people,
+    openPhone,
+  }) => {
     const page = await openPhone(people.ana);
     await adSlot(page).click();
+    await expect(row(page, 'Download our story')).toBeVisible();
 
+    await row(page, 'Premium').click();
     await expect(shown(page, 'Premium is not on sale here.')).toBeVisible();
     await expect(button(page, 'Make a test purchase')).toBeHidden();
   });

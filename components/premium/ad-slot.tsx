@@ -5,24 +5,37 @@ import { useTranslation } from 'react-i18next';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsPremium } from '@/hooks/account/use-premium';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import { usePlansQuery } from '@/store/account/billing-api';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
+
+/** The ad never takes more than one row from Home. */
+const MAX_TEXT_SCALE = 1.3;
 
 /** The free tier's one ad. There is no ad network: it shows the app's own, and loads and tracks nothing. */
 export function AdSlot(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  if (useIsPremium()) return null;
+  const isPremium = useIsPremium();
+  const { data: plans, refetch } = usePlansQuery(undefined, { skip: isPremium });
+  if (isPremium) return null;
+
+  async function open(): Promise<void> {
+    const offered = plans ?? (await refetch()).data;
+    if (offered?.length === 0) navigation.navigate('Tabs', { screen: 'Settings' });
+    else navigation.navigate('Premium');
+  }
+
   return (
-    <Touchable testID="ad-slot" onPress={() => navigation.navigate('Premium')} style={styles.slot}>
-      <Text variant="caption" tone="quiet" style={styles.badge}>
+    <Touchable testID="ad-slot" onPress={open} style={styles.slot}>
+      <Text variant="caption" tone="quiet" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.badge}>
         {t('premium.ad.label')}
       </Text>
-      <Text variant="hint" tone="quiet" numberOfLines={1} style={styles.text}>
-        {t('premium.ad.text')}
+      <Text variant="hint" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+        {plans?.length === 0 ? t('premium.ad.withoutPremium') : t('premium.ad.text')}
       </Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />
     </Touchable>

@@ -31,8 +31,9 @@ export function Plans(): ReactElement {
   // No Retry on the toast: a purchase is made only by confirming it.
   async function buy(planId: PlanId): Promise<void> {
     setConfirming(false);
-    const { error: failure } = await purchase(planId);
-    showToast({ message: failure ? t('premium.failed', { reason: describe(failure) }) : t('premium.purchased') });
+    const { data: entitlement, error: failure } = await purchase(planId);
+    if (failure) showToast({ message: t('premium.failed', { reason: describe(failure) }) });
+    else showToast({ message: entitlement ? t('premium.purchased') : t('premium.unanswered') });
   }
 
   function cancel(): void {

@@ -22,6 +22,7 @@ export const premium = {
   purchased: 'Premium is on',
   cancelled: 'Purchase cancelled. Nothing has changed.',
   failed: "The purchase didn't go through. {{reason}}",
+  unanswered: "The server didn't answer, so the purchase may have gone through. Restore purchases will tell.",
   notOnSale: 'Premium is not on sale here.',
   restore: 'Restore purchases',
   restored: 'Premium restored',
@@ -41,5 +42,6 @@ export const premium = {
   ad: {
     label: 'Ad',
     text: 'Premium: packs, charts, no ads',
+    withoutPremium: 'Download your story, free',
   },
 } as const;

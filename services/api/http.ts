@@ -10,7 +10,7 @@ import {
 } from '@/contract/routes';
 
 import { reportFailedCall } from '../crash-reports';
-import { STALE, UNREACHABLE, toProblem } from './problem';
+import { STALE, UNREACHABLE, isTokenRefused, toProblem } from './problem';
 
 type Transfer = Pick<AxiosRequestConfig, 'timeout' | 'signal' | 'onUploadProgress'>;
 
@@ -96,8 +96,7 @@ export class Http {
     try {
       return await callServer(access, name, ...input);
     } catch (error) {
-      const problem = toProblem(error);
-      if (problem.kind !== 'refused' || problem.code !== 'unauthenticated' || !access.token) throw problem;
+      if (!isTokenRefused(error) || !access.token) throw error;
       this.session.onTokenRefused(access.token);
       throw STALE;
     }

@@ -43,3 +43,14 @@ export function toProblem(error: unknown): Problem {
 export function isRefusedForGood(problem: Problem): boolean {
   return problem.kind === 'refused' && problem.status !== REFUSAL_STATUS.rate_limited;
 }
+
+export function isTokenRefused(error: unknown): boolean {
+  const problem = toProblem(error);
+  return problem.kind === 'refused' && problem.code === 'unauthenticated';
+}
+
+/** The call may or may not have taken effect. */
+export function isUnanswered(error: unknown): boolean {
+  const problem = toProblem(error);
+  return problem.kind === 'unreachable' && !problem.message;
+}
