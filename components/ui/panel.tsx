@@ -6,7 +6,7 @@ import { RADIUS, SIZE, SPACE, type Tone } from '@/constants/theme';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 
 import { Card } from './card';
-import { IconDisc } from './icon';
+import { Icon, IconDisc } from './icon';
 import { Text } from './text';
 
 type IntroProps = { icon?: IconName; tone?: Tone; title: string; message?: string };
@@ -29,6 +29,16 @@ export function Intro({ icon, tone, title, message }: IntroProps): ReactElement 
   );
 }
 
+/** One of a few things to know, beside its glyph. */
+export function Point({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.point}>
+      <Icon name={icon} tone="quiet" />
+      <Text style={styles.words}>{text}</Text>
+    </View>
+  );
+}
+
 /** The one centred card of the screens from Welcome to Pairing. `below` follows it, at the same width. */
 export function Panel({ children, below }: { children: ReactNode; below?: ReactNode }): ReactElement {
   const short = useIsShort();
@@ -42,6 +52,8 @@ export function Panel({ children, below }: { children: ReactNode; below?: ReactN
 
 const styles = StyleSheet.create({
   intro: { alignItems: 'center', gap: SPACE.sm },
+  point: { flexDirection: 'row', gap: SPACE.md },
+  words: { flex: 1 },
   column: {
     flexGrow: 1,
     width: '100%',

@@ -4,16 +4,20 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { SIZE } from '@/constants/theme';
 import { isPressMeantFor } from '@/services/device/double-tap';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style'> & {
+  style?: StyleProp<ViewStyle>;
+  /** For keys that are meant to be pressed in quick succession, which then count as one control. */
+  group?: string;
+};
 
 /** Anything that can be pressed: large enough for a thumb, dimmed while held, and deaf to another's double tap. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
+export function Touchable({ style, group, onPress, ...props }: TouchableProps): ReactElement {
   const id = useId();
   return (
     <Pressable
       role="button"
       {...props}
-      onPress={(event) => isPressMeantFor(id) && onPress?.(event)}
+      onPress={(event) => isPressMeantFor(group ?? id) && onPress?.(event)}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );

@@ -1,3 +1,42 @@
 export const lock = {
   title: 'App lock',
+  hint: { on: 'On for this device', off: 'Ask for a PIN on this device' },
+  pitch: 'For your eyes only',
+  isOn: 'The lock is on',
+  points: {
+    when: 'This device asks for your PIN when the app opens, and after a minute away.',
+    hides: {
+      android: 'Notifications name no one. The app switcher shows nothing, and screenshots are blocked.',
+      ios: 'Notifications name no one, and the app switcher shows nothing.',
+      web: 'Notifications name no one.',
+    },
+    forgotten: 'If you forget it, or after {{guesses}} wrong tries, you sign in again.',
+  },
+  choose: 'Choose a PIN',
+  chooseHint: '{{digits}} digits, and not those that unlock your phone.',
+  repeat: 'Enter it once more',
+  mismatch: "Those didn't match. Start again.",
+  change: 'Change PIN',
+  changed: 'PIN changed',
+  remove: 'Turn the lock off',
+  enter: 'Enter your PIN',
+  confirm: "First, confirm that it's you.",
+  entered: '{{count}} of {{total}} digits entered',
+  erase: 'Delete the last digit',
+  wrong: 'Wrong PIN.',
+  guessesLeft_one: 'One more wrong try signs this device out.',
+  guessesLeft_other: '{{count}} tries left.',
+  notStored: "This device's storage didn't answer. Try again.",
+  forgot: {
+    label: 'Forgot your PIN?',
+    message:
+      "Signing in again removes it. You'll need a connection, and your e-mail or password. Your space, your drafts and anything unsent are kept.",
+    confirm: 'Sign in again',
+  },
+  biometrics: {
+    use: 'Use face or fingerprint',
+    hint: 'Works for anyone whom this phone recognises',
+    prompt: "Confirm that it's you",
+    usePin: 'Use PIN',
+  },
 } as const;

@@ -17,3 +17,8 @@ export function writeSecret(name: SecretName, value: string): Promise<void> {
 export function removeSecret(name: SecretName): Promise<void> {
   return deleteItemAsync(name, OPTIONS);
 }
+
+/** Only a browser has other copies of the app that could change one. */
+export function onSecretChange(_listener: () => void): () => void {
+  return () => undefined;
+}

@@ -9,3 +9,8 @@ export async function writeSecret(name: string, value: string): Promise<void> {
 export async function removeSecret(name: string): Promise<void> {
   localStorage.removeItem(name);
 }
+
+export function onSecretChange(listener: () => void): () => void {
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
+}

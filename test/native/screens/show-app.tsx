@@ -2,7 +2,7 @@ import { act, configure, fireEvent, render, screen } from '@testing-library/reac
 
 import { Root } from '@/app/root';
 
-import type { App } from '../app';
+import { type App, launchApp } from '../app';
 import { cleanUp } from '../clean-up';
 
 configure({ asyncUtilTimeout: 20_000 });
@@ -14,6 +14,15 @@ export async function showApp({ store }: App) {
   const view = render(<Root store={store} />);
   cleanUp(view.unmount);
   await act(async () => undefined);
+}
+
+/** Kills the app, and shows a new one on the same phone. */
+export async function restartApp({ stop }: App) {
+  screen.unmount();
+  stop();
+  const next = await launchApp();
+  await showApp(next);
+  return next;
 }
 
 export const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
