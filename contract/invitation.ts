@@ -28,3 +28,8 @@ export const pairingCodeSchema = z
   .max(2000, { error: CODE_HINT, abort: true })
   .overwrite((text) => findCode(text).toUpperCase().replace(/0/g, 'O').replace(/1/g, 'I'))
   .regex(CODE, CODE_HINT);
+
+/** The code of the invitation link in `text`, if it has one. */
+export function codeInLink(text: string): string | undefined {
+  return pairingCodeSchema.safeParse(CODE_IN_LINK.exec(text)?.[1]).data;
+}

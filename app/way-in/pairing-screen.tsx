@@ -5,8 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SignInNotice } from '@/components/account/sign-in-notice';
 import { MyCode } from '@/components/pairing/my-code';
 import { PastSpaces } from '@/components/pairing/past-spaces';
+import { DayEnds } from '@/components/streak/day-ends';
 import { Button, IconButton } from '@/components/ui/button';
 import { Intro, Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
@@ -40,6 +42,7 @@ export function PairingScreen({ invitedCode }: { invitedCode?: string }): ReactE
         />
       }
     >
+      <SignInNotice />
       <Panel below={<PastSpaces />}>
         {!short && <Intro icon="heart" tone="rose" title={t('pairing.heading')} />}
         <Segments options={TABS.map((id) => ({ id, label: t(`pairing.tabs.${id}`) }))} value={tab} onChange={setTab} />
@@ -66,6 +69,7 @@ export function PairingScreen({ invitedCode }: { invitedCode?: string }): ReactE
             </>
           )}
         </View>
+        <DayEnds joining={tab === 'theirs'} />
       </Panel>
     </Screen>
   );

@@ -11,7 +11,8 @@ import { FormField } from '@/components/ui/text-field';
 import { useSubmit } from '@/hooks/forms/use-submit';
 import { serverAddressSchema } from '@/services/api/server-address';
 import { useChooseServerMutation } from '@/store/account/account-api';
-import { useAppSelector } from '@/store/hooks';
+import { keepInvitation } from '@/store/account/invitation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectServerUrl } from '@/store/account/session';
 
 import type { ScreenProps } from '../routes';
@@ -20,11 +21,13 @@ const schema = z.object({ address: serverAddressSchema });
 
 export function ServerAddressScreen({ navigation }: ScreenProps<'ServerAddress'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [chooseServer, { isLoading }] = useChooseServerMutation();
   const current = useAppSelector(selectServerUrl);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { address: current ?? '' } });
   const submit = useSubmit(form, 'address', async ({ address }) => {
     await chooseServer(address).unwrap();
+    await dispatch(keepInvitation(form.getValues('address')));
     navigation.popTo('SignIn');
   });
   return (

@@ -7,15 +7,20 @@ import * as z from 'zod';
 import { CodeForm } from '@/components/account/code-form';
 import { PasswordField } from '@/components/account/password-field';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Intro, Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { FormField } from '@/components/ui/text-field';
 import { emailSchema, passwordSchema } from '@/contract/text';
 import { useSubmit } from '@/hooks/forms/use-submit';
+import { useRelativeDates } from '@/hooks/time/use-relative-dates';
 import { CAN_CHOOSE_SERVER } from '@/services/api/server-address';
 import { usePasswordSignInMutation, useRequestCodeMutation, useServerConfigQuery } from '@/store/account/account-api';
-import { useAppSelector } from '@/store/hooks';
-import { selectServerUrl, selectSessionExpired } from '@/store/account/session';
+import { selectInvitedCode } from '@/store/account/invitation';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectServerUrl } from '@/store/account/session';
+import { awaitCode, selectSignedOutBy } from '@/store/account/sign-in';
+import { keepNotes } from '@/store/privacy/notes';
 
 import type { ScreenProps } from '../routes';
 
@@ -26,24 +31,26 @@ const withPasswordSchema = emailOnlySchema.extend({ password: passwordSchema });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
-  const expired = useAppSelector(selectSessionExpired);
+  const dispatch = useAppDispatch();
+  const { when } = useRelativeDates();
+  const occasion = useAppSelector((state) => selectSignedOutBy(state) ?? (selectInvitedCode(state) ? 'invited' : null));
+  const awaited = useAppSelector((state) => state.notes.awaitedCode);
   const host = useAppSelector(selectServerUrl)?.replace(/^https?:\/\//, '') ?? '';
   const [method, setMethod] = useState<Method>('code');
-  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
   const [requestCode, requesting] = useRequestCodeMutation();
   const [signIn, signingIn] = usePasswordSignInMutation();
-  // Fetched ahead, so that the next step opens knowing where the code went.
-  useServerConfigQuery();
+  // Afresh, since a restored backup may be why the user is here. The next step needs it too.
+  const { data: config } = useServerConfigQuery(undefined, { refetchOnMountOrArgChange: true });
 
   const byPassword = method === 'password';
   const form = useForm({
     resolver: zodResolver(byPassword ? withPasswordSchema : emailOnlySchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: awaited?.email ?? '', password: '' },
   });
   const submit = useSubmit(form, byPassword ? 'password' : 'email', async ({ email, password }) => {
     if (byPassword) return signIn({ email, password }).unwrap();
     await requestCode({ email }).unwrap();
-    setCodeSentTo(email);
+    await dispatch(awaitCode(email, method === 'reset'));
   });
 
   function switchTo(next: Method): void {
@@ -51,13 +58,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     setMethod(next);
   }
 
-  if (codeSentTo) {
+  if (awaited) {
     return (
       <Screen>
         <Panel
-          below={<Button variant="plain" label={t('account.signIn.otherEmail')} onPress={() => setCodeSentTo(null)} />}
+          below={
+            <Button
+              variant="plain"
+              label={t('account.signIn.otherEmail')}
+              onPress={() => dispatch(keepNotes({ awaitedCode: null }))}
+            />
+          }
         >
-          <CodeForm email={codeSentTo} setsPassword={method === 'reset'} />
+          <CodeForm email={awaited.email} setsPassword={awaited.setsPassword} />
         </Panel>
       </Screen>
     );
@@ -86,8 +99,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         <Intro
           icon={method === 'code' ? 'mail' : 'key'}
           title={method === 'reset' ? t('account.signIn.resetTitle') : t('account.signIn.title')}
-          message={expired && method !== 'reset' ? t('account.signIn.expired') : t(`account.signIn.intro.${method}`)}
+          message={
+            occasion && method !== 'reset'
+              ? t(`account.signIn.occasion.${occasion}`)
+              : t(`account.signIn.intro.${method}`)
+          }
         />
+        {config?.restoredFrom && (
+          <Notice
+            icon="time-outline"
+            tone="amber"
+            message={t('account.signIn.restored', { when: when(config.restoredFrom) })}
+          />
+        )}
         <FormField
           control={form.control}
           name="email"

@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { HEART, SPACE } from '@/constants/theme';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useAppSelector } from '@/store/hooks';
+import { selectInvitedCode } from '@/store/account/invitation';
 import { selectServerUrl } from '@/store/account/session';
 
 import type { ScreenProps } from '../routes';
@@ -25,6 +26,7 @@ const PROMISES = [
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation();
   const serverUrl = useAppSelector(selectServerUrl);
+  const code = useAppSelector(selectInvitedCode);
   const size = useIsShort() ? 72 : 112;
   return (
     <Screen>
@@ -36,7 +38,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             </Svg>
           </HeartDisc>
         </View>
-        <Intro title={t('account.welcome.title')} message={t('account.welcome.appName')} />
+        {code ? (
+          <Intro title={t('account.welcome.invited.title')} message={t('account.welcome.invited.message', { code })} />
+        ) : (
+          <Intro title={t('account.welcome.title')} message={t('account.welcome.appName')} />
+        )}
         <View style={styles.promises}>
           {PROMISES.map(({ name, ...look }) => (
             <Row

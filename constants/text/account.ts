@@ -2,6 +2,11 @@ export const account = {
   welcome: {
     appName: 'Couples Private Connection',
     title: 'A space for just the two of you',
+    invited: {
+      title: "You're invited",
+      message:
+        'Your partner has a private space waiting for the two of you. Sign in to join with their code, {{code}}.',
+    },
     tap: { label: 'One tap says it', hint: 'Your partner feels it at once, however far away.' },
     streak: { label: 'Keep your flame alight', hint: 'Your streak grows each day that you both tap.' },
     private: { label: 'No audience', hint: 'No feed, no profiles, nobody else.' },
@@ -22,7 +27,16 @@ export const account = {
       reset:
         "First, a one-time code shows that the address is yours. This also resets a password that you've forgotten.",
     },
-    expired: 'You were signed out. Sign in again, and any waiting taps will be sent.',
+    occasion: {
+      invited: 'A one-time code is all you need. Then you can join your partner.',
+      server: 'You were signed out. Sign in again, and anything that waits will be sent.',
+      pin: 'The PIN was forgotten, or wrong too often. Sign in again, then choose a new one in Settings.',
+      deletion:
+        'You asked to delete your account, and the server no longer knows this device. So it was most likely deleted, and signing in starts a new one.',
+      password: 'Your new password may have been saved before the connection broke. Sign in with it, or with a code.',
+    },
+    restored:
+      'This server was restored from a backup made {{when}}, so everyone signs in again. What was shared after that is no longer there.',
     resetTitle: 'Choose a password',
     email: 'E-mail',
     emailPlaceholder: 'name@example.com',
@@ -51,6 +65,7 @@ export const account = {
     message: "To choose a password, first confirm that it's you with a one-time code for {{email}}.",
     save: 'Save password',
     saved: 'Password saved',
+    unanswered: "The server didn't answer, so your password may or may not have been saved.",
   },
   profile: {
     title: 'Profile',

@@ -6,6 +6,7 @@ export const pairing = {
     message: 'Give this code to your partner. Your space opens as soon as they join.',
     expiresIn: 'Expires in {{time}}',
     expired: 'This code has expired',
+    renewed: 'Your code {{expiredCode}} has expired. Give your partner this new one.',
     share: 'Share',
     copy: 'Copy',
     copied: 'Invitation copied',
@@ -16,6 +17,7 @@ export const pairing = {
   theirs: {
     message: 'Type the code that your partner gave you, or paste their whole invitation.',
     invited: 'This code came from the link that you opened. Join only if your partner sent it.',
+    alreadyPaired: "You already have a partner, so that invitation wasn't used.",
     label: "Partner's code",
     join: 'Join',
   },
@@ -28,6 +30,5 @@ export const pairing = {
     described: 'An invitation with the code {{code}} and the address {{serverUrl}}',
     share: 'Share picture',
   },
-  ended: 'You are no longer paired',
   past: { title: 'Past spaces', hint: 'Read-only until {{date}}' },
 } as const;

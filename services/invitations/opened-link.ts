@@ -4,10 +4,7 @@ import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 export function watchOpenedLinks(onLink: (url: string) => void): () => void {
   const first = getLinkingURL();
   if (first) onLink(first);
+  clearInitialURL();
   const subscription = addEventListener('url', ({ url }) => onLink(url));
   return () => subscription.remove();
-}
-
-export function forgetOpenedLink(): void {
-  clearInitialURL();
 }

@@ -3,12 +3,13 @@ import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
 
-import { signUp } from '@/test/support/person';
+import { DAY_MS } from '@/contract/days';
+import { newCouple, signIn, signUp } from '@/test/support/person';
 import { startServer, type TestServer } from '@/test/support/server';
 
 import { launchApp, launchSignedIn } from '../app';
 import { phone } from '../phone';
-import { findButton, openTab, press, showApp, typeInto } from './show-app';
+import { findButton, press, restartApp, showApp, typeInto } from './show-app';
 
 const mockWritten = jest.fn();
 jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
@@ -29,7 +30,7 @@ let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.remove());
 
-test('a newcomer goes from Welcome through the server address, sign-in and profile to Home', async () => {
+test('a newcomer pastes the invitation as the server address, and its code waits through sign-in and profile', async () => {
   const { code } = await (await signUp(server, { name: 'Ben' })).ok('POST', '/pairing/code');
   await showApp(await launchApp());
   await press('Continue');
@@ -53,8 +54,7 @@ test('a newcomer goes from Welcome through the server address, sign-in and profi
   await findButton(/America\/Sao Paulo/);
   await press('Continue');
 
-  await openTab('Enter code');
-  await typeInto("Partner's code", code.toLowerCase());
+  expect(await screen.findByLabelText("Partner's code")).toHaveDisplayValue(code);
   await press('Join');
   expect(await screen.findByRole('heading', { name: 'Ben' })).toBeVisible();
   expect(phone.keychain.get('session-token')).toBeDefined();
@@ -85,6 +85,48 @@ test('the link that opened the app fills in "Enter code", and waits for Join', a
 
   await waitFor(() => expect(screen.getByLabelText("Partner's code")).toHaveDisplayValue(code));
   expect((await ben.me()).couple).toBeNull();
+});
+
+test('an invitation opened while paired is answered, and changes nothing', async () => {
+  const { a: ana, coupleId } = await newCouple(server);
+  const { code } = await (await signUp(server)).ok('POST', '/pairing/code');
+  jest.mocked(Linking.getLinkingURL).mockReturnValueOnce(`couples://join#${code}`);
+  await showApp(await launchSignedIn(server, ana));
+
+  await screen.findByText(/You already have a partner/);
+  expect((await ana.me()).couple?.id).toBe(coupleId);
+});
+
+test('an app that restarts while the code is being fetched returns to the code field', async () => {
+  const { email } = await signUp(server);
+  const first = await launchApp(server.url);
+  await showApp(first);
+  await press('Continue');
+  await typeInto('E-mail', email);
+  await press('Send code');
+  await screen.findByLabelText('Code');
+
+  await restartApp(first);
+  await typeInto('Code', await server.codeFor(email));
+  await press('Sign in');
+  expect(await findButton('Regenerate')).toBeVisible();
+});
+
+test('Regenerate on another device replaces the code on show here', async () => {
+  const ana = await signUp(server);
+  await showApp(await launchSignedIn(server, ana));
+  await screen.findByTestId('pairing-code');
+  const { code } = await (await signIn(server, ana.email)).ok('POST', '/pairing/code');
+  expect(await screen.findByText(code)).toBeVisible();
+});
+
+test('whoever comes back after their code has expired is told that the one on show is new', async () => {
+  const ana = await signUp(server);
+  const { code } = await ana.ok('POST', '/pairing/code');
+  await server.advanceClock(DAY_MS);
+  await showApp(await launchSignedIn(server, ana));
+  await screen.findByText(`Your code ${code} has expired. Give your partner this new one.`);
+  expect(screen.getByTestId('pairing-code')).not.toHaveTextContent(code);
 });
 
 test('storage that cannot be opened is explained, and Try again recovers', async () => {
