@@ -50,13 +50,18 @@ function DeviceList({ devices }: { devices: Device[] }): ReactElement {
         ))}
       </RowGroup>
       {devices.length > 1 ? (
-        <Button
-          variant="soft"
-          tone="danger"
-          label={t('settings.devices.signOutOthers')}
-          busy={isLoading}
-          onPress={() => attempt(() => signOutOthers().unwrap())}
-        />
+        <>
+          <Text variant="hint" tone="quiet" centered>
+            {t('settings.devices.advice')}
+          </Text>
+          <Button
+            variant="soft"
+            tone="danger"
+            label={t('settings.devices.signOutOthers')}
+            busy={isLoading}
+            onPress={() => attempt(() => signOutOthers().unwrap())}
+          />
+        </>
       ) : (
         <Text tone="quiet" centered>
           {t('settings.devices.alone')}
