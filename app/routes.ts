@@ -17,6 +17,7 @@ export type StackParams = {
   StorageBlocked: undefined;
   ProfileSetup: undefined;
   Pairing: undefined;
+  SpaceEnded: undefined;
   UnpairedSettings: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   PastSpace: { coupleId: string };
@@ -27,7 +28,9 @@ export type StackParams = {
   Password: undefined;
   Packs: undefined;
   Premium: undefined;
+  Lock: undefined;
   Devices: undefined;
+  Unpair: undefined;
   DeleteAccount: undefined;
 };
 

@@ -98,6 +98,7 @@ test('an invitation link survives sign-in and fills in "Enter code", but never j
   const ana = await signUp(server, { name: 'Ana' });
   const code = await newPairingCode(ana);
   const page = await openPhone(undefined, { path: `/join#${code}` });
+  await expect(heading(page, "You're invited")).toBeVisible();
   await button(page, 'Continue').click();
   await signInWithCode(page, server, 'ben@example.com');
   await page.reload();
@@ -124,14 +125,14 @@ test('unpairing asks first, closes Home for both, and leaves a past space that a
   await expect(streakOf(ana.page, 1)).toBeVisible();
   await openTab(ana.page, 'Settings');
   await row(ana.page, 'Unpair').click();
-  const dialog = ana.page.getByRole('dialog');
-  await expect(dialog).toContainText('read the timeline for 30 days');
-  await dialog.getByRole('button', { name: 'Cancel' }).click();
+  await button(ana.page, 'Unpair').click();
+  await expect(alert(ana.page, 'Type UNPAIR to confirm')).toBeVisible();
   expect((await ana.person.me()).couple).not.toBeNull();
-  await row(ana.page, 'Unpair').click();
-  await dialog.getByRole('button', { name: 'Unpair' }).click();
+  await field(ana.page, 'Type UNPAIR to confirm').fill('UNPAIR');
+  await button(ana.page, 'Unpair').click();
 
-  await expect(alert(ben.page, 'You are no longer paired')).toBeVisible();
+  await expect(ben.page.getByText(/^Ana unpaired on/)).toBeVisible();
+  await expect(ben.page.getByTestId('pairing-code')).toHaveCount(0);
   await expect(row(ana.page, 'Ben')).toContainText('Read-only until');
   await row(ben.page, 'Ana').click();
   await expect(ben.page.getByText('Thinking of you')).toHaveCount(2);

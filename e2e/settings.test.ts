@@ -75,11 +75,13 @@ test('the notification toggle is saved, and springs back when it cannot be', asy
   await expect.poll(async () => (await people.ana.me()).user.notificationsOn).toBe(false);
 });
 
-test('Signed-in devices signs the others out at once', async ({ people, openPhone }) => {
-  const lost = await openPhone(people.ana);
+test('a device tells of a new sign-in, and can sign the others out at once', async ({ people, openPhone }) => {
   const page = await openPhone(people.ana);
+  const lost = await openPhone(people.ana);
   await openTab(page, 'Settings');
-  await row(page, 'Signed-in devices').click();
+  await expect(page.getByRole('status').filter({ hasText: /^New sign-in: Chrome, Linux, today/ })).toBeVisible();
+  await expect(lost.getByText('New sign-in')).toHaveCount(0);
+  await button(page, 'Review').click();
   await button(page, 'Sign out Unnamed device').click();
   await expect(page.getByText('Unnamed device')).toBeHidden();
   await expect(tapButton(lost)).toBeVisible();
@@ -89,16 +91,19 @@ test('Signed-in devices signs the others out at once', async ({ people, openPhon
   await expect(lost.getByText('You were signed out')).toBeVisible();
 });
 
-test('signing out warns about waiting taps, and leaves nothing to come back to', async ({
+test('signing out warns about waiting taps, leaves nothing to come back to, and revokes the token later', async ({
   people,
   openPhoneOnTrain,
 }) => {
   const { page, network } = await openPhoneOnTrain(people.ana);
+  await openTab(page, 'Settings');
+  await expect(row(page, 'Sign out')).toBeVisible();
   await network.cut();
+  await openTab(page, 'Home');
   await tapButton(page).click({ clickCount: 2 });
   await openTab(page, 'Settings');
   await row(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText("2 taps haven't been sent yet");
+  await expect(page.getByRole('dialog')).toContainText("2 taps or entries haven't been sent yet");
   await button(page, 'Sign out').click();
   await expect(button(page, 'Continue')).toBeVisible();
 
@@ -106,4 +111,5 @@ test('signing out warns about waiting taps, and leaves nothing to come back to',
   await page.reload();
   await expect(button(page, 'Continue')).toBeVisible();
   expect((await people.ana.me()).couple?.lastTap).toBeNull();
+  await expect.poll(async () => (await people.ana.ok('GET', '/devices')).items).toHaveLength(1);
 });

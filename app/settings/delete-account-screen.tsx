@@ -1,51 +1,46 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import * as z from 'zod';
 
-import { Button } from '@/components/ui/button';
-import { Intro, Panel } from '@/components/ui/panel';
+import { LastStep } from '@/components/leaving/last-step';
+import { PinGate } from '@/components/lock/pin-gate';
+import { Intro, Panel, Point } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
-import { FormField } from '@/components/ui/text-field';
 import { PAST_SPACE_DAYS } from '@/contract/limits';
-import { deleteConfirmationSchema } from '@/contract/requests';
-import { useSubmit } from '@/hooks/forms/use-submit';
 import { useToast } from '@/hooks/ui/use-toast';
 import { deleteAccount } from '@/store/account/delete-account';
-import { useAppDispatch } from '@/store/hooks';
-
-const schema = z.object({ confirmation: deleteConfirmationSchema });
+import { selectCouple, selectPastCouples } from '@/store/account/session';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const dispatch = useAppDispatch();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { confirmation: '' } });
-  const { isSubmitting } = useFormState({ control: form.control });
-  const submit = useSubmit(form, 'confirmation', async () => {
+  const coupleId = useAppSelector((state) => selectCouple(state)?.id);
+  const pastSpaces = useAppSelector(selectPastCouples).map(({ id, partnerName }) => ({
+    id,
+    caption: t('leaving.deletion.pastSpace', { name: partnerName ?? t('common.formerPartner') }),
+  }));
+
+  async function erase(): Promise<void> {
     await dispatch(deleteAccount());
-    showToast({ message: t('settings.deletion.deleted') });
-  });
+    showToast({ message: t('leaving.deletion.deleted') });
+  }
+
   return (
-    <Screen title={t('settings.deletion.label')} leave="back">
-      <Panel>
-        <Intro
-          icon="trash"
-          tone="danger"
-          title={t('settings.deletion.title')}
-          message={t('settings.deletion.message', { days: PAST_SPACE_DAYS })}
-        />
-        <FormField
-          control={form.control}
-          name="confirmation"
-          label={t('settings.deletion.confirm')}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-        />
-        <Button tone="danger" label={t('settings.deletion.submit')} busy={isSubmitting} onPress={submit} />
-      </Panel>
+    <Screen title={t('leaving.deletion.label')} leave="back">
+      <PinGate>
+        <Panel>
+          <Intro icon="trash" tone="danger" title={t('leaving.deletion.title')} />
+          <Point icon="close-circle-outline" text={t('leaving.deletion.erased')} />
+          <Point icon="time-outline" text={t('leaving.deletion.partner', { days: PAST_SPACE_DAYS })} />
+          <LastStep
+            spaces={coupleId ? [{ id: coupleId }, ...pastSpaces] : pastSpaces}
+            word="DELETE"
+            label={t('leaving.deletion.submit')}
+            onConfirmed={erase}
+          />
+        </Panel>
+      </PinGate>
     </Screen>
   );
 }

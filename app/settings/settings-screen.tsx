@@ -3,20 +3,23 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SignInNotice } from '@/components/account/sign-in-notice';
 import { Avatar } from '@/components/avatar';
 import { NotificationNotice } from '@/components/alerts/notification-notice';
 import { PastSpaces } from '@/components/pairing/past-spaces';
 import { NotificationsRow } from '@/components/settings/notifications-row';
 import { SignOutRow } from '@/components/settings/sign-out-row';
-import { UnpairRow } from '@/components/settings/unpair-row';
+import { DownloadStory } from '@/components/story/download-story';
 import { Icon } from '@/components/ui/icon';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { PACKS } from '@/contract/packs';
+import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { useDates } from '@/hooks/time/use-dates';
 import { useToast } from '@/hooks/ui/use-toast';
 import { useAppSelector } from '@/store/hooks';
 import { selectServerUrl, selectUser } from '@/store/account/session';
+import { selectLockSet } from '@/store/privacy/lock';
 
 export function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
@@ -25,6 +28,8 @@ export function SettingsScreen(): ReactElement | null {
   const { date } = useDates();
   const showToast = useToast();
   const user = useAppSelector(selectUser);
+  const partnerName = usePartnerName();
+  const lockSet = useAppSelector(selectLockSet);
   const supportUrl = `${useAppSelector(selectServerUrl)}/support`;
   if (!user) return null;
 
@@ -34,6 +39,7 @@ export function SettingsScreen(): ReactElement | null {
 
   return (
     <Screen title={t('settings.title')} leave={paired ? undefined : 'back'}>
+      <SignInNotice />
       <RowGroup>
         <Row
           leading={<Avatar emoji={user.avatarEmoji} tone="blue" />}
@@ -64,6 +70,22 @@ export function SettingsScreen(): ReactElement | null {
         <NotificationsRow on={user.notificationsOn} />
       </RowGroup>
       {paired && <NotificationNotice />}
+      <RowGroup title={t('settings.groups.privacy')}>
+        <Row
+          icon="lock-closed"
+          tone="rose"
+          label={t('lock.title')}
+          hint={lockSet ? t('lock.hint.on') : t('lock.hint.off')}
+          onPress={() => navigate('Lock')}
+        />
+        <Row
+          icon="phone-portrait"
+          label={t('settings.devices.label')}
+          hint={t('settings.devices.hint')}
+          onPress={() => navigate('Devices')}
+        />
+        {paired && <DownloadStory variant="row" />}
+      </RowGroup>
       <PastSpaces />
       <RowGroup title={t('settings.groups.account')}>
         <Row
@@ -71,12 +93,6 @@ export function SettingsScreen(): ReactElement | null {
           label={t('settings.password.label')}
           hint={user.hasPassword ? t('settings.password.change') : t('settings.password.choose')}
           onPress={() => navigate('Password')}
-        />
-        <Row
-          icon="phone-portrait"
-          label={t('settings.devices.label')}
-          hint={t('settings.devices.hint')}
-          onPress={() => navigate('Devices')}
         />
         <Row
           icon="help-buoy"
@@ -89,12 +105,20 @@ export function SettingsScreen(): ReactElement | null {
         <SignOutRow />
       </RowGroup>
       <RowGroup title={t('settings.groups.leaving')}>
-        {paired && <UnpairRow />}
+        {paired && (
+          <Row
+            icon="heart-dislike"
+            tone="danger"
+            label={t('leaving.unpair.label')}
+            hint={t('leaving.unpair.hint', { name: partnerName })}
+            onPress={() => navigate('Unpair')}
+          />
+        )}
         <Row
           icon="trash"
           tone="danger"
-          label={t('settings.deletion.label')}
-          hint={t('settings.deletion.hint')}
+          label={t('leaving.deletion.label')}
+          hint={t('leaving.deletion.hint')}
           onPress={() => navigate('DeleteAccount')}
         />
       </RowGroup>

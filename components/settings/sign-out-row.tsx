@@ -5,13 +5,13 @@ import { Dialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
 import { signOut } from '@/store/account/sign-out';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectQueuedCount } from '@/store/space/taps';
+import { selectWaitingCount } from '@/store/space/space';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [asking, setAsking] = useState(false);
-  const waiting = useAppSelector((state) => (asking ? selectQueuedCount(state) : 0));
+  const waiting = useAppSelector((state) => (asking ? selectWaitingCount(state) : 0));
   const label = t('settings.signOut.label');
   return (
     <>

@@ -1,3 +1,31 @@
 export const leaving = {
-  title: 'Leaving',
+  keepFirst: 'Keep a copy first. It is free, and has your photos.',
+  typeToConfirm: 'Type {{word}} to confirm',
+  unpair: {
+    label: 'Unpair',
+    hint: 'End your space with {{name}}',
+    title: 'Unpair from {{name}}?',
+    closes: 'Your space closes for both of you at once. The streak, statuses and anything unsent go.',
+    kept: 'You can each read the timeline for {{days}} days. Then it is deleted for good.',
+    fresh: "This can't be undone. Pairing again starts empty.",
+  },
+  deletion: {
+    label: 'Delete account',
+    hint: 'Erase your account and all that you wrote',
+    title: "This can't be undone",
+    erased: 'Your account, taps, messages, statuses, memories and photos go at once, and your space closes.',
+    partner: 'A partner keeps only their own entries for {{days}} days, and sees you as "Former partner".',
+    pastSpace: 'Your past space with {{name}}',
+    submit: 'Delete my account',
+    deleted: 'Your account has been deleted',
+    unanswered: "The server didn't answer, so your account may or may not have been deleted.",
+  },
+  ended: {
+    title: 'Your space has closed',
+    unpaired: '{{name}} unpaired on {{date}}.',
+    deleted: 'It closed on {{date}}, and your former partner has deleted their account.',
+    stays: 'You can read and download it until {{date}}. Then it is deleted for good.',
+    ifDeleted: "If either of you deletes their account, that person's entries go at once.",
+    onlyYours: 'Their entries went with their account, at once. Yours are still there.',
+  },
 } as const;

@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Settings',
-  groups: { alerts: 'When a tap arrives', leaving: 'Leaving', account: 'Account' },
+  groups: { alerts: 'When a tap arrives', privacy: 'Privacy', leaving: 'Leaving', account: 'Account' },
   profile: { label: 'Profile', hint: '{{name}} · {{email}}' },
   pack: 'Sound and haptic pack',
   notifications: {
@@ -12,21 +12,13 @@ export const settings = {
   premium: { label: 'Premium', free: 'Packs, charts and no ads', active: 'Yours until {{date}}' },
   password: { label: 'Password', choose: 'Choose one, to sign in without a code', change: 'Change your password' },
   support: { label: 'Support', hint: 'Help and privacy, in your browser', failed: "Couldn't open {{url}}" },
-  unpair: {
-    label: 'Unpair',
-    hint: 'End your space with {{name}}',
-    title: 'Unpair from {{name}}?',
-    closes: 'Your space closes for both of you at once. The streak, statuses and unsent taps go.',
-    kept: 'You can each read the timeline for {{days}} days. Then it is deleted for good.',
-    fresh: 'Pairing again starts empty.',
-  },
   signOut: {
     label: 'Sign out',
     hint: 'Clears your space from this device',
     title: 'Sign out?',
     message: 'Your space stays as it is. Taps will wait for you until you sign in again.',
-    waiting_one: "1 tap hasn't been sent yet. If you sign out now, it will be lost.",
-    waiting_other: "{{count}} taps haven't been sent yet. If you sign out now, they will be lost.",
+    waiting_one: "1 tap or entry hasn't been sent yet. If you sign out now, it will be lost.",
+    waiting_other: "{{count}} taps or entries haven't been sent yet. If you sign out now, they will be lost.",
   },
   devices: {
     label: 'Signed-in devices',
@@ -36,16 +28,10 @@ export const settings = {
     dates: 'Signed in {{signedIn}}\nLast used {{lastUsed}}',
     signOutOne: 'Sign out {{name}}',
     signOutOthers: 'Sign out all other devices',
+    newSignIn_one: 'New sign-in: {{name}}, {{when}}',
+    newSignIn_other: '{{count}} new sign-ins. The latest: {{name}}, {{when}}',
+    review: 'Review',
+    advice: "If one of these isn't yours, sign it out, and change your password and that of your e-mail.",
     alone: 'You are signed in nowhere else.',
-  },
-  deletion: {
-    label: 'Delete account',
-    hint: 'Erase your account and all that you wrote',
-    title: "This can't be undone",
-    message:
-      'Your account, taps, messages, statuses, memories and photos are erased at once, and your space closes. A partner keeps only their own entries for {{days}} days, and sees you as "Former partner".',
-    confirm: 'Type DELETE to confirm',
-    submit: 'Delete my account',
-    deleted: 'Your account has been deleted',
   },
 } as const;

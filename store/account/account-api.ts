@@ -6,6 +6,7 @@ import type { PasswordSignIn, UpdateMe, VerifyCode } from '@/contract/requests';
 import type { Http } from '@/services/api/http';
 import { toProblem } from '@/services/api/problem';
 import { probeServer } from '@/services/api/server-address';
+import { SERVER_URL } from '@/services/storage/device-storage';
 
 import { applyMe, wipeAccount } from './account';
 import { api, attempt, calling, servicesOf } from '../api';
@@ -43,7 +44,7 @@ export const accountApi = api.injectEndpoints({
           const serverUrl = await probeServer(address);
           // Whatever is left here came from another server, or belongs to it.
           if (selectOwner(queryApi.getState() as SessionRoot)) await queryApi.dispatch(wipeAccount());
-          await servicesOf(queryApi).storage.writeSetting('serverUrl', serverUrl);
+          await servicesOf(queryApi).storage.write(SERVER_URL, serverUrl);
           queryApi.dispatch(serverChosen(serverUrl));
         }),
       invalidatesTags: ['Config'],
@@ -52,12 +53,10 @@ export const accountApi = api.injectEndpoints({
       queryFn: calling((http, body) => http.call('POST /auth/request-code', { body })),
     }),
     verifyCode: build.mutation<void, Omit<VerifyCode, 'device'>>({
-      queryFn: (credentials, { dispatch }) =>
-        attempt(async () => void (await dispatch(signIn('POST /auth/verify-code', credentials)))),
+      queryFn: (credentials, { dispatch }) => attempt(async () => void (await dispatch(signIn(credentials)))),
     }),
     passwordSignIn: build.mutation<void, Omit<PasswordSignIn, 'device'>>({
-      queryFn: (credentials, { dispatch }) =>
-        attempt(async () => void (await dispatch(signIn('POST /auth/password', credentials)))),
+      queryFn: (credentials, { dispatch }) => attempt(async () => void (await dispatch(signIn(credentials)))),
     }),
     updateMe: build.mutation<void, UpdateMe>({
       queryFn: (body, queryApi) =>
@@ -75,9 +74,9 @@ export const accountApi = api.injectEndpoints({
       queryFn: (body, queryApi) =>
         attempt(() => changeMe((http) => http.callRegardless('POST /pairing/join', { body }), queryApi)),
     }),
-    unpair: build.mutation<void, void>({
-      queryFn: (_, queryApi) =>
-        attempt(() => changeMe((http) => http.callRegardless('POST /unpair', { body: {} }), queryApi)),
+    unpair: build.mutation<void, { coupleId: string }>({
+      queryFn: (body, queryApi) =>
+        attempt(() => changeMe((http) => http.callRegardless('POST /unpair', { body }), queryApi)),
     }),
     devices: build.query<Device[], void>({
       queryFn: calling(async (http) => (await http.call('GET /devices')).items),

@@ -1,18 +1,20 @@
-import { callServer } from '@/services/api/http';
-
-import { wipeAccount } from './account';
-import { selectServerUrl, selectToken } from './session';
+import { keepNotes } from '../privacy/notes';
+import { queueRevocation } from '../privacy/revocations';
 import type { AppThunk } from '../thunk';
+import { wipeAccount } from './account';
 
-/** Works offline too. The server then keeps a token that nobody holds, until it expires or is signed out in Devices. */
+/** Leaves neither the space nor a note about its user on this device. */
+export function forgetUser(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(wipeAccount());
+    await dispatch(keepNotes({ pin: null, unanswered: null, toldSignInAt: null, toldEndOf: null }));
+  };
+}
+
+/** Works offline too: the token is revoked once the server can be reached. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const serverUrl = selectServerUrl(getState());
-    const token = selectToken(getState());
-    const wiped = dispatch(wipeAccount());
-    if (serverUrl && token) {
-      callServer({ serverUrl, token }, 'POST /auth/signout').catch(() => undefined);
-    }
-    await wiped;
+  return async (dispatch) => {
+    await dispatch(queueRevocation());
+    await dispatch(forgetUser());
   };
 }

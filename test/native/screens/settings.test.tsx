@@ -62,6 +62,8 @@ test('unpairing leads to Pairing, where the past space turns to "Former partner"
   const { ben } = await openSettings();
   await press(/End your space with Ben/);
   await screen.findByText(/read the timeline for 30 days/);
+  expect(await findButton('Download our story')).toBeVisible();
+  await typeInto('Type UNPAIR to confirm', ' unpair');
   await press('Unpair');
   await findButton('Regenerate');
   await findButton(/^Ben/);
