@@ -1,15 +1,10 @@
-import { parentPort, workerData, type MessagePort } from 'node:worker_threads';
+import { workerData } from 'node:worker_threads';
 
-import { Database } from './lib/database/database';
+import { openEngine } from './lib/database/open-engine';
 import type { Settings } from './lib/hosting/settings';
 import { commitGroup, type Group } from './lib/taps/group';
+import { answerQuestions } from './lib/thread';
 
-const port = parentPort as MessagePort;
-const db = await Database.open(workerData as Settings);
+const engine = await openEngine(workerData as Settings);
 
-port.on('message', async (group: Group | null) => {
-  if (group) return port.postMessage(await commitGroup(db, group));
-  await db.close();
-  process.exit();
-});
-port.postMessage('ready');
+answerQuestions((group: Group) => commitGroup(engine, group), engine.close);

@@ -15,6 +15,10 @@ function failWhen(server, event, condition) {
   );
 }
 
+function limitFiles(server, bytes) {
+  execFileSync('prlimit', [`--pid=${server.process.pid}`, `--fsize=${bytes}:`]);
+}
+
 async function expectRefusedUntilMended(server, { breakIt, mendIt }) {
   const { a, b } = await newCouple(server);
   const [sender, partner] = [await a.connect(), await b.connect()];
@@ -48,22 +52,39 @@ test.skipIf(onMysql || process.platform !== 'linux')(
   'on a full disk the commit fails, and so does the tap',
   async () => {
     const server = await ownServer();
-    const limitFiles = (bytes) => execFileSync('prlimit', [`--pid=${server.process.pid}`, `--fsize=${bytes}:`]);
-    await expectRefusedUntilMended(server, { breakIt: () => limitFiles(1), mendIt: () => limitFiles('unlimited') });
+    await expectRefusedUntilMended(server, {
+      breakIt: () => limitFiles(server, 1),
+      mendIt: () => limitFiles(server, 'unlimited'),
+    });
   },
 );
 
-test('one bad tap fails none of the others in its group, which keep their order', async () => {
+test("a tap that can't be stored fails no other socket's, and none from its own overtakes it", async () => {
   const server = await ownServer();
   const { a, b } = await newCouple(server);
-  const sender = await a.connect();
+  const [sender, partner] = [await a.connect(), await b.connect()];
+  const queue = Array.from({ length: 20 }, (_, n) => ({ clientId: randomUUID(), kind: n === 7 ? 'miss' : 'hug' }));
+  const flush = () => Promise.all(queue.map((tap) => sender.tap(tap)));
   await failWhen(server, 'INSERT ON Tap', "NEW.kind = 'miss'");
-  const replies = await Promise.all(
-    Array.from({ length: 20 }, (_, n) => sender.tap({ kind: n === 7 ? 'miss' : 'hug' })),
-  );
-  expect(replies.flatMap(({ code }, n) => (code ? [[n, code]] : []))).toEqual([[7, 'unavailable']]);
-  const stored = (await eventsOf(b)).map(({ id }) => id).reverse();
-  expect(stored).toEqual(replies.flatMap(({ tap }) => tap?.id ?? []));
+  const [replies, ...others] = await Promise.all([flush(), ...queue.map(() => partner.tap())]);
+  expect(others.map(({ type }) => type)).toEqual(Array(20).fill('tap.accepted'));
+  expect(replies.slice(7).map(({ code }) => code)).toEqual(Array(13).fill('unavailable'));
+
+  await server.query('DROP TRIGGER fault');
+  await flush();
+  const stored = (await eventsOf(b)).filter(({ actorId }) => actorId === a.id).reverse();
+  expect(stored.map(({ tap }) => tap)).toMatchObject(queue);
+});
+
+test.skipIf(onMysql || process.platform !== 'linux')('other writes work again once a full disk has room', async () => {
+  const server = await ownServer();
+  const { a, coupleId } = await newCouple(server);
+  const message = { clientId: randomUUID(), coupleId, text: 'Hello' };
+  limitFiles(server, 1);
+  expect((await a.call('POST', '/messages', message)).status).toBe(503);
+  limitFiles(server, 'unlimited');
+  await a.ok('POST', '/messages', message);
+  expect(await eventsOf(a)).toHaveLength(1);
 });
 
 test('a receipt that cannot be stored is stored later, with no Delivered before', async () => {

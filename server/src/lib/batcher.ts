@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 type Waiting<Item, Result> = { item: Item; resolve: (result: Result) => void; reject: (error: unknown) => void };
 
 /**
@@ -25,9 +27,9 @@ export class Batcher<Item, Result> {
   }
 
   private async drain(): Promise<void> {
+    // Lets the event loop read the sockets first, so that what they hold joins the batch.
+    await setImmediate();
     while (this.waiting.length > 0) {
-      // Lets the event loop read the sockets first, so that what they hold joins this batch.
-      await new Promise(setImmediate);
       const batch = this.waiting.splice(0, this.maxSize);
       try {
         const results = await this.run(batch.map(({ item }) => item));
@@ -35,6 +37,8 @@ export class Batcher<Item, Result> {
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
+      // Otherwise the next batch starts before these results are acted on, so that the two overlap.
+      if (this.waiting.length === 0 || batch.length === this.maxSize) await setImmediate();
     }
     this.draining = undefined;
   }

@@ -1,21 +1,16 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { CLOSE_CODE, appFrameSchema, type AppFrame, type AppFrameOf } from '@couples/contract/frames';
 
 import { log } from '../lib/log';
-import type { Job, ReceiptJob } from '../lib/space/tap-transaction';
-import { MAX_IDS_PER_JOB } from '../lib/taps/committer';
-import { RETRY_UNAVAILABLE_MS } from '../lib/taps/group';
 import { randomId } from '../lib/values';
+import { Acknowledgements } from './acknowledgements';
 import type { SocketContext } from './context';
 import { Feed } from './feed';
 import type { GuardedSocket } from './guarded-socket';
 import type { Roster } from './roster';
+import { TapQueue } from './tap-queue';
 
 const BEATS_TO_SAY_HELLO = 2;
 const MAX_EARLY_TEXT = 2 * 1024 * 1024;
-/** Taps that a stalled link hands over together can come out dated this much in the wrong order. */
-const JITTER_MS = 1000;
 
 function parseJson(text: string): unknown {
   try {
@@ -31,7 +26,9 @@ export class Connection {
   /** Frames that came after the hello and wait until the socket has caught up. */
   private early: { texts: string[]; length: number } | undefined;
   private beatsWithoutHello = 0;
-  private lastMadeAt = 0;
+  // Made on first use, since most sockets are idle.
+  private taps: TapQueue | undefined;
+  private acknowledgements: Acknowledgements | undefined;
 
   constructor(
     private readonly context: SocketContext,
@@ -70,9 +67,9 @@ export class Connection {
     if (!feed)
       return frame?.type === 'hello' ? this.greet(frame) : socket.close(CLOSE_CODE.unauthenticated, 'Say hello');
     if (!frame) return this.refuseIfTap(json);
-    if (frame.type === 'tap') return this.tap(feed, frame);
-    if (frame.type === 'tap.received') return this.receipt({ ...frame, userId: feed.caller.userId });
-    if (frame.type === 'marks') return this.store({ ...frame, userId: feed.caller.userId });
+    if (frame.type === 'tap') return (this.taps ??= new TapQueue(this.context.taps, socket, feed)).add(frame);
+    if (frame.type === 'tap.received') return this.acknowledgementsOf(feed).addReceipts(frame);
+    if (frame.type === 'marks') return this.acknowledgementsOf(feed).addMarks(frame);
     if (frame.type === 'presence') socket.inBackground = frame.background;
     if (frame.type === 'ping') socket.send({ type: 'pong' });
   }
@@ -97,36 +94,12 @@ export class Connection {
 
     this.feed = new Feed(this.context, this.socket, caller, randomId());
     this.roster.add(this.feed);
-    await this.feed.catchUp();
+    await this.feed.start();
     this.early = undefined;
     for (const text of texts) if (this.socket.isOpen) this.read(text);
   }
 
-  private async tap({ caller, origin }: Feed, { clientId, coupleId, kind, ageMs }: AppFrameOf<'tap'>): Promise<void> {
-    const claimed = Date.now() - Math.max(0, Math.round(ageMs));
-    const madeAt = claimed > this.lastMadeAt - JITTER_MS ? Math.max(claimed, this.lastMadeAt) : claimed;
-    this.lastMadeAt = madeAt;
-    const { userId } = caller;
-    const { replies } = await this.context.taps.submit({
-      type: 'tap',
-      userId,
-      origin,
-      clientId,
-      coupleId,
-      kind,
-      madeAt,
-    });
-    for (const reply of replies) this.socket.send(reply);
-  }
-
-  private async receipt(receipt: ReceiptJob): Promise<void> {
-    for (let done = 0; done < receipt.ids.length; done += MAX_IDS_PER_JOB)
-      await this.store({ ...receipt, ids: receipt.ids.slice(done, done + MAX_IDS_PER_JOB) });
-  }
-
-  /** Nothing answers a receipt or a mark, so the server retries it for as long as the socket is open. */
-  private async store(job: Job): Promise<void> {
-    while (!(await this.context.taps.submit(job)).stored && this.socket.isOpen)
-      await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
+  private acknowledgementsOf({ caller }: Feed): Acknowledgements {
+    return (this.acknowledgements ??= new Acknowledgements(this.context, this.socket, caller.userId));
   }
 }

@@ -9,8 +9,9 @@ import { toTap, type TapRow } from '../lib/space/tap-rows';
 import { deliveryOf } from '../lib/taps/group';
 import type { SocketContext } from './context';
 import type { GuardedSocket } from './guarded-socket';
+import { TAPS_PER_STEP } from './slow-lane';
 
-const BACKLOG_PAGE = 200;
+const LONG_BACKLOG = 1000;
 const MAX_HELD_BROADCASTS = 2000;
 
 /**
@@ -33,9 +34,17 @@ export class Feed {
     readonly origin: string,
   ) {}
 
+  /** Resolves when the socket may speak: after `ready` and its backlog, or the start of a long one. */
+  start(): Promise<void> {
+    return new Promise((resolve) => void this.catchUp(undefined, resolve).then(resolve));
+  }
+
   offer(broadcast: Broadcast): void {
     if (broadcast.type === 'revoked') {
       if (broadcast.sessionId === this.caller.sessionId) this.signOut();
+    } else if (broadcast.type === 'frame' && broadcast.frame.type === 'marks' && broadcast.coupleId === this.coupleId) {
+      // Marks only rise, so they need no order, and a long backlog would pile them up.
+      this.deliver(broadcast);
     } else if (this.held) {
       if (this.held.push(broadcast) > MAX_HELD_BROADCASTS) this.socket.terminate();
     } else if (broadcast.type === 'changed' || this.isBehind(broadcast)) void this.catchUp(broadcast);
@@ -60,7 +69,7 @@ export class Feed {
     this.socket.close(CLOSE_CODE.overLimit, 'Too many connections');
   }
 
-  async catchUp(cause?: Broadcast): Promise<void> {
+  private async catchUp(cause?: Broadcast, onLongBacklog?: () => void): Promise<void> {
     const held: Broadcast[] = (this.held = []);
     try {
       const { sessionStates, overviews } = this.context;
@@ -71,7 +80,7 @@ export class Feed {
       ]);
       if (!session || !overview) return this.signOut();
       this.sendMe(overview.me, cause?.type === 'changed');
-      await this.sendBacklog(overview);
+      await this.sendBacklog(overview, onLongBacklog);
     } catch (error) {
       log.error({ error }, "Couldn't bring a socket up to date");
       return this.socket.close(CLOSE_CODE.tryAgain, 'Try again');
@@ -110,14 +119,17 @@ export class Feed {
   }
 
   /** Each tap waits until the next is known, to say whether more follow; each page waits until the last has left. */
-  private async sendBacklog(overview: Overview): Promise<void> {
+  private async sendBacklog(overview: Overview, onLong?: () => void): Promise<void> {
     const streak = overview.me.couple?.streak;
     if (!streak) return;
     let waiting: TapRow | undefined;
     let page: TapRow[];
+    let sent = 0;
     do {
+      if (sent > 0) await this.context.slowLane.wait();
+      if (sent === LONG_BACKLOG) onLong?.();
       const after = waiting?.seq ?? this.lastSeq;
-      page = await loadUnseenTaps(this.context.resources, overview, { after, limit: BACKLOG_PAGE });
+      page = await loadUnseenTaps(this.context.resources, overview, { after, limit: TAPS_PER_STEP });
       this.socket.expectReceipts(page.length);
       let written: Promise<void> | undefined;
       for (const next of page) {
@@ -129,7 +141,8 @@ export class Feed {
         waiting = next;
       }
       await written;
-    } while (page.length === BACKLOG_PAGE && this.socket.isOpen);
+      sent += page.length;
+    } while (page.length === TAPS_PER_STEP && this.socket.isOpen);
     if (waiting) this.socket.send({ type: 'tap', seq: waiting.seq, tap: toTap(waiting), streak });
     this.lastSeq = Math.max(this.lastSeq, overview.me.couple?.seq ?? 0);
   }

@@ -16,6 +16,7 @@ export class GuardedSocket {
   private allowance = FRAME_BURST;
   private refilledAt = 0;
   private silentBeats = 0;
+  private heard: (() => void) | undefined;
 
   constructor(private readonly socket: WebSocket) {}
 
@@ -38,14 +39,34 @@ export class GuardedSocket {
     return this.isOpen;
   }
 
-  /** A backlog of any length may be acknowledged one tap at a time. */
+  /** A backlog of any length may be acknowledged one tap at a time, with a receipt and a mark. */
   expectReceipts(count: number): void {
-    this.allowance += count;
+    this.allowance += 2 * count;
   }
 
   send(frame: ServerFrame, written?: () => void): void {
     if (this.socket.bufferedAmount > MAX_UNREAD_BYTES) this.socket.terminate();
     this.socket.send(JSON.stringify(frame), written);
+  }
+
+  /** Calls back when all that was sent so far has reached the other end. */
+  onceHeard(heard: () => void): void {
+    this.heard = heard;
+    this.socket.ping();
+  }
+
+  notePong(): void {
+    this.admit();
+    this.heard?.();
+  }
+
+  /** What the other end goes on sending waits with it, and not in our memory. */
+  pause(): void {
+    this.socket.pause();
+  }
+
+  resume(): void {
+    if (this.socket.isPaused) this.socket.resume();
   }
 
   /** Beats are counted, not timed, so that neither a busy server nor a changed clock drops anyone. */

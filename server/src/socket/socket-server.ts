@@ -72,7 +72,7 @@ export class SocketServer {
     wire.on('message', (data: Buffer) => {
       if (admit() && !this.draining) connection.receive(data.toString());
     });
-    wire.on('ping', admit).on('pong', admit);
+    wire.on('ping', admit).on('pong', () => socket.notePong());
     // ws closes the socket itself, with the code that says what was wrong.
     wire.on('error', ignore);
     wire.on('close', () => {

@@ -1,129 +1,99 @@
 import path from 'node:path';
-import { inspect } from 'node:util';
 
-import type { SqlDriverAdapter, SqlQuery, SqlQueryable, Transaction } from '@prisma/driver-adapter-utils';
-
+import type { PrismaClient } from '../../generated/sqlite/client';
 import type { Settings } from '../hosting/settings';
-import type { Engine, Orm } from './engine';
+import { Refusal } from '../refusal';
+import { retryLockConflicts, type Engine, type Orm } from './engine';
+import { JournalKeeper } from './journal-keeper';
 import { applyMigrations } from './migrations';
-import { Sql } from './sql';
+import { openEngine } from './open-engine';
+import { Sql, type Driver } from './sql';
+import { Turns } from './turns';
 
-/** Two ways to the same connection: Prisma's models, and plain SQL for the hot paths. */
+/** Prisma's models, and plain SQL. In a write both are the one transaction. */
 export type Queries = { orm: Orm; sql: Sql };
 
-const DEADLOCK_TRIES = 5;
+/** Prisma's own 2 and 5 seconds would fail a write on a machine that is merely busy. */
+const PATIENCE = { maxWait: 60_000, timeout: 60_000 };
 
-function isDeadlock(error: unknown): boolean {
-  return /deadlock/i.test(inspect(error));
+/** Prisma gives counts as BigInt, sums as Decimal and flags as booleans. */
+function rawDriver(transaction: Pick<PrismaClient, '$queryRawUnsafe'>): Driver {
+  return async (text, args) => {
+    const rows = await transaction.$queryRawUnsafe<Record<string, unknown>[]>(text, ...args);
+    for (const row of rows)
+      for (const [name, value] of Object.entries(row))
+        if (value !== null && typeof value !== 'string') row[name] = Number(value);
+    return rows;
+  };
 }
 
-/**
- * Reads see only what is committed. Writes take turns, each in one transaction that is on disk when it resolves.
- * The transaction is ours and not Prisma's, so that models and plain SQL share it.
- */
+/** Reads see only what is committed. Writes take turns, each in one transaction that is on disk when it resolves. */
 export class Database {
   readonly read: Queries;
-  private readonly writing: Queries;
-  private transaction: SqlQueryable | undefined;
-  private lastTurn: Promise<unknown> = Promise.resolve();
-  private turns = 0;
+  readonly turns = new Turns();
+  private writer: PrismaClient | undefined;
+  private journal: JournalKeeper | undefined;
 
-  private constructor(private readonly engine: Engine) {
-    this.read = this.queriesOn(() => engine.reader);
-    this.writing = this.queriesOn(() => {
-      if (!this.transaction) throw new Error('The transaction has ended');
-      return this.transaction;
-    });
+  private constructor(
+    private readonly settings: Settings,
+    private readonly engine: Engine,
+    private readonly reader: PrismaClient,
+  ) {
+    this.read = { orm: reader, sql: engine.reader };
   }
 
-  static async open({ databaseUrl, dataDir }: Settings): Promise<Database> {
-    const engine = databaseUrl
-      ? await (await import('./mysql')).openMysql(databaseUrl)
-      : await (await import('./sqlite')).openSqlite(dataDir);
-    return new Database(engine);
-  }
-
-  get othersAwaitATurn(): boolean {
-    return this.turns > 1;
+  static async open(settings: Settings): Promise<Database> {
+    const engine = await openEngine(settings);
+    return new Database(settings, engine, await engine.connectPrisma('reader'));
   }
 
   /** `work` may run again after a deadlock, so it must do nothing but use the queries. */
   write<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
-    return this.takeTurn(async () => {
-      for (let tries = 1; ; tries += 1) {
-        try {
-          return await this.transact(work);
-        } catch (error) {
-          if (tries === DEADLOCK_TRIES || !isDeadlock(error)) throw error;
-        }
-      }
-    });
+    return this.turns.take('other', () => retryLockConflicts(() => this.transact(work)));
   }
 
   async hasTable(name: string): Promise<boolean> {
-    return (await this.read.sql.rows(this.engine.dialect.findTable, [name])).length > 0;
+    const { sql } = this.read;
+    return (await sql.rows(sql.dialect.findTable, [name])).length > 0;
   }
 
   migrate(migrationsDir: string): Promise<void> {
-    const folder = path.join(migrationsDir, this.engine.name);
-    return this.engine.whileMigrating(() => this.write(({ sql }) => applyMigrations(sql, folder)));
+    return this.engine.migrate((sql) => applyMigrations(sql, path.join(migrationsDir, this.engine.name)));
   }
 
-  eraseJournal(): Promise<void> {
-    return this.takeTurn(this.engine.eraseJournal);
+  async keepJournal(threadFile: string): Promise<void> {
+    if (this.engine.name === 'sqlite') this.journal = await JournalKeeper.start(threadFile, this.settings, this.turns);
   }
 
-  close(): Promise<void> {
-    return this.takeTurn(this.engine.close);
+  /** Has the copies of deleted rows removed from SQLite's journal, as soon as no reader needs them. */
+  async eraseJournal(): Promise<void> {
+    if (this.journal) this.journal.holdsDeletedRows = true;
   }
 
-  /** Runs `task` while no write of ours does, so that another thread can have SQLite's lock without waiting. */
-  takeTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    this.turns += 1;
-    const turn = this.lastTurn.then(task).finally(() => (this.turns -= 1));
-    this.lastTurn = turn.catch(() => {});
-    return turn;
+  async close(): Promise<void> {
+    await this.journal?.stop();
+    await this.turns.take('other', async () => {
+      await this.reader.$disconnect();
+      await this.writer?.$disconnect();
+      await this.engine.close();
+    });
+    await this.journal?.closeFile();
   }
 
   private async transact<Result>(work: (queries: Queries) => Promise<Result>): Promise<Result> {
-    const { connection, release } = await this.engine.begin();
-    this.transaction = connection;
+    const writer = (this.writer ??= await this.engine.connectPrisma('writer'));
     try {
-      const result = await work(this.writing);
-      await this.writing.sql.run('COMMIT');
-      return result;
+      return await writer.$transaction(
+        (orm) => work({ orm, sql: new Sql(rawDriver(orm), this.read.sql.dialect) }),
+        PATIENCE,
+      );
     } catch (error) {
-      // A full disk or a lost connection has rolled back already, and then ROLLBACK itself fails.
-      await this.writing.sql.run('ROLLBACK').catch(() => {});
+      // When COMMIT or ROLLBACK itself fails, as on a full disk, Prisma 6 never frees the connection.
+      if (!(error instanceof Refusal)) {
+        this.writer = undefined;
+        writer.$disconnect().catch(() => {});
+      }
       throw error;
-    } finally {
-      this.transaction = undefined;
-      await release();
     }
-  }
-
-  private queriesOn(connection: () => SqlQueryable): Queries {
-    const { reader, dialect, createOrm } = this.engine;
-    const nothing = async (): Promise<void> => {};
-    const queryable: SqlQueryable = {
-      provider: reader.provider,
-      adapterName: reader.adapterName,
-      queryRaw: (query: SqlQuery) => connection().queryRaw(query),
-      executeRaw: (query: SqlQuery) => connection().executeRaw(query),
-    };
-    // Prisma asks for a transaction around some single calls; they join the one that is open.
-    const joined: Transaction = {
-      ...queryable,
-      options: { usePhantomQuery: true },
-      commit: nothing,
-      rollback: nothing,
-    };
-    const adapter: SqlDriverAdapter = {
-      ...queryable,
-      startTransaction: async () => joined,
-      executeScript: nothing,
-      dispose: nothing,
-    };
-    return { orm: createOrm({ ...queryable, connect: async () => adapter }), sql: new Sql(queryable, dialect) };
   }
 }

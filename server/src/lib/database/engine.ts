@@ -1,24 +1,32 @@
-import type { SqlDriverAdapter, SqlDriverAdapterFactory, SqlQueryable } from '@prisma/driver-adapter-utils';
+import { inspect } from 'node:util';
 
 import type { PrismaClient } from '../../generated/sqlite/client';
-import type { Dialect } from './sql';
+import type { Sql } from './sql';
 
 export type Orm = Omit<PrismaClient, `$${string}`>;
+export type SqlWork<Result> = (sql: Sql) => Promise<Result>;
 
-/** A connection inside a transaction. `release` is called after its COMMIT or ROLLBACK. */
-export type OpenTransaction = { connection: SqlQueryable; release: () => Promise<void> };
-
-/** What SQLite and MySQL each supply. */
+/** What SQLite and MySQL each supply: Prisma's client, and their own driver for what must be quicker than that. */
 export type Engine = {
   name: 'sqlite' | 'mysql';
-  dialect: Dialect;
+  connectPrisma: (role: 'reader' | 'writer') => Promise<PrismaClient>;
   /** Sees only what is committed. */
-  reader: SqlDriverAdapter;
-  createOrm: (adapter: SqlDriverAdapterFactory) => Orm;
-  begin: () => Promise<OpenTransaction>;
-  /** Runs `migrate` while no other server can, and while dropping a table deletes nothing from the others. */
-  whileMigrating: (migrate: () => Promise<void>) => Promise<void>;
-  /** Removes the copies of deleted rows that a journal still holds, where the engine can. */
-  eraseJournal: () => Promise<void>;
+  reader: Sql;
+  /** One transaction on the driver, which is on disk when it resolves. Call it again only then. */
+  transact: <Result>(work: SqlWork<Result>) => Promise<Result>;
+  /** Runs `apply` while no other server can, and while dropping a table deletes nothing from the others. */
+  migrate: (apply: SqlWork<void>) => Promise<void>;
   close: () => Promise<void>;
 };
+
+const DEADLOCK_TRIES = 5;
+
+export async function retryLockConflicts<Result>(transaction: () => Promise<Result>): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await transaction();
+    } catch (error) {
+      if (tries === DEADLOCK_TRIES || !/deadlock/i.test(inspect(error, { depth: 4 }))) throw error;
+    }
+  }
+}

@@ -1,10 +1,9 @@
-import { ColumnTypeEnum, type ArgType, type SqlQuery, type SqlQueryable } from '@prisma/driver-adapter-utils';
-
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
 
 /** All that SQLite and MySQL say differently. */
 export type Dialect = {
+  begin: string;
   /** Ends a SELECT whose rows stay locked until the commit. */
   lockRows: string;
   onConflict: (keyColumns: string[]) => string;
@@ -18,10 +17,11 @@ export type Dialect = {
 /** On a conflict of `key`, other columns are replaced, but for those to `add` to or `keep`. */
 type Conflict = { key: string[]; add?: string[]; keep?: string[] };
 
-const AS_GIVEN: ArgType = { scalarType: 'unknown', arity: 'scalar' };
-const { Int32, Int64, Numeric, Boolean: Flag } = ColumnTypeEnum;
-/** The drivers hand these over as text. */
-const NUMERIC_TYPES = new Set<number>([Int32, Int64, Numeric, Flag]);
+/** Runs a statement, and gives its rows with every number and flag as a number. */
+export type Driver = (sql: string, args: SqlValue[]) => unknown[] | Promise<unknown[]>;
+
+/** Keeps a statement below the number of values that SQLite binds. */
+const ROWS_PER_INSERT = 500;
 
 export function marks(values: readonly unknown[]): string {
   return `(${'?,'.repeat(values.length - 1)}?)`;
@@ -32,41 +32,45 @@ export function unindexed(column: string): string {
   return `+${column}`;
 }
 
-function query(sql: string, args: SqlValue[]): SqlQuery {
-  return { sql, args, argTypes: args.map(() => AS_GIVEN) };
-}
-
-/** SQL straight through Prisma's driver adapter, for paths where compiling each query would cost more than running it. */
+/** Plain SQL, for locks and for the paths where compiling a query would cost more than running it. */
 export class Sql {
   constructor(
-    private readonly driver: Pick<SqlQueryable, 'queryRaw' | 'executeRaw'>,
+    private readonly driver: Driver,
     readonly dialect: Dialect,
   ) {}
 
   async rows<Row>(sql: string, args: SqlValue[] = []): Promise<Row[]> {
-    const { columnNames, columnTypes, rows } = await this.driver.queryRaw(query(sql, args));
-    const numeric = columnTypes.map((type) => NUMERIC_TYPES.has(type));
-    return rows.map((values) => {
-      const row: Record<string, unknown> = {};
-      columnNames.forEach((name, index) => {
-        const value = values[index];
-        row[name] = numeric[index] && value !== null ? Number(value) : value;
-      });
-      return row as Row;
-    });
+    return this.driver(sql, args) as Row[] | Promise<Row[]>;
   }
 
   async run(sql: string, args: SqlValue[] = []): Promise<void> {
-    await this.driver.executeRaw(query(sql, args));
+    await this.driver(sql, args);
+  }
+
+  /** Only for a driver that is one connection. */
+  async transact<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    await this.run(this.dialect.begin);
+    try {
+      const result = await work(this);
+      await this.run('COMMIT');
+      return result;
+    } catch (error) {
+      // A full disk or a lost connection has rolled back already, and then ROLLBACK itself fails.
+      await this.run('ROLLBACK').catch(() => {});
+      throw error;
+    }
   }
 
   async insert(table: string, rows: SqlRow[], suffix = ''): Promise<void> {
     if (!rows[0]) return;
     const columns = Object.keys(rows[0]);
-    const values = Array<string>(rows.length).fill(marks(columns)).join();
-    const args: SqlValue[] = [];
-    for (const row of rows) for (const column of columns) args.push(row[column] ?? null);
-    await this.run(`INSERT INTO ${table} (${columns.join()}) VALUES ${values} ${suffix}`, args);
+    for (let done = 0; done < rows.length; done += ROWS_PER_INSERT) {
+      const some = rows.slice(done, done + ROWS_PER_INSERT);
+      const values = Array<string>(some.length).fill(marks(columns)).join();
+      const args: SqlValue[] = [];
+      for (const row of some) for (const column of columns) args.push(row[column] ?? null);
+      await this.run(`INSERT INTO ${table} (${columns.join()}) VALUES ${values} ${suffix}`, args);
+    }
   }
 
   upsert(table: string, rows: SqlRow[], { key, add = [], keep = [] }: Conflict): Promise<void> {

@@ -2,17 +2,35 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { PrismaBetterSQLite3 } from '@prisma/adapter-better-sqlite3';
-import type { SqlDriverAdapter } from '@prisma/driver-adapter-utils';
+import Sqlite from 'better-sqlite3';
 
 import { PrismaClient } from '../../generated/sqlite/client';
 import type { Engine } from './engine';
-import type { Dialect } from './sql';
+import { Sql, type Dialect } from './sql';
 
 /** Waiting for another program's lock blocks the event loop, so give up soon and let the app retry. */
 const LOCK_WAIT_MS = 200;
 
+const PREPARED = { maxCount: 1000, maxLength: 2000 };
+
+/** On the writer's connection, reads would see a transaction that may yet fail. */
+const PRAGMAS = {
+  reader: ['query_only = ON'],
+  writer: [
+    'journal_mode = WAL',
+    'synchronous = FULL',
+    'secure_delete = ON',
+    'foreign_keys = ON',
+    // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
+    'temp_store = MEMORY',
+    // Only a last resort: it stalls the commit that sets it off, so JournalKeeper checkpoints long before.
+    'wal_autocheckpoint = 100000',
+  ],
+};
+
 const dialect: Dialect = {
-  // BEGIN IMMEDIATE has already locked everything.
+  begin: 'BEGIN IMMEDIATE',
+  // A write has locked everything.
   lockRows: '',
   onConflict: (keyColumns) => `ON CONFLICT (${keyColumns.join()}) DO UPDATE SET`,
   incoming: (column) => `excluded.${column}`,
@@ -25,46 +43,47 @@ export function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'database.sqlite');
 }
 
-export async function connectSqlite(file: string, pragmas: string[]): Promise<SqlDriverAdapter> {
-  const connection = await new PrismaBetterSQLite3({ url: file, timeout: LOCK_WAIT_MS }).connect();
-  await connection.executeScript(pragmas.map((pragma) => `PRAGMA ${pragma};`).join(''));
-  return connection;
+function connect(file: string, role: keyof typeof PRAGMAS): { sql: Sql; close: () => void } {
+  const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS });
+  for (const pragma of PRAGMAS[role]) connection.pragma(pragma);
+  const prepared = new Map<string, Sqlite.Statement>();
+  const sql = new Sql((text, args) => {
+    const statement = prepared.get(text) ?? connection.prepare(text);
+    if (prepared.size === PREPARED.maxCount) prepared.clear();
+    if (text.length <= PREPARED.maxLength && args.length > 0) prepared.set(text, statement);
+    if (statement.reader) return statement.all(args);
+    statement.run(args);
+    return [];
+  }, dialect);
+  return { sql, close: () => connection.close() };
 }
 
 export async function openSqlite(dataDir: string): Promise<Engine> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const file = sqliteFile(dataDir);
-  const writer = await connectSqlite(file, [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'secure_delete = ON',
-    'foreign_keys = ON',
-    // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
-    'temp_store = MEMORY',
-    // Taps rewrite the same pages, so a longer journal means less to copy; a much longer one stalls them.
-    'wal_autocheckpoint = 4000',
-  ]);
-  // On the writer's connection, reads would see a transaction that may yet fail.
-  const reader = await connectSqlite(file, ['query_only = ON']);
+  const [writer, reader] = [connect(file, 'writer'), connect(file, 'reader')];
 
   return {
     name: 'sqlite',
-    dialect,
-    reader,
-    createOrm: (adapter) => new PrismaClient({ adapter }),
-    async begin() {
-      await writer.executeScript('BEGIN IMMEDIATE');
-      return { connection: writer, release: async () => {} };
+    async connectPrisma(role) {
+      const prisma = new PrismaClient({ adapter: new PrismaBetterSQLite3({ url: file, timeout: LOCK_WAIT_MS }) });
+      for (const pragma of PRAGMAS[role]) await prisma.$queryRawUnsafe(`PRAGMA ${pragma}`);
+      return prisma;
     },
-    async whileMigrating(migrate) {
+    reader: reader.sql,
+    transact: (work) => writer.sql.transact(work),
+    async migrate(apply) {
       // Prisma's scripts ask for this before they rebuild a table, but inside a transaction SQLite ignores them.
-      await writer.executeScript('PRAGMA foreign_keys = OFF');
-      await migrate().finally(() => writer.executeScript('PRAGMA foreign_keys = ON'));
+      await writer.sql.run('PRAGMA foreign_keys = OFF');
+      await writer.sql.transact(apply).finally(() => writer.sql.run('PRAGMA foreign_keys = ON'));
     },
-    eraseJournal: () => writer.executeScript('PRAGMA wal_checkpoint(TRUNCATE)'),
     async close() {
-      await reader.dispose();
-      await writer.dispose();
+      reader.close();
+      writer.close();
     },
   };
+}
+
+export function connectSqlite(file: string, _pragmas: string[]): ReturnType<PrismaBetterSQLite3['connect']> {
+  return new PrismaBetterSQLite3({ url: file, timeout: LOCK_WAIT_MS }).connect();
 }

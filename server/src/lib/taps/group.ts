@@ -1,18 +1,22 @@
-import type { ServerFrame, ServerFrameOf } from '@couples/contract/frames';
-import type { Tap } from '@couples/contract/records';
+import type { ServerFrameOf } from '@couples/contract/frames';
+import type { Marks, Tap } from '@couples/contract/records';
 
-import type { Database } from '../database/database';
 import { frameBroadcasts, milestoneBroadcasts, type Broadcast } from '../broadcasts/broadcasts';
+import type { Engine } from '../database/engine';
+import type { Sql } from '../database/sql';
 import { log } from '../log';
+import { lockLedgers, saveLedgers } from '../space/ledger';
+import { storeMarks, type MarksJob } from '../space/marks';
+import { storeReceipts, type NamedTap, type ReceiptJob } from '../space/store-receipts';
+import { storeTaps, type TapJob, type TapOutcome } from '../space/store-taps';
 import { toTap } from '../space/tap-rows';
-import { storeGroup, type Job, type TapJob, type TapOutcome } from '../space/tap-transaction';
 import { toIso } from '../values';
 
+export type Job = TapJob | ReceiptJob | MarksJob;
 export type Group = { jobs: Job[]; now: number };
-/** Whether the job was committed, and what the socket that brought it is to be told. */
-export type JobResult = { stored: boolean; replies: ServerFrame[] };
-/** A result for each job, in their order, and what everyone else is to be told. */
-export type GroupReport = { results: JobResult[]; broadcasts: Broadcast[] };
+export type TapAnswer = ServerFrameOf<'tap.accepted' | 'tap.refused'>;
+/** Whether the job was committed, an answer for each of its taps, and what other sockets are to be told. */
+export type JobResult = { stored: boolean; answers: TapAnswer[]; broadcasts: Broadcast[] };
 
 export const RETRY_UNAVAILABLE_MS = 2000;
 
@@ -20,62 +24,81 @@ export function deliveryOf({ id, clientId, deliveredAt }: Tap): ServerFrameOf<'t
   return deliveredAt ? [{ type: 'tap.delivered', id, clientId, deliveredAt }] : [];
 }
 
-/** Returns the sender's replies, and adds to `broadcasts`. */
-function answerTap(job: TapJob, outcome: TapOutcome, now: number, broadcasts: Broadcast[]): ServerFrame[] {
-  if ('refused' in outcome)
-    return [{ type: 'tap.refused', clientId: job.clientId, code: outcome.refused, retryAfterMs: outcome.retryAfterMs }];
-
-  const { ledger, row } = outcome;
-  const tap = toTap(row);
-  const replies: ServerFrame[] = [];
-  // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
-  for (const { userId } of ledger.partners) {
-    const streak = ledger.activity.streakFor(userId, now);
-    const frame = { type: 'tap', seq: row.seq, tap, streak } as const;
-    broadcasts.push({ type: 'frame', userId, coupleId: row.coupleId, frame, origin: job.origin });
-    if (userId === job.userId) replies.push({ ...frame, type: 'tap.accepted' }, ...deliveryOf(tap));
+function reportTaps({ userId: senderId, origin }: TapJob, outcomes: TapOutcome[] = [], now: number): JobResult {
+  const result: JobResult = { stored: true, answers: [], broadcasts: [] };
+  for (const outcome of outcomes) {
+    if (!('row' in outcome)) {
+      result.answers.push({ type: 'tap.refused', ...outcome });
+      continue;
+    }
+    const { ledger, row } = outcome;
+    const { coupleId, seq } = row;
+    const tap = toTap(row);
+    // A duplicate is published too, in case its first commit was never heard of. Sockets skip what they have had.
+    for (const { userId } of ledger.partners) {
+      const streak = ledger.activity.streakFor(userId, now);
+      result.broadcasts.push({ type: 'frame', userId, coupleId, frame: { type: 'tap', seq, tap, streak }, origin });
+      if (userId === senderId) result.answers.push({ type: 'tap.accepted', seq, tap, streak });
+    }
   }
-  return replies;
+  return result;
 }
 
-/** Halves a failed group until the job at fault stands alone, unless the database takes no writes at all. */
-async function recover(db: Database, { jobs, now }: Group, error: unknown): Promise<GroupReport> {
-  if (jobs.length > 1 && (await db.write(async () => true).catch(() => false))) {
-    const half = jobs.length >> 1;
-    const first = await commitGroup(db, { jobs: jobs.slice(0, half), now });
-    const second = await commitGroup(db, { jobs: jobs.slice(half), now });
-    return { results: [...first.results, ...second.results], broadcasts: [...first.broadcasts, ...second.broadcasts] };
-  }
-  log.error({ error, jobs: jobs.length }, "Couldn't store taps: their senders will retry");
-  const outcome = { refused: 'unavailable', retryAfterMs: RETRY_UNAVAILABLE_MS } as const;
-  const results = jobs.map((job) => ({
-    stored: false,
-    replies: job.type === 'tap' ? answerTap(job, outcome, now, []) : [],
-  }));
-  return { results, broadcasts: [] };
+function reportDeliveries(taps: NamedTap[] = [], deliveredAt: string): JobResult {
+  const broadcasts = taps.flatMap(({ id, clientId, senderId, coupleId }) =>
+    frameBroadcasts([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }),
+  );
+  return { stored: true, answers: [], broadcasts };
 }
 
-/** Commits the group, and only then says what to tell whom. */
-export function commitGroup(db: Database, group: Group): Promise<GroupReport> {
-  const { jobs, now } = group;
-  return db
-    .write(({ sql }) => storeGroup(sql, jobs, now))
-    .then(
-      ({ outcomes, delivered, milestones, raised }) => {
-        const broadcasts: Broadcast[] = [];
-        const results = jobs.map((job) => ({
-          stored: true,
-          replies: job.type === 'tap' ? answerTap(job, outcomes.get(job) as TapOutcome, now, broadcasts) : [],
-        }));
-        const deliveredAt = toIso(now);
-        for (const { id, clientId, senderId, coupleId } of delivered)
-          broadcasts.push(
-            ...frameBroadcasts([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }),
-          );
-        for (const [{ userId, coupleId }, marks] of raised)
-          broadcasts.push(...frameBroadcasts([userId], coupleId, { type: 'marks', marks }));
-        return { results, broadcasts: [...broadcasts, ...milestoneBroadcasts(milestones)] };
-      },
-      (error: unknown) => recover(db, group, error),
-    );
+function reportMarks({ userId, coupleId }: MarksJob, marks: Marks | undefined): JobResult {
+  return {
+    stored: true,
+    answers: [],
+    broadcasts: marks ? frameBroadcasts([userId], coupleId, { type: 'marks', marks }) : [],
+  };
+}
+
+/** A whole group in a few shared statements. Its results, in the jobs' order, hold once it is committed. */
+export async function storeGroup(sql: Sql, { jobs, now }: Group): Promise<JobResult[]> {
+  const tapJobs = jobs.filter((job) => job.type === 'taps');
+  const receiptJobs = jobs.filter((job) => job.type === 'receipts');
+  const marksJobs = jobs.filter((job) => job.type === 'marks');
+  const coupleIds = [...tapJobs.flatMap(({ taps }) => taps), ...marksJobs].map(({ coupleId }) => coupleId);
+  const ledgers = await lockLedgers(sql, [...new Set(coupleIds)]);
+
+  // Receipts first, so that a duplicate in the same group is answered as delivered.
+  const delivered = await storeReceipts(sql, receiptJobs, now);
+  const raised = await storeMarks(sql, ledgers, marksJobs);
+  const outcomes = await storeTaps(sql, ledgers, tapJobs, now);
+  const milestones = await saveLedgers(sql, [...ledgers.values()], now);
+
+  const deliveredAt = toIso(now);
+  const results = jobs.map((job) => {
+    if (job.type === 'taps') return reportTaps(job, outcomes.get(job), now);
+    return job.type === 'marks' ? reportMarks(job, raised.get(job)) : reportDeliveries(delivered.get(job), deliveredAt);
+  });
+  results.at(-1)?.broadcasts.push(...milestoneBroadcasts(milestones));
+  return results;
+}
+
+function reportFailure(job: Job): JobResult {
+  const refusal = { type: 'tap.refused', code: 'unavailable', retryAfterMs: RETRY_UNAVAILABLE_MS } as const;
+  const answers = job.type === 'taps' ? job.taps.map(({ clientId }) => ({ ...refusal, clientId })) : [];
+  return { stored: false, answers, broadcasts: [] };
+}
+
+/** A group that fails is halved until the job at fault stands alone, unless the database takes no writes at all. */
+export async function commitGroup(engine: Engine, { jobs, now }: Group): Promise<JobResult[]> {
+  try {
+    return await engine.transact((sql) => storeGroup(sql, { jobs, now }));
+  } catch (error) {
+    if (jobs.length > 1 && (await engine.transact(async () => true).catch(() => false))) {
+      const half = jobs.length >> 1;
+      const first = await commitGroup(engine, { jobs: jobs.slice(0, half), now });
+      return [...first, ...(await commitGroup(engine, { jobs: jobs.slice(half), now }))];
+    }
+    log.error({ error, jobs: jobs.length }, "Couldn't store taps: their senders will retry");
+    return jobs.map(reportFailure);
+  }
 }

@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { Worker, parentPort, type MessagePort } from 'node:worker_threads';
+
+import type { Settings } from './hosting/settings';
+
+/** A worker that answers one question at a time. If it dies, so does the process. */
+export class Thread<Question, Answer> {
+  private answered: (answer: Answer) => void = () => {};
+
+  private constructor(private readonly worker: Worker) {
+    worker.on('message', (answer: Answer) => this.answered(answer));
+  }
+
+  static async start<Question, Answer>(file: string, settings: Settings): Promise<Thread<Question, Answer>> {
+    // It needs none of what the process was started with.
+    const worker = new Worker(file, { workerData: settings, execArgv: [], env: {} });
+    await once(worker, 'message');
+    return new Thread(worker);
+  }
+
+  ask(question: Question): Promise<Answer> {
+    return new Promise((resolve) => {
+      this.answered = resolve;
+      this.worker.postMessage(question);
+    });
+  }
+
+  async close(): Promise<void> {
+    this.worker.postMessage(null);
+    await once(this.worker, 'exit');
+  }
+}
+
+/** The worker's side. */
+export function answerQuestions<Question>(answer: (question: Question) => unknown, close: () => unknown): void {
+  const port = parentPort as MessagePort;
+  port.on('message', async (question: Question | null) => {
+    if (question) return port.postMessage(await answer(question));
+    await close();
+    process.exit();
+  });
+  port.postMessage('ready');
+}

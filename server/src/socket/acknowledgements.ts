@@ -1,0 +1,64 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { AppFrameOf } from '@couples/contract/frames';
+import { MAX_RECEIPT_IDS } from '@couples/contract/limits';
+
+import { MARK_NAMES } from '../lib/space/marks';
+import type { Receipt } from '../lib/space/store-receipts';
+import { RETRY_UNAVAILABLE_MS, type Job } from '../lib/taps/group';
+import type { SocketContext } from './context';
+import type { GuardedSocket } from './guarded-socket';
+import { TAPS_PER_STEP } from './slow-lane';
+
+/** No more than live taps bring at once. */
+const FEW_RECEIPTS = 3;
+
+/** One socket's receipts and marks. Nothing answers them, so they are retried for as long as it is open. */
+export class Acknowledgements {
+  private readonly receipts: Receipt[] = [];
+  private marks: AppFrameOf<'marks'> | undefined;
+  private storing = false;
+
+  constructor(
+    private readonly context: SocketContext,
+    private readonly socket: GuardedSocket,
+    private readonly userId: string,
+  ) {}
+
+  addReceipts({ ids, seen }: AppFrameOf<'tap.received'>): Promise<void> {
+    for (const id of ids) this.receipts.push({ id, seen });
+    if (this.receipts.length > MAX_RECEIPT_IDS) this.socket.pause();
+    return this.storeAll();
+  }
+
+  addMarks(marks: AppFrameOf<'marks'>): Promise<void> {
+    if (this.marks?.coupleId === marks.coupleId)
+      for (const name of MARK_NAMES) marks[name] = Math.max(marks[name] ?? 0, this.marks[name] ?? 0);
+    this.marks = marks;
+    return this.storeAll();
+  }
+
+  private async storeAll(): Promise<void> {
+    if (this.storing) return;
+    this.storing = true;
+    // A receipt and its marks come in one read, and so share a commit.
+    await undefined;
+    while (this.receipts.length > 0 || this.marks) {
+      if (this.receipts.length > FEW_RECEIPTS) await this.context.slowLane.wait();
+      const { userId, marks } = this;
+      const receipts = this.receipts.splice(0, TAPS_PER_STEP);
+      this.marks = undefined;
+      await Promise.all([
+        receipts.length > 0 && this.store({ type: 'receipts', userId, receipts }),
+        marks && this.store({ ...marks, userId }),
+      ]);
+      if (this.receipts.length <= MAX_RECEIPT_IDS) this.socket.resume();
+    }
+    this.storing = false;
+  }
+
+  private async store(job: Job): Promise<void> {
+    while (!(await this.context.taps.submit(job)).stored && this.socket.isOpen)
+      await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
+  }
+}
