@@ -70,7 +70,10 @@ export class Connection {
     if (frame.type === 'tap') return (this.taps ??= new TapQueue(this.context.taps, socket, feed)).add(frame);
     if (frame.type === 'tap.received') return this.acknowledgementsOf(feed).addReceipts(frame);
     if (frame.type === 'marks') return this.acknowledgementsOf(feed).addMarks(frame);
-    if (frame.type === 'presence') socket.inBackground = frame.background;
+    if (frame.type === 'presence' && socket.inBackground !== frame.background) {
+      socket.inBackground = frame.background;
+      return feed.noteIfInView();
+    }
     if (frame.type === 'ping') socket.send({ type: 'pong' });
   }
 
@@ -97,6 +100,7 @@ export class Connection {
     await this.feed.start();
     this.early = undefined;
     for (const text of texts) if (this.socket.isOpen) this.read(text);
+    await this.feed.noteIfInView();
   }
 
   private acknowledgementsOf({ caller }: Feed): Acknowledgements {

@@ -4,6 +4,7 @@ import type { Me, Tap } from '@couples/contract/records';
 import type { Caller } from '../lib/accounts/sessions';
 import type { Broadcast } from '../lib/broadcasts/broadcasts';
 import { log } from '../lib/log';
+import { noteAppOpened } from '../lib/mail/alerts';
 import { loadUnseenTaps, type Overview, type SessionState } from '../lib/space/overview';
 import { toTap, type TapRow } from '../lib/space/tap-rows';
 import { deliveryOf } from '../lib/taps/group';
@@ -26,6 +27,7 @@ export class Feed {
   private held: Broadcast[] | undefined;
   /** The user's latest tap, until its delivery has been reported. */
   undeliveredTapId: string | undefined;
+  private getsMail = false;
 
   constructor(
     private readonly context: SocketContext,
@@ -63,6 +65,10 @@ export class Feed {
       this.undeliveredTapId = undefined;
       this.socket.send(frame);
     }
+  }
+
+  async noteIfInView(): Promise<void> {
+    if (this.getsMail && !this.socket.inBackground) await noteAppOpened(this.context.resources, this.caller.userId);
   }
 
   evict(): void {
@@ -106,6 +112,7 @@ export class Feed {
 
   private sendMe(me: Me, changed: boolean): void {
     const before = this.coupleId;
+    this.getsMail = me.user.mailAlerts;
     this.coupleId = me.couple?.id ?? null;
     if (before !== this.coupleId) this.lastSeq = 0;
 
