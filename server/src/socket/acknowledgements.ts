@@ -58,7 +58,7 @@ export class Acknowledgements {
   }
 
   private async store(job: Job): Promise<void> {
-    while (!(await this.context.taps.submit(job)).stored && this.socket.isOpen)
+    while (!(await this.context.taps.submit(job)) && this.socket.isOpen)
       await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
   }
 }

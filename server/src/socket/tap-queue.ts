@@ -42,8 +42,7 @@ export class TapQueue {
     const taps = this.waiting.splice(0, heldBy ? 1 : TAP_LIMIT.count);
     const { caller, origin } = this.feed;
     const job = { type: 'taps', userId: caller.userId, origin, taps, previous: this.previous, heldBy } as const;
-    const { answers } = await this.committer.submit(job);
-    answers.forEach((answer, index) => this.answer(taps[index] as SentTap, answer));
+    await this.committer.submit(job, (answer, index) => this.answer(taps[index] as SentTap, answer));
   }
 
   private refusalInForce(): TapRefusal | undefined {

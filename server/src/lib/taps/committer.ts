@@ -1,7 +1,7 @@
 import { Batcher } from '../batcher';
 import type { Resources } from '../resources';
 import { Thread } from '../thread';
-import type { Group, Job, JobResult } from './group';
+import type { Group, Job, JobResult, TapAnswer } from './group';
 
 const MAX_GROUP = 512;
 
@@ -26,11 +26,12 @@ export class TapCommitter {
     return new TapCommitter(resources, await Thread.start(threadFile, resources.settings));
   }
 
-  /** Resolves once the job is committed and passed on, or has failed. */
-  async submit(job: Job): Promise<JobResult> {
-    const result = await this.groups.add(job);
-    this.resources.broadcasts.publish(result.broadcasts);
-    return result;
+  /** Says whether the job was committed. It is answered before any later change is told of, so numbers stay in order. */
+  async submit(job: Job, answer?: (answer: TapAnswer, index: number) => void): Promise<boolean> {
+    const { stored, answers, broadcasts } = await this.groups.add(job);
+    if (answer) answers.forEach(answer);
+    this.resources.broadcasts.publish(broadcasts);
+    return stored;
   }
 
   idle(): Promise<void> {
