@@ -5,6 +5,7 @@ import type { AddMemory, EditMemory, RepeatableWrite } from '@couples/contract/r
 
 import type { MemoryModel } from '../../generated/sqlite/models';
 import { commitWrite, supersedes, type Written } from '../changes/writes';
+import { unlessDamaged } from '../damage';
 import { removeDueFiles } from '../photos/photo-files';
 import { claimPhoto, discardPhoto } from '../photos/photos';
 import { Refusal } from '../refusal';
@@ -135,7 +136,9 @@ export async function deleteMemory(
       data: { id: row.id, coupleId, authorId: userId, clientId: row.clientId, seq },
     });
     if (row.photoId) await discardPhoto(space, row.photoId);
-    return changed(space, 'deleted', { ...row, seq });
+    const isWhole = unlessDamaged(id, () => toMemory(space, row));
+    const sealedBody = isWhole ? row.sealedBody : sealWords(space, row.id, { title: '', note: '' });
+    return changed(space, 'deleted', { ...row, sealedBody, seq });
   });
   await eraseWhatWasReplaced(resources);
 }
