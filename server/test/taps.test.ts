@@ -158,3 +158,58 @@ test('a tap sent right behind the hello is answered after ready', async () => {
   await socket.tap({ coupleId });
   expect(socket.frames.map(({ type }) => type)).toEqual(['ready', 'tap.accepted']);
 });
+
+test('no tap overtakes one that the limit refused, even if the limit lifts while it is on its way', async () => {
+  const { a, coupleId } = await newCouple(server);
+  // Without a pong, the server can't know that its refusal has been read.
+  const socket = await a.connect({ autoPong: false });
+  await sendMany(socket, 30);
+  const queue = ['hug', 'miss', 'goodnight'].map((kind) => ({ clientId: randomUUID(), coupleId, kind }));
+  expect((await socket.tap(queue[0])).code).toBe('rate_limited');
+  await server.advanceClock(MINUTE);
+  expect((await socket.tap(queue[1])).code).toBe('rate_limited');
+  const replies = await Promise.all(queue.map((tap) => socket.tap(tap)));
+  expect(replies.map(({ seq }) => seq)).toEqual([31, 32, 33]);
+});
+
+test('an app may give up a refused tap and send another', async () => {
+  const socket = await (await newCouple(server)).a.connect();
+  await sendMany(socket, 30);
+  expect((await socket.tap()).code).toBe('rate_limited');
+  await socket.roundTrip();
+  await server.advanceClock(MINUTE);
+  expect((await socket.tap()).type).toBe('tap.accepted');
+});
+
+test('a queued tap is not dated before the one ahead of it, whose first try was slow', async () => {
+  const { a } = await newCouple(server);
+  await server.advanceClock(MINUTE);
+  const { clientId } = (await a.tap({ kind: 'hug' })).tap;
+  const socket = await a.connect();
+  await Promise.all([socket.tap({ clientId, ageMs: 9000 }), socket.tap({ kind: 'miss', ageMs: 8000 })]);
+  expect((await eventsOf(a)).map(({ tap }) => tap.kind)).toEqual(['miss', 'hug']);
+});
+
+test('a socket can tap while a long backlog is still coming, and full receipts lose none of it', async () => {
+  const { a, b, coupleId } = await newCouple(server);
+  const ids = Array.from({ length: 3000 }, () => randomUUID());
+  const rows = ids.map((id, n) => [id, coupleId, n + 1, a.id, id, 'hug', server.now()]);
+  await server.query(
+    `INSERT INTO Tap (id, coupleId, seq, senderId, clientId, kind, sentAt) VALUES ${rows.map(() => '(?,?,?,?,?,?,?)')}`,
+    rows.flat(),
+  );
+  await server.query('UPDATE Ledger SET seq = ? WHERE coupleId = ?', [ids.length, coupleId]);
+
+  const partner = await TestSocket.open(server.url);
+  partner.send({ type: 'hello', token: b.token });
+  partner.send({ type: 'ping' });
+  expect((await partner.tap({ coupleId })).seq).toBe(ids.length + 1);
+  const last = await partner.next('tap', ({ more }) => !more);
+  expect(partner.frames.indexOf(partner.all('pong')[0])).toBeLessThan(partner.frames.indexOf(last));
+  expect(idsOf(partner.all('tap'))).toEqual(ids);
+
+  const sender = await a.connect();
+  for (let done = 0; done < ids.length; done += 1000) receive(partner, ids.slice(done, done + 1000));
+  await until(() => sender.all('tap.delivered').length === ids.length);
+  await partner.roundTrip();
+});
