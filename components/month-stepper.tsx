@@ -1,43 +1,71 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
 import { addMonths, type Month } from '@/contract/days';
 import { formatDay } from '@/hooks/time/use-days';
 
 import { IconButton } from './ui/button';
+import { Icon } from './ui/icon';
 import { Text } from './ui/text';
+import { Touchable } from './ui/touchable';
 
-type Props = { month: Month; earliest?: Month; latest: Month; onChange: (month: Month) => void };
+type Arrow = { label: string; disabled: boolean };
+type StepperProps = { previous: Arrow; next: Arrow; onStep: (step: 1 | -1) => void; children: ReactNode };
 
-export function MonthStepper({ month, earliest, latest, onChange }: Props): ReactElement {
-  const { t } = useTranslation();
-  const atStart = earliest !== undefined && month <= earliest;
-  const atEnd = month >= latest;
+export function Stepper({ previous, next, onStep, children }: StepperProps): ReactElement {
   return (
     <View style={styles.stepper}>
       <IconButton
+        {...previous}
         icon="chevron-back"
-        label={t('timeline.calendar.previous')}
-        tone={atStart ? 'quiet' : 'blue'}
-        disabled={atStart}
-        onPress={() => onChange(addMonths(month, -1))}
+        tone={previous.disabled ? 'quiet' : 'blue'}
+        onPress={() => onStep(-1)}
       />
-      <Text aria-live="polite" variant="heading" centered style={styles.name}>
-        {formatDay(month, 'month')}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label={t('timeline.calendar.next')}
-        tone={atEnd ? 'quiet' : 'blue'}
-        disabled={atEnd}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
+      <View style={styles.middle}>{children}</View>
+      <IconButton {...next} icon="chevron-forward" tone={next.disabled ? 'quiet' : 'blue'} onPress={() => onStep(1)} />
     </View>
+  );
+}
+
+type Props = {
+  month: Month;
+  earliest: Month;
+  latest: Month;
+  onChange: (month: Month) => void;
+  onPressName?: () => void;
+};
+
+export function MonthStepper({ month, earliest, latest, onChange, onPressName }: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = formatDay(month, 'month');
+  const heading = (
+    <Text aria-live="polite" variant="heading" centered style={styles.name}>
+      {name}
+    </Text>
+  );
+  return (
+    <Stepper
+      previous={{ label: t('timeline.calendar.previous'), disabled: month <= earliest }}
+      next={{ label: t('timeline.calendar.next'), disabled: month >= latest }}
+      onStep={(step) => onChange(addMonths(month, step))}
+    >
+      {onPressName ? (
+        <Touchable aria-label={t('timeline.calendar.jump', { month: name })} onPress={onPressName} style={styles.jump}>
+          {heading}
+          <Icon name="caret-down" size={12} tone="blue" />
+        </Touchable>
+      ) : (
+        heading
+      )}
+    </Stepper>
   );
 }
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  middle: { flex: 1 },
+  jump: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  name: { flexShrink: 1 },
 });

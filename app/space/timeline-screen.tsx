@@ -1,23 +1,44 @@
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadStory } from '@/components/story/download-story';
 import { TimelineList } from '@/components/timeline/timeline-list';
+import { ZoneHint } from '@/components/timeline/zone-hint';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useDates } from '@/hooks/time/use-dates';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
-import { useAppSelector } from '@/store/hooks';
+import { useIsLooking } from '@/hooks/ui/use-is-looking';
 import { selectPastCouples } from '@/store/account/session';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectOffline } from '@/store/space/connection';
+import { markRead, selectUnread } from '@/store/space/space';
 
 import type { StackParams, TabParams } from '../routes';
 
-function CurrentSpace(): ReactElement {
+function MarkRead(): null {
+  const dispatch = useAppDispatch();
+  const looking = useIsLooking();
+  const unread = useAppSelector(selectUnread);
+  useEffect(() => {
+    if (looking && unread.count > 0) void dispatch(markRead());
+  }, [dispatch, looking, unread]);
+  return null;
+}
+
+function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const partnerName = usePartnerName();
+  const offline = useAppSelector(selectOffline);
+  const { setParams } = useNavigation<NavigationProp<TabParams, 'Timeline'>>();
+  const wanted = useMemo(
+    () => (entryId && at ? { entryId, at, onDone: () => setParams({ entryId: undefined, at: undefined }) } : undefined),
+    [entryId, at, setParams],
+  );
   const goHome = { label: t('timeline.emptyAction'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
   return (
     <Screen
@@ -32,8 +53,16 @@ function CurrentSpace(): ReactElement {
         />
       }
     >
+      <MarkRead />
       <TimelineList
         partnerName={partnerName}
+        wanted={wanted}
+        notices={
+          <>
+            {offline && <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.offline')} />}
+            <ZoneHint />
+          </>
+        }
         empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
       />
     </Screen>
@@ -53,12 +82,16 @@ function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
           key={partnerName}
           pastCoupleId={coupleId}
           partnerName={partnerName}
-          notice={
-            <Notice
-              tone="blue"
-              icon="lock-closed-outline"
-              message={t('timeline.past.readOnly', { date: dates.date(space.deleteAt) })}
-            />
+          notices={
+            <>
+              <Notice
+                tone="blue"
+                icon="lock-closed-outline"
+                message={t('timeline.past.readOnly', { date: dates.date(space.deleteAt) })}
+              />
+              <DownloadStory coupleId={coupleId} />
+              <ZoneHint />
+            </>
           }
           empty={<EmptyState icon="archive-outline" message={t('timeline.past.empty')} />}
         />
@@ -70,6 +103,10 @@ function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
 }
 
 export function TimelineScreen(): ReactElement {
-  const { params } = useRoute<RouteProp<TabParams, 'Timeline'> | RouteProp<StackParams, 'PastSpace'>>();
-  return params?.coupleId ? <PastSpace coupleId={params.coupleId} /> : <CurrentSpace />;
+  const route = useRoute<RouteProp<TabParams, 'Timeline'> | RouteProp<StackParams, 'PastSpace'>>();
+  return route.name === 'PastSpace' ? (
+    <PastSpace coupleId={route.params.coupleId} />
+  ) : (
+    <CurrentSpace {...route.params} />
+  );
 }

@@ -1,26 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Memory } from '@/contract/records';
 import { useAttempt } from '@/hooks/forms/use-problem';
 import { useToast } from '@/hooks/ui/use-toast';
-import { useDeleteMemoryMutation } from '@/store/memory-api';
+import { useAppDispatch } from '@/store/hooks';
+import { removeMemory } from '@/store/space/writes';
 
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
+import { DIALOG_CLOSING_MS } from '../ui/editor-screen';
 
-export function DeleteMemory({ id, onDeleted }: { id: string; onDeleted: () => void }): ReactElement {
+export function DeleteMemory({ memory, onDeleted }: { memory: Memory; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const showToast = useToast();
-  const [deleteMemory, { isLoading }] = useDeleteMemoryMutation();
   const [asking, setAsking] = useState(false);
 
   function confirm(): void {
     setAsking(false);
     void attempt(async () => {
-      await deleteMemory(id).unwrap();
+      await dispatch(removeMemory(memory));
       showToast({ message: t('editors.memory.deleted') });
-      onDeleted();
+      setTimeout(onDeleted, DIALOG_CLOSING_MS);
     });
   }
 
@@ -31,7 +34,6 @@ export function DeleteMemory({ id, onDeleted }: { id: string; onDeleted: () => v
         tone="danger"
         icon="trash-outline"
         label={t('editors.memory.delete')}
-        busy={isLoading}
         onPress={() => setAsking(true)}
       />
       {asking && (

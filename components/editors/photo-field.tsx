@@ -2,26 +2,24 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { reportError } from '@/services/crash-reports';
 import { isPhotoAccessDenied, pickPhoto, type PhotoOrigin } from '@/services/photos/photos';
 
-import { Photo } from '../timeline/photo';
+import { ShapedImage, Thumbnail } from '../timeline/photo';
 import { Button } from '../ui/button';
 import { ErrorText } from '../ui/error-text';
 import { Text } from '../ui/text';
 
 type Props = {
   value: PhotoOrigin | null;
-  /** The server's word on the photo. */
-  error: string | undefined;
   /** A photo is being chosen or compressed. */
   picking: boolean;
   onPickingChange: (picking: boolean) => void;
   onChange: (photo: PhotoOrigin | null) => void;
 };
 
-export function PhotoField({ value, error, picking, onPickingChange, onChange }: Props): ReactElement | null {
+export function PhotoField({ value, picking, onPickingChange, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [denied, setDenied] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
@@ -43,13 +41,13 @@ export function PhotoField({ value, error, picking, onPickingChange, onChange }:
     <View style={styles.field}>
       <Text variant="label">{t('editors.memory.photo')}</Text>
       {value && (
-        <Photo
-          photo={value}
-          size="thumbnail"
-          fit="contain"
-          label={t('editors.memory.chosenPhoto')}
-          style={styles.preview}
-        />
+        <View style={styles.preview}>
+          {'id' in value ? (
+            <Thumbnail photoId={value.id} label={t('editors.memory.chosenPhoto')} />
+          ) : (
+            <ShapedImage uri={value.dataUri} label={t('editors.memory.chosenPhoto')} />
+          )}
+        </View>
       )}
       <View style={styles.actions}>
         {!denied && (
@@ -72,14 +70,14 @@ export function PhotoField({ value, error, picking, onPickingChange, onChange }:
           />
         )}
       </View>
-      <ErrorText message={unreadable ? t('editors.memory.unreadablePhoto') : error} />
+      <ErrorText message={unreadable ? t('editors.memory.unreadablePhoto') : undefined} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.sm },
-  preview: { aspectRatio: 3 / 2 },
+  preview: { width: '60%', alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.tile },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   action: { flexGrow: 1, maxWidth: '100%' },
 });

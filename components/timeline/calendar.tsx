@@ -1,116 +1,128 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RADIUS, SIZE, SPACE, tint } from '@/constants/theme';
-import { monthOf, type Day } from '@/contract/days';
-import type { TimelineEvent } from '@/contract/records';
-import { useDayMarks, type DayMark } from '@/hooks/space/use-day-marks';
+import { SIZE, SPACE } from '@/constants/theme';
+import { monthOf, type Day, type Month } from '@/contract/days';
+import type { EventType } from '@/contract/records';
+import { useCalendarFold } from '@/hooks/space/use-calendar-fold';
+import { useMonthMarks } from '@/hooks/space/use-month-marks';
 import { formatDay } from '@/hooks/time/use-days';
-import { themedStyles } from '@/hooks/ui/use-theme';
-import type { TimelineScope } from '@/hooks/space/use-timeline';
 
 import { MonthStepper } from '../month-stepper';
-import { Legend, Mark, MARK_SIZE } from '../partner-marks';
+import { Legend } from '../partner-marks';
+import { IconButton } from '../ui/button';
 import { Card } from '../ui/card';
+import { Icon } from '../ui/icon';
+import { Notice } from '../ui/notice';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import { weeksOf } from './month-grid';
+import { MonthDays } from './month-days';
+import { MonthPicker } from './month-picker';
 
 /** Below this width, seven days that a thumb can hit fit only without the page's margins. */
 const ROOMY_WIDTH = SIZE.touch * 7 + (SPACE.lg + SPACE.xs + 1) * 2;
+/** As far back as a memory can be dated. */
+const EARLIEST_MONTH = '1900-01';
 
-type DayProps = {
-  day: Day;
+type Props = {
+  coupleId: string | undefined;
+  type: EventType | undefined;
+  month: Month;
   today: Day;
-  chosen: boolean;
-  mark: DayMark | undefined;
+  chosen: Day | undefined;
   partnerName: string;
+  onTurn: (month: Month) => void;
+  onJump: (month: Month) => void;
   onChoose: (day: Day) => void;
 };
 
-function whoseDay({ you, partner }: DayMark): 'both' | 'you' | 'partner' | 'milestone' {
-  if (you) return partner ? 'both' : 'you';
-  return partner ? 'partner' : 'milestone';
+function OpenCalendar({
+  coupleId,
+  type,
+  onTurn,
+  onJump,
+  onFold,
+  ...days
+}: Props & { onFold: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { month, today, partnerName } = days;
+  const { marks, error, retry } = useMonthMarks({ coupleId, type, month });
+  const [picking, setPicking] = useState(false);
+  const range = { month, earliest: EARLIEST_MONTH, latest: monthOf(today) };
+
+  function jump(picked: Month): void {
+    setPicking(false);
+    onJump(picked);
+  }
+
+  // The days stay mounted under the picker, which makes the jump quick on a slow phone.
+  return (
+    <>
+      {picking && <MonthPicker {...range} onChoose={jump} />}
+      <View style={picking && styles.hidden}>
+        <MonthStepper {...range} onChange={onTurn} onPressName={() => setPicking(true)} />
+        <MonthDays {...days} marks={marks} />
+        {error && (
+          <Notice
+            tone="blue"
+            icon="cloud-offline-outline"
+            message={t('timeline.calendar.failed')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
+        <View style={styles.foot}>
+          <View style={styles.filling}>
+            <Legend partnerName={partnerName} milestones={[...marks.values()].some(({ milestone }) => milestone)} />
+          </View>
+          <IconButton
+            icon="chevron-up"
+            tone="blue"
+            label={t('timeline.calendar.fold')}
+            aria-expanded
+            onPress={onFold}
+          />
+        </View>
+      </View>
+    </>
+  );
 }
 
-function DayCell({ day, today, chosen, mark, partnerName, onChoose }: DayProps): ReactElement {
+export const Calendar = memo(function Calendar(props: Props): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const date = formatDay(day, 'date');
+  const [folded, setFolded] = useCalendarFold();
+  const cramped = useWindowDimensions().width < ROOMY_WIDTH;
+  if (folded === undefined) return null;
+  if (!folded) {
+    return (
+      <Card style={[styles.open, cramped && styles.edgeToEdge]}>
+        <OpenCalendar {...props} onFold={() => setFolded(true)} />
+      </Card>
+    );
+  }
+  const month = formatDay(props.month, 'month');
   return (
     <Touchable
-      aria-label={mark ? t(`timeline.calendar.${whoseDay(mark)}`, { day: date, name: partnerName }) : date}
-      accessibilityState={{ selected: chosen }}
-      // A partner who lives further east can date a memory tomorrow.
-      disabled={day > today && !mark}
-      onPress={() => onChoose(day)}
-      style={[styles.column, styles.day, day === today && styles.today, chosen && styles.chosen]}
+      aria-label={t('timeline.calendar.unfold', { month })}
+      aria-expanded={false}
+      onPress={() => setFolded(false)}
     >
-      <Text variant={day === today || chosen ? 'label' : 'body'} maxFontSizeMultiplier={1.4}>
-        {Number(day.slice(-2))}
-      </Text>
-      <View style={styles.marks}>
-        {mark?.you && <Mark of="you" />}
-        {mark?.partner && <Mark of="partner" />}
-        {mark && whoseDay(mark) === 'milestone' && <Mark of="neither" />}
-      </View>
+      <Card style={styles.folded}>
+        <Icon name="calendar-outline" tone="blue" />
+        <Text variant="label" style={styles.filling}>
+          {month}
+        </Text>
+        <Icon name="chevron-down" tone="blue" size={24} />
+      </Card>
     </Touchable>
   );
-}
+});
 
-type Props = Pick<DayProps, 'today' | 'partnerName' | 'onChoose'> & { scope: TimelineScope; events: TimelineEvent[] };
-
-export function Calendar({ scope: { coupleId, type, to }, events, ...dayProps }: Props): ReactElement {
-  const styles = useStyles();
-  const thisMonth = monthOf(dayProps.today);
-  const [chosenMonth, setMonth] = useState<string>();
-  const month = chosenMonth ?? thisMonth;
-  const marks = useDayMarks({ coupleId, type, month }, events);
-  const weeks = weeksOf(month);
-  const cramped = useWindowDimensions().width < ROOMY_WIDTH;
-  return (
-    <Card style={[styles.card, cramped && styles.edgeToEdge]}>
-      <MonthStepper month={month} latest={thisMonth} onChange={setMonth} />
-      <View aria-hidden style={styles.week}>
-        {weeks[1]?.map((day) => (
-          <Text key={day} variant="caption" tone="quiet" centered style={styles.column}>
-            {day && formatDay(day, 'weekday')}
-          </Text>
-        ))}
-      </View>
-      {weeks.map((week, row) => (
-        <View key={row} style={styles.week}>
-          {week.map((day, column) =>
-            day ? (
-              <DayCell key={day} {...dayProps} day={day} chosen={day === to} mark={marks.get(day)} />
-            ) : (
-              <View key={column} style={styles.column} />
-            ),
-          )}
-        </View>
-      ))}
-      <View style={styles.legend}>
-        <Legend partnerName={dayProps.partnerName} />
-      </View>
-    </Card>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
-  card: { gap: 0, padding: SPACE.xs },
+const styles = StyleSheet.create({
+  open: { gap: 0, padding: SPACE.xs, paddingBottom: 0 },
   edgeToEdge: { marginHorizontal: -SPACE.lg, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
-  week: { flexDirection: 'row' },
-  column: { width: `${100 / 7}%` },
-  day: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.control,
-    borderWidth: 1,
-    borderColor: 'transparent',
-  },
-  today: { borderColor: colors.blue },
-  chosen: { backgroundColor: tint(colors.blue) },
-  marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
-  legend: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-}));
+  folded: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.md },
+  foot: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.md },
+  filling: { flex: 1 },
+  hidden: { display: 'none' },
+});

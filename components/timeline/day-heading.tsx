@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,17 +8,16 @@ import { formatDay } from '@/hooks/time/use-days';
 
 import { Text } from '../ui/text';
 
-export function DayHeading({ day, today }: { day: Day; today: Day }): ReactElement {
+export const DayHeading = memo(function DayHeading({ day, today }: { day: Day; today: Day }): ReactElement {
   const { t } = useTranslation();
   const near = { [today]: t('timeline.today'), [addDays(today, -1)]: t('timeline.yesterday') };
-  const thisYear = day.slice(0, 4) === today.slice(0, 4);
   return (
-    <Text role="heading" aria-level={2} variant="label" tone="quiet" style={styles.heading}>
-      {near[day] ?? formatDay(day, thisYear ? 'weekdayDate' : 'date')}
+    <Text role="heading" aria-level={2} variant="hint" tone="quiet" centered style={styles.heading}>
+      {near[day] ?? formatDay(day, 'weekdayDate', today)}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  heading: { paddingTop: SPACE.lg, paddingBottom: SPACE.xs, fontWeight: '600' },
 });

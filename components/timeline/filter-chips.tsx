@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ const FILTERS = ['tap', 'message', 'status', 'memory'] as const;
 
 type Props = { value: EventType | undefined; onChange: (type: EventType | undefined) => void };
 
-export function FilterChips({ value, onChange }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({ value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -32,7 +32,7 @@ export function FilterChips({ value, onChange }: Props): ReactElement {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   edgeToEdge: { marginHorizontal: -SPACE.lg },

@@ -1,92 +1,89 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { RADIUS, SPACE, faintTint } from '@/constants/theme';
-import type { PhotoSize } from '@/contract/requests';
-import { usePhotoSource, type PhotoRequest } from '@/hooks/space/use-photo-source';
+import { SPACE, faintTint } from '@/constants/theme';
+import { usePhoto } from '@/hooks/space/use-photo';
 import { themedStyles, useColors } from '@/hooks/ui/use-theme';
-import type { PhotoOrigin } from '@/services/photos/photos';
-import { selectOffline } from '@/store/space/connection';
-import { useAppSelector } from '@/store/hooks';
-import { selectPhotoAccess } from '@/store/account/session';
+import { PHOTO_GROUND } from '@/services/photos/photos';
 
-import { Icon } from '../ui/icon';
+import { Button } from '../ui/button';
 import { Text } from '../ui/text';
+import { Touchable } from '../ui/touchable';
 
-type Shown = { label: string; fit: 'cover' | 'contain' };
+/** Width over height. Between the bounds, which hold a phone's tallest photo, nothing is cropped. */
+const SHAPE = { tallest: 9 / 16, usual: 4 / 3, widest: 2.5 };
+
+/** So that a row which comes back into view has its height at once. */
+const knownShapes = new Map<string, number>();
 
 /** Never cached on disk: the image libraries' caches are not encrypted. */
-function PrivateImage({ label, fit, ...image }: Shown & ImageProps): ReactElement {
+export function PrivateImage({ label, ...image }: { label: string } & ImageProps): ReactElement {
+  return <Image {...image} accessible accessibilityLabel={label} cachePolicy="none" />;
+}
+
+type ShapedProps = { uri: string; label: string; photoId?: string };
+
+/** As wide as its place, and as high as its own shape asks. */
+export function ShapedImage({ uri, label, photoId }: ShapedProps): ReactElement {
+  const [shape, setShape] = useState(knownShapes.get(photoId ?? '') ?? SHAPE.usual);
   return (
-    <Image
-      {...image}
-      accessible
-      accessibilityLabel={label}
-      cachePolicy="memory"
-      contentFit={fit}
-      style={StyleSheet.absoluteFill}
+    <PrivateImage
+      label={label}
+      source={uri}
+      onLoad={({ source: { width, height } }) => {
+        const bounded = Math.min(Math.max(width / height, SHAPE.tallest), SHAPE.widest);
+        if (photoId) knownShapes.set(photoId, bounded);
+        setShape(bounded);
+      }}
+      style={{ width: '100%', aspectRatio: shape, backgroundColor: PHOTO_GROUND }}
     />
   );
 }
 
-function FetchedImage({ request, ...shown }: Shown & { request: PhotoRequest }): ReactElement {
+/** In the place of a photo that has not come. */
+export function AwaitedPhoto({ failed, retry }: { failed: boolean; retry: () => void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const [state, setState] = useState<'loading' | 'shown' | 'failed'>('loading');
-  const onError = useCallback(() => setState('failed'), []);
-  const source = usePhotoSource(request, onError);
-  if (state === 'failed') {
-    return (
-      <>
-        <Icon name="cloud-offline-outline" size={24} tone="quiet" />
-        <Text variant="hint" tone="quiet" centered>
-          {t('timeline.memory.photoFailed')}
-        </Text>
-      </>
-    );
-  }
   return (
-    <>
-      {state === 'loading' && <ActivityIndicator aria-hidden color={colors.quiet} />}
-      {source && <PrivateImage {...shown} source={source} onLoad={() => setState('shown')} onError={onError} />}
-    </>
-  );
-}
-
-function StoredImage({ id, size, ...shown }: Shown & { id: string; size: PhotoSize }): ReactElement | null {
-  const access = useAppSelector(selectPhotoAccess);
-  const offline = useAppSelector(selectOffline);
-  // Starting afresh with each return of the connection loads what failed without it.
-  const [connections, setConnections] = useState({ offline, count: 0 });
-  if (connections.offline !== offline) setConnections({ offline, count: connections.count + (offline ? 0 : 1) });
-  if (!access) return null;
-  const uri = `${access.serverUrl}/photos/${id}?size=${size}`;
-  return <FetchedImage key={`${connections.count} ${uri}`} {...shown} request={{ uri, headers: access.headers }} />;
-}
-
-type Props = Shown & { photo: PhotoOrigin; size: PhotoSize; style?: StyleProp<ViewStyle> };
-
-export function Photo({ photo, size, style, ...shown }: Props): ReactElement {
-  return (
-    <View style={[useStyles().frame, style]}>
-      {'id' in photo ? (
-        <StoredImage {...shown} id={photo.id} size={size} />
+    <View style={useStyles().awaited}>
+      {failed ? (
+        <>
+          <Text variant="hint" tone="quiet" centered>
+            {t('timeline.memory.photoFailed')}
+          </Text>
+          <Button variant="plain" label={t('common.retry')} onPress={retry} />
+        </>
       ) : (
-        <PrivateImage {...shown} source={photo.dataUri} />
+        <ActivityIndicator aria-hidden color={colors.quiet} />
       )}
     </View>
   );
 }
 
+type ThumbnailProps = { photoId: string; label: string; open?: { label: string; onPress: () => void } };
+
+export function Thumbnail({ photoId, label, open }: ThumbnailProps): ReactElement {
+  const styles = useStyles();
+  const { uri, ...awaited } = usePhoto(photoId, 'thumbnail');
+  if (!uri) {
+    return (
+      <View style={[styles.place, { aspectRatio: knownShapes.get(photoId) ?? SHAPE.usual }]}>
+        <AwaitedPhoto {...awaited} />
+      </View>
+    );
+  }
+  const image = <ShapedImage uri={uri} label={label} photoId={photoId} />;
+  if (!open) return image;
+  return (
+    <Touchable aria-label={open.label} onPress={open.onPress}>
+      {image}
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    overflow: 'hidden',
-    borderRadius: RADIUS.tile,
-    backgroundColor: faintTint(colors.ink),
-  },
+  place: { width: '100%', backgroundColor: faintTint(colors.quiet) },
+  awaited: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.sm },
 }));

@@ -1,148 +1,165 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, type View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { dayOf, type Day } from '@/contract/days';
-import type { EventType, Memory, TimelineEvent } from '@/contract/records';
-import { formatDay, useTimeZone, useToday } from '@/hooks/time/use-days';
+import { dayOf, monthOf } from '@/contract/days';
+import { useTimelineView, type TimelineView } from '@/hooks/space/use-timeline-view';
+import { useProfileToday } from '@/hooks/time/use-days';
+import { useProfileZone } from '@/hooks/time/use-zone';
 import { useIsShort } from '@/hooks/ui/use-is-short';
-import { useTimeline } from '@/hooks/space/use-timeline';
-import { selectOffline } from '@/store/space/connection';
-import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/account/session';
+import { useAppSelector } from '@/store/hooks';
 
-import { Notice } from '../ui/notice';
 import { EmptyState, ErrorState, LoadingState } from '../ui/states';
-import { Calendar } from './calendar';
 import { DayHeading } from './day-heading';
-import { EventRow } from './event-row';
-import { FilterChips } from './filter-chips';
+import { EntryRow } from './entry-row';
+import { OlderRow } from './older-row';
+import { rowsOf, type Row, type TapRun } from './rows';
+import { RunRow } from './run-row';
+import { Spotlight } from './spotlight';
+import { TimelineHeader } from './timeline-header';
+import { useReveal, type Wanted } from './use-reveal';
 
 /** In screens of rows kept mounted; React Native's default is 21. */
 const WINDOW_SIZE = 5;
+/** What fits under the open calendar. */
+const FIRST_ROWS = 6;
 
 type Props = {
   /** Opens that space read-only, in place of the current one. */
   pastCoupleId?: string;
   partnerName: string;
-  notice?: ReactElement;
+  wanted?: Wanted;
+  notices: ReactNode;
   empty: ReactElement;
 };
 
-export function TimelineList({ pastCoupleId, partnerName, notice, empty }: Props): ReactElement {
+export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const userId = useAppSelector((state) => selectUser(state)?.id);
-  const offline = useAppSelector(selectOffline);
-  const timeZone = useTimeZone();
-  const today = useToday();
-  const [type, setType] = useState<EventType>();
-  const [to, setTo] = useState<Day>();
-  const scope = { coupleId: pastCoupleId, type, to };
-  const { events, loaded, hasMore, error, retry, onViewableItemsChanged } = useTimeline(scope);
-  const list = useRef<FlatList<TimelineEvent>>(null);
+  const timeZone = useProfileZone();
+  const today = useProfileToday();
+  const reader = useMemo(
+    () => ({ userId, partnerName, timeZone, today, readOnly: !!pastCoupleId }),
+    [userId, partnerName, timeZone, today, pastCoupleId],
+  );
+  const view = useTimelineView(pastCoupleId, today);
+  const { scope, setScope, month, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
+  const [openTaps, setOpenTaps] = useState<ReadonlySet<string>>(new Set());
+  const rows = useMemo(
+    () => rowsOf(entries, { timeZone, openTaps, hasNewer: !!scope.before, hasOlder }),
+    [entries, timeZone, openTaps, scope.before, hasOlder],
+  );
+  const list = useRef<FlatList<Row>>(null);
+  const header = useRef<View>(null);
   const calendarEnd = useRef(0);
+  const revealed = useReveal(wanted, { view, rows, reader, list, header });
 
-  const edit = useCallback((memory: Memory) => navigation.navigate('MemoryEditor', { memory }), [navigation]);
-
-  const renderItem = useCallback<ListRenderItem<TimelineEvent>>(
-    ({ item: event, index }) => {
-      const [day, dayAbove] = [event, events[index - 1]].map((near) => near && dayOf(Date.parse(near.at), timeZone));
-      const own = event.actorId === userId;
-      const other = event.type === 'milestone' ? t('timeline.both') : partnerName;
-      return (
-        <>
-          {day && day !== dayAbove && <DayHeading day={day} today={today} />}
-          <EventRow
-            event={event}
-            author={own ? t('common.you') : other}
-            timeZone={timeZone}
-            onEdit={own && !pastCoupleId ? edit : undefined}
-          />
-        </>
-      );
+  /** The user's own move ends a reveal, which would undo it. */
+  const move = useCallback<TimelineView['setScope']>(
+    (change) => {
+      wanted?.onDone();
+      setScope(change);
     },
-    [events, timeZone, today, userId, partnerName, pastCoupleId, edit, t],
+    [wanted, setScope],
   );
 
   // Again once the day has loaded, since until then the list is too short to scroll that far.
   useEffect(() => {
-    if (to) list.current?.scrollToOffset({ offset: calendarEnd.current });
-  }, [to, loaded]);
+    if (scope.to) list.current?.scrollToOffset({ offset: calendarEnd.current + SPACE.lg, animated: false });
+  }, [scope, loaded]);
 
-  function chooseDay(day: Day): void {
-    setTo(day === to ? undefined : day);
+  const tab = useRef<{ scrollToTop: () => void }>(null);
+  useScrollToTop(tab);
+  useImperativeHandle(tab, () => ({
+    scrollToTop() {
+      move(({ type }) => ({ type }));
+      turnTo(monthOf(today));
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    },
+  }));
+
+  const toggleRun = useCallback(({ taps, open }: Pick<TapRun, 'taps' | 'open'>) => {
+    const keys = new Set(taps.map(({ key }) => key));
+    setOpenTaps((before) => new Set(open ? [...before].filter((key) => !keys.has(key)) : [...before, ...keys]));
+  }, []);
+
+  function turnPage(): void {
+    const last = entries.at(-1);
+    if (last)
+      move({ type: scope.type, to: dayOf(Date.parse(last.at), timeZone), before: { at: last.at, id: last.id } });
   }
 
-  function showEverything(): void {
-    setType(undefined);
-    setTo(undefined);
+  function renderRow({ item: { key, ...row } }: { item: Row }): ReactElement {
+    switch (row.kind) {
+      case 'day':
+        return <DayHeading day={row.day} today={today} />;
+      case 'run':
+        return <RunRow {...row} reader={reader} onToggle={toggleRun} />;
+      case 'older':
+        return <OlderRow full={full} failed={!!error} onLoad={loadOlder} onRetry={retry} onTurnPage={turnPage} />;
+      case 'entry':
+        return (
+          <>
+            {key === revealed.rowKey && <Spotlight onLaidOut={revealed.onLaidOut} />}
+            <EntryRow entry={row.entry} reader={reader} />
+          </>
+        );
+    }
   }
+
+  const narrowed = !!(scope.type ?? scope.to);
+  const complete = loaded && !hasOlder;
 
   function emptyState(): ReactElement {
-    if (!loaded) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
-    if (!type && !to) return empty;
-    const action = { label: t('timeline.showEverything'), onPress: showEverything };
+    if (!complete) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+    if (!narrowed) return empty;
+    const action = { label: t('timeline.showEverything'), onPress: () => move({}) };
     return <EmptyState icon="search" message={t('timeline.noMatch')} action={action} />;
   }
 
-  const retryAction = error ? { label: t('common.retry'), onPress: retry } : undefined;
-
   // On a small phone the calendar fills the screen, and would hide why there is nothing under it.
-  const stateFirst = useIsShort() && events.length === 0 && !type && !to && (loaded || !!error);
-
-  const header = (
-    <View style={styles.header}>
-      {notice}
-      {stateFirst && emptyState()}
-      {(offline || !!error) && events.length > 0 && (
-        <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.lastSeen')} action={retryAction} />
-      )}
-      <View onLayout={({ nativeEvent: { layout } }) => (calendarEnd.current = layout.y + layout.height + SPACE.lg)}>
-        <Calendar scope={scope} events={events} today={today} partnerName={partnerName} onChoose={chooseDay} />
-      </View>
-      <FilterChips value={type} onChange={setType} />
-      {to && (
-        <Notice
-          tone="blue"
-          icon="calendar-outline"
-          message={t('timeline.upTo', { day: formatDay(to, 'date') })}
-          action={{ label: t('timeline.showLatest'), onPress: () => setTo(undefined) }}
-        />
-      )}
-    </View>
-  );
-
-  const footer = error ? (
-    <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.moreFailed')} action={retryAction} />
-  ) : (
-    <LoadingState />
-  );
+  const stateFirst = useIsShort() && rows.length === 0 && !narrowed && (complete || !!error);
 
   return (
     <FlatList
       ref={list}
       testID="timeline-list"
-      data={events}
-      keyExtractor={idOf}
-      renderItem={renderItem}
+      data={rows}
+      renderItem={renderRow}
       windowSize={WINDOW_SIZE}
-      onViewableItemsChanged={onViewableItemsChanged}
-      ListHeaderComponent={header}
+      initialNumToRender={FIRST_ROWS}
+      onScrollToIndexFailed={() => list.current?.scrollToEnd({ animated: false })}
+      ListHeaderComponent={
+        <TimelineHeader
+          ref={header}
+          coupleId={pastCoupleId}
+          reader={reader}
+          scope={scope}
+          setScope={move}
+          month={month}
+          turnTo={turnTo}
+          onCalendarLayout={(end) => (calendarEnd.current = end)}
+        >
+          {notices}
+          {stateFirst && emptyState()}
+        </TimelineHeader>
+      }
       ListEmptyComponent={stateFirst ? null : emptyState()}
-      ListFooterComponent={hasMore ? footer : null}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-function idOf(event: TimelineEvent): string {
-  return event.id;
-}
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACE.lg },
-  header: { gap: SPACE.md },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.lg } });

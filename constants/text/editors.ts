@@ -1,28 +1,4 @@
 export const editors = {
-  status: {
-    title: 'Your status',
-    emoji: 'Emoji',
-    message: 'Status message',
-    placeholder: 'In meetings',
-    set: 'Set',
-    save: 'Save as shortcut',
-    saved: 'Saved as a shortcut',
-    shortcuts: 'Shortcuts',
-    allowance: '{{used}} of {{limit}} free shortcuts',
-    overAllowance: 'Premium has ended: these stay, but you can add no more.',
-    none: 'Save a status that you use often, and it will wait here.',
-    use: 'Use {{status}}',
-    remove: 'Remove {{status}}',
-  },
-  message: {
-    title: 'New message',
-    label: 'Message',
-    placeholder: 'Good luck today. Tell me everything tonight.',
-    hint: 'It goes on your timeline, and {{name}} is notified.',
-    send: 'Send',
-    sent: 'Message sent',
-    earlierWordingSent: 'Your earlier wording had already arrived. Press Send to send this one too.',
-  },
   memory: {
     newTitle: 'New memory',
     editTitle: 'Edit memory',
@@ -45,5 +21,6 @@ export const editors = {
     deleteConfirm: 'Delete',
     keep: 'Keep it',
     deleted: 'Memory deleted',
+    gone: 'This memory is no longer here.',
   },
 } as const;
