@@ -1,5 +1,6 @@
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
+import { exportRoutes } from './export';
 import { mailRoutes } from './mail';
 import { pairingRoutes } from './pairing';
 import { photoRoutes } from './photos';
@@ -9,9 +10,10 @@ import { statsRoutes } from './stats';
 import { supportRoutes } from './support';
 import type { Handlers } from './route';
 
-export const HANDLERS: Partial<Handlers> = {
+export const HANDLERS: Handlers = {
   ...accountRoutes,
   ...authRoutes,
+  ...exportRoutes,
   ...mailRoutes,
   ...pairingRoutes,
   ...photoRoutes,
