@@ -40,6 +40,9 @@ const ROUTES = {
   'GET /support': 'open',
   'POST /support/code': 'open',
   'POST /support/delete': 'open',
+  'GET /downloads/:id': 'open',
+  'GET /mail/off/:id': 'open',
+  'POST /mail/off/:id': 'open',
   'POST /auth/request-code': 'open',
   'POST /auth/verify-code': 'open',
   'POST /auth/password': 'open',
@@ -59,15 +62,22 @@ const ROUTES = {
   'POST /billing/test-purchase': { own: () => ['', { planId: 'yearly', userId: owner.id }] },
 
   'GET /timeline': { own: () => [''], aimed: (aim) => [`?coupleId=${aim.coupleId}`] },
+  'GET /changes': { own: () => [''], aimed: (aim) => [`?coupleId=${aim.coupleId}&after=0`] },
+  'GET /export': { own: () => [''], aimed: (aim) => [`?coupleId=${aim.coupleId}`] },
+  'POST /export/link': { own: () => [''], aimed: (aim) => ['', { coupleId: aim.coupleId }] },
+  'DELETE /status': { own: () => [''], aimed: (aim) => [`?coupleId=${aim.coupleId}`] },
   'GET /timeline/calendar': { aimed: (aim) => [`?month=2020-02&coupleId=${aim.coupleId}`] },
   'GET /stats': { own: (aim) => [`?coupleId=${aim.coupleId}`] },
   'GET /stats/advanced': { own: (aim) => [`?coupleId=${aim.coupleId}`] },
-  'PUT /status': { own: (aim) => ['', write(aim, { userId: owner.id, emoji: '🙂', message: 'Mine' })] },
+  'PUT /status': {
+    own: () => ['', { userId: owner.id, emoji: '🙂', message: 'Mine' }],
+    aimed: (aim) => ['', write(aim, { userId: owner.id, emoji: '🙂', message: 'Mine' })],
+  },
   'POST /messages': { aimed: (aim) => ['', write(aim, { text: 'Intruder' })] },
   'POST /memories': { aimed: (aim) => ['', write(aim, memory)] },
   'PATCH /memories/:id': { aimed: (aim) => [aim.memoryId, memory] },
   'DELETE /memories/:id': { aimed: (aim) => [aim.memoryId] },
-  'POST /photos': { own: (aim) => [`?coupleId=${aim.coupleId}`] },
+  'POST /photos': { own: () => [''], aimed: (aim) => [`?coupleId=${aim.coupleId}`] },
   'GET /photos/:id': { aimed: (aim) => [aim.photoId] },
 
   'POST /unpair': { own: (aim) => ['', { coupleId: aim.coupleId }] },
@@ -80,13 +90,17 @@ const FRAMES = {
   hello: () => ({ token: owner.token }),
   tap: (aim) => write(aim, { kind: 'hug', ageMs: 0 }),
   'tap.received': (aim) => ({ ids: [aim.tapId], seen: true }),
+  marks: ({ coupleId }) => ({ coupleId, received: 3, announced: 3, read: 3 }),
+  presence: () => ({ background: false }),
   ping: () => ({}),
   pong: () => ({}),
 };
 
+const PAST_READS = ['GET /timeline', 'GET /timeline/calendar', 'GET /photos/:id', 'GET /export', 'POST /export/link'];
+
 async function attempt(person, route, [suffix, body]) {
   const [method, path] = route.split(' ');
-  if (route === 'POST /photos') return person.upload(await picture().toBuffer());
+  if (route === 'POST /photos') return person.upload(await picture().toBuffer(), 'photo', suffix.slice(1));
   return person.call(method, path.replace(':id', '') + suffix, body);
 }
 
@@ -164,10 +178,19 @@ describe.each([
 
 test('a former partner can read the past space but not write to it, even on a socket from before', async () => {
   const before = await protectedRows();
-  for (const route of ['GET /timeline', 'GET /timeline/calendar', 'GET /photos/:id'])
+  for (const route of PAST_READS)
     expect((await attempt(earlierPartner, route, ROUTES[route].aimed(past))).status, route).toBe(200);
   for (const writer of [earlierPartner, owner])
-    for (const route of ['POST /messages', 'POST /memories', 'PATCH /memories/:id', 'DELETE /memories/:id'])
+    for (const route of [
+      'PUT /status',
+      'DELETE /status',
+      'POST /photos',
+      'GET /changes',
+      'POST /messages',
+      'POST /memories',
+      'PATCH /memories/:id',
+      'DELETE /memories/:id',
+    ])
       expect((await attempt(writer, route, ROUTES[route].aimed(past))).status, route).toBeOneOf([403, 404]);
 
   const { oldSocket } = earlierPartner;
@@ -179,7 +202,7 @@ test('a former partner can read the past space but not write to it, even on a so
 
 test("the partner sees nothing of the past space, and can't change the other's records", async () => {
   const before = await protectedRows();
-  for (const route of ['GET /timeline', 'GET /timeline/calendar', 'GET /photos/:id'])
+  for (const route of PAST_READS)
     expect((await attempt(partner, route, ROUTES[route].aimed(past))).status, route).toBe(403);
   for (const route of Object.keys(ROUTES).filter((name) => /^(PATCH|DELETE).*:id/.test(name)))
     expect((await attempt(partner, route, ROUTES[route].aimed(target))).status, route).toBeOneOf([403, 404]);
@@ -223,6 +246,14 @@ describe.each([
     expect(JSON.stringify(socket.frames)).not.toMatch(secrets);
     expect(await protectedRows()).toEqual(before);
   });
+});
+
+test('a link to a download, or to turn mail off, cannot be made up', async () => {
+  const before = await protectedRows();
+  for (const route of ['GET /downloads/:id', 'GET /mail/off/:id', 'POST /mail/off/:id'])
+    for (const guess of [owner.id, target.coupleId, owner.token, `${owner.id}.${'0'.repeat(64)}`])
+      expect((await attempt(earlierPartner, route, [guess])).status, route).toBe(404);
+  expect(await protectedRows()).toEqual(before);
 });
 
 test("a receipt counts only from the tap's receiver", async () => {

@@ -75,6 +75,8 @@ export async function writeEverything(person, word) {
     date: '2020-02-02',
     photoId,
   });
+  const removed = await person.post('/memories', { title: `${word}-removed`, date: '2020-02-02' });
+  await person.ok('DELETE', `/memories/${removed.id}`);
   const [device] = (await person.ok('GET', '/devices')).items;
   return { tapId: tap.id, savedId: saved.id, photoId, memoryId: memory.id, deviceId: device.id };
 }

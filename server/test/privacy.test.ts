@@ -44,6 +44,7 @@ async function busyCouple(server) {
   const couple = await newCouple(server, { email: 'marzipan@example.com', ...secrets });
   await server.advanceClock(8 * DAY);
   await server.restart();
+  await server.query('INSERT INTO MailAlert (userId, mailedAt, opened) VALUES (?, 0, 1)', [couple.a.id]);
   return {
     ...couple,
     ofA: await writeEverything(couple.a, 'marzipan'),
@@ -78,7 +79,7 @@ test("a ciphertext moved into another record isn't shown", async () => {
   const [first, second] = [await a.post('/messages', { text: 'yes' }), await a.post('/messages', { text: 'no' })];
   const [{ sealedBody }] = await server.query('SELECT sealedBody FROM Post WHERE id = ?', [first.id]);
   await server.query('UPDATE Post SET sealedBody = ? WHERE id = ?', [sealedBody, second.id]);
-  expect((await a.call('GET', '/timeline')).status).toBe(503);
+  expect(await eventsOf(a)).toMatchObject([{ id: first.id, message: { text: 'yes' } }]);
 });
 
 test('deleting an account removes all that it wrote, in every space, and leaves the partner theirs', async () => {
@@ -101,7 +102,7 @@ test('deleting an account removes all that it wrote, in every space, and leaves 
   expect((await former.next('partner')).me.pastCouples).toMatchObject([{ id: coupleId, partnerName: null }]);
 
   for (const trace of [a.id, emailHash]) expect(await tablesNaming(server, trace)).toEqual([]);
-  expect((await everythingStored(server)).includes(wrappedKey)).toBe(false);
+  await until(async () => !(await everythingStored(server)).includes(wrappedKey), 'the key to leave the journal');
   expect(photoFiles(server).sort()).toEqual([`${ofB.photoId}.full`, `${ofB.photoId}.thumbnail`]);
   const kept = await eventsOf(b, `coupleId=${coupleId}`);
   expect(kept.map(({ type }) => type).sort()).toEqual(['memory', 'message', 'milestone', 'status', 'tap']);
@@ -134,9 +135,9 @@ test.each([
   for (const route of [`/timeline?coupleId=${coupleId}`, `/photos/${ofA.photoId}`])
     expect((await a.call('GET', route)).status).toBe(403);
   expect((await a.me()).pastCouples).toEqual([]);
-  await until(() => photoFiles(server).length === 0);
-  expect(await tablesNaming(server, coupleId)).toEqual([]);
-  expect((await everythingStored(server)).includes(wrappedKey)).toBe(false);
+  await until(async () => (await tablesNaming(server, coupleId)).length === 0);
+  expect(photoFiles(server)).toEqual([]);
+  await until(async () => !(await everythingStored(server)).includes(wrappedKey), 'the key to leave the journal');
 });
 
 test('a long history is out of reach at once, and is cleared in steps that go on after kill -9', async () => {
