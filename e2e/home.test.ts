@@ -193,7 +193,7 @@ test('the streak and the button are whole on small phones, with a notice, a full
     ] as const) {
       await page.setViewportSize({ width, height });
       const restore = large && (await enlargeText(page));
-      for (const part of [page.getByTestId('pinned-streak'), tapButton(page), button(page, 'Message')]) {
+      for (const part of [page.getByTestId('streak-card'), tapButton(page), button(page, 'Message')]) {
         await expect(part).toBeInViewport({ ratio: 1 });
       }
       if (restore) await restore();

@@ -52,7 +52,7 @@ export function Banner({ onOpen }: { onOpen?: () => void }): ReactElement | null
   const ranked = [...arrivals].sort((first, second) => SHOWN_MS[second.type] - SHOWN_MS[first.type]);
   const [lead] = ranked;
   const title = ranked.map((arrival) => titleOf(arrival, name, t)).join(' · ');
-  const detail = lead ? detailOf(lead, name, t) : '';
+  const detail = lead ? detailOf(ranked.find(({ type }) => type !== 'milestone') ?? lead, name, t) : '';
 
   useAnnouncement(lead && t('home.arrival.spoken', { title, detail }), arrivals);
   useEffect(() => {

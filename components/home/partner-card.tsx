@@ -59,8 +59,15 @@ function StatusLine({ status: { emoji, message, updatedAt } }: { status: Status 
   );
 }
 
+type Props = {
+  short: boolean;
+  /** Where room is scarce, news goes before the status. */
+  statusLast: boolean;
+  children: ReactNode;
+};
+
 /** The partner, washed in the colour of their sky, above what has come from them. */
-export function PartnerCard({ short, children }: { short: boolean; children: ReactNode }): ReactElement | null {
+export function PartnerCard({ short, statusLast, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
@@ -92,7 +99,7 @@ export function PartnerCard({ short, children }: { short: boolean; children: Rea
             {name}
           </Text>
           {sky && (
-            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+            <Text variant="hint" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {t('home.partner.localTime', { time: formatInstant(now, 'weekdayTime', timeZone) })}
             </Text>
           )}
@@ -100,9 +107,10 @@ export function PartnerCard({ short, children }: { short: boolean; children: Rea
         {sky && <Icon name={sky.icon} tone={sky.tone} size={short ? 22 : 28} />}
       </View>
       <View aria-live="polite" style={styles.rule}>
-        {status && <StatusLine status={status} />}
+        {status && !statusLast && <StatusLine status={status} />}
       </View>
       {children}
+      {status && statusLast && <StatusLine status={status} />}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ import { selectCaughtUp, selectPartnerLastTap, selectUnread } from '@/store/spac
 export function PartnerTaps(): ReactElement {
   const { t } = useTranslation();
   const { age } = useRelativeDates();
-  const { taps } = useAppSelector(selectUnread);
+  const { taps, tapCount, count } = useAppSelector(selectUnread);
   const last = useAppSelector(selectPartnerLastTap);
   const neverTapped = useAppSelector((state) => selectCaughtUp(state) && !selectPartnerLastTap(state));
   return (
@@ -22,6 +22,11 @@ export function PartnerTaps(): ReactElement {
         <KindChip key={kind} kind={kind} count={taps[kind]} />
       ))}
       <View testID="last-tap" style={styles.row}>
+        {last && tapCount === 0 && count > 0 && (
+          <Text variant="hint" tone="quiet">
+            {t('home.partner.lastTap')}
+          </Text>
+        )}
         {last && <KindChip kind={last.kind} count={taps[last.kind]} />}
         <Text variant="hint" tone="quiet">
           {last ? age(last.sentAt) : neverTapped && t('home.partner.noTap')}

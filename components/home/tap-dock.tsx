@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -21,15 +21,15 @@ import { Shortcut } from './shortcut';
 import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
-const STAGE_HEIGHT = { short: 120, min: 152, max: 330 };
+const STAGE_HEIGHT = { min: 112, shareOfWindow: 0.19, max: 330 };
 /** The share of the stage's height that the button takes; its halos fill the rest. */
 const BUTTON_SHARE = 0.76;
 const MAX_BUTTON_SIZE = 216;
 
-type Props = { short: boolean; celebrating: string | null; onTapped: () => void };
+type Props = { celebrating: string | null; onTapped: () => void };
 
 /** The tap button and its state, above the ways to a status and a message. It takes what room the cards leave. */
-export function TapDock({ short, celebrating, onTapped }: Props): ReactElement {
+export function TapDock({ celebrating, onTapped }: Props): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
@@ -38,7 +38,7 @@ export function TapDock({ short, celebrating, onTapped }: Props): ReactElement {
   const unsentMessage = useUnsentMessage();
   const [picking, setPicking] = useState(false);
   const [room, setRoom] = useState(0);
-  const minHeight = short ? STAGE_HEIGHT.short : STAGE_HEIGHT.min;
+  const minHeight = Math.max(STAGE_HEIGHT.min, Math.round(useWindowDimensions().height * STAGE_HEIGHT.shareOfWindow));
   const height = Math.min(Math.max(room, minHeight), STAGE_HEIGHT.max);
 
   function tap(kind: TapKind): void {
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   // Out of the flow, so that the button's size never feeds back into the stage's. It grows from the bottom, so a
   // thumb that was on the small button is on the large one too.
   centre: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginTop: 2 },
   more: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
   moreLabel: { flexShrink: 1 },
 });

@@ -19,7 +19,7 @@ import { selectLastTap } from '@/store/space/taps';
 
 const HALO_SCALES = [1.14, 1.28];
 const RING_DELAYS_MS = [0, 280];
-/** What a sentence with the partner's name needs. Otherwise the kind stands alone. */
+/** What a sentence with the partner's name needs. */
 const SENTENCE = { minSize: 170, maxNameLength: 10 };
 
 function selectOwesTap(state: RootState): boolean {
@@ -56,8 +56,8 @@ export function TapFace({ size, tap }: { size: number; tap: PassingTap | null })
   const roomy = size >= SENTENCE.minSize;
 
   function captionOf({ kind, mine }: PassingTap): string {
-    const named = !mine && roomy && name.length <= SENTENCE.maxNameLength;
-    return named ? t(`home.tap.from.${kind}`, { name }) : t(`common.tapKinds.${kind}`);
+    if (mine || name.length > SENTENCE.maxNameLength) return t(`common.tapKinds.${kind}`);
+    return t(roomy ? `alerts.tap.${kind}` : 'home.arrival.from', { name });
   }
 
   const caption = tap ? captionOf(tap) : owesTap && t('home.tap.back');
@@ -90,5 +90,5 @@ export function TapFace({ size, tap }: { size: number; tap: PassingTap | null })
 
 const styles = StyleSheet.create({
   round: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, pointerEvents: 'none' },
-  caption: { maxWidth: '72%', marginTop: 4, color: HEART.glyph, fontWeight: '700' },
+  caption: { maxWidth: '66%', marginTop: 4, color: HEART.glyph, fontWeight: '700' },
 });

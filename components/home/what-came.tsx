@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE, faintTint } from '@/constants/theme';
+import { PINNED_FONT_SCALE, RADIUS, SPACE, faintTint } from '@/constants/theme';
 import { MINUTE_MS } from '@/contract/days';
 import { memoryEvent } from '@/contract/events';
 import type { Milestone } from '@/contract/records';
@@ -34,7 +34,7 @@ function UnreadMessages(): ReactElement {
   const dispatch = useAppDispatch();
   const openMessages = useOpenMessages();
   const name = usePartnerName();
-  const { stamp } = useRelativeDates();
+  const { age } = useRelativeDates();
   const { messages, messageCount } = useAppSelector(selectUnread);
 
   function open(): void {
@@ -50,7 +50,7 @@ function UnreadMessages(): ReactElement {
         </Text>
       )}
       {messages.slice(-MESSAGES_ON_HOME).map(({ id, text, sentAt }) => (
-        <MessageBubble key={id} mine={false} author={name} text={text} time={stamp(sentAt)} />
+        <MessageBubble key={id} mine={false} author={name} text={text} time={age(sentAt)} />
       ))}
     </Touchable>
   );
@@ -87,16 +87,25 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const now = useNow();
-  const { count, tapCount, messageCount, oldestAt } = useAppSelector(selectUnread);
+  const { count, tapCount, messageCount, memoryCount, oldestAt } = useAppSelector(selectUnread);
   const away = oldestAt !== null && now - Date.parse(oldestAt) > ABSENCE_MS;
   const moreThanLastTap = count > Math.min(tapCount, 1);
   return (
     <>
-      {tapCount === 0 && <PartnerTaps />}
       {(away || moreThanLastTap) && (
         <View style={styles.heading}>
-          <Text role="heading" aria-level={2} variant="hint" style={[styles.strong, styles.filling]}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="hint"
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
+            style={[styles.strong, styles.filling]}
+          >
             {t(away ? 'home.unread.away' : 'home.unread.fresh')}
+            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+              {messageCount > 0 && ` · ${t('home.unread.messageCount', { count: messageCount })}`}
+              {memoryCount > 0 && ` · ${t('home.unread.memoryCount', { count: memoryCount })}`}
+            </Text>
           </Text>
           <IconButton
             icon="close-outline"
@@ -119,6 +128,7 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
       ))}
       {messageCount > 0 && <UnreadMessages />}
       <NewMemory />
+      {tapCount === 0 && <PartnerTaps />}
     </>
   );
 }

@@ -37,6 +37,7 @@ export const arrivalsSlice = createSlice({
       prepare: (kind: TapKind) => ({ payload: { id: nanoid(), kind, mine: true } }),
       reducer(state, { payload }: PayloadAction<PassingTap>) {
         state.passingTap = payload;
+        state.showing = state.showing.filter(({ type }) => type !== 'tap');
       },
     },
     tapPassed(state) {
