@@ -91,11 +91,11 @@ test('two devices that edit different fields of the profile keep both edits', as
 }) => {
   const page = await openPhone(ana);
   await openTab(page, 'Settings');
-  await row(page, 'Ana').click();
+  await row(page, 'Profile').click();
   await field(page, 'Display name').fill('Anabela');
   await ana.ok('PUT', '/me', { avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
   await button(page, 'Save').click();
-  await expect(row(page, 'Anabela')).toBeVisible();
+  await expect(row(page, 'Profile')).toContainText('Anabela');
   expect((await ana.me()).user).toMatchObject({ displayName: 'Anabela', avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
 });
 

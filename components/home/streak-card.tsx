@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import type { Outlook } from '@/components/streak/outlook';
 import { useOutlook } from '@/components/streak/use-outlook';
 import { Week, type WeekProps } from '@/components/streak/week';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { SPACE } from '@/constants/theme';
+import { SPACE, type Tone } from '@/constants/theme';
 import { isAlive } from '@/contract/streak';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { selectCouple } from '@/store/account/session';
@@ -17,6 +18,8 @@ import { Flame } from './flame';
 
 /** Home doesn't scroll the card, so its text grows only this far. */
 const LARGEST_TEXT = 1.3;
+
+const TONES: Partial<Record<Outlook, Tone>> = { atRisk: 'amber', yourTurn: 'ink', yoursToStart: 'ink' };
 
 function CardOf(props: WeekProps): ReactElement {
   const { streak, timeZone, short } = props;
@@ -47,7 +50,7 @@ function CardOf(props: WeekProps): ReactElement {
       </View>
       <Text
         variant={short ? 'caption' : 'hint'}
-        tone={atRisk ? 'amber' : streak.mended ? 'green' : 'quiet'}
+        tone={TONES[outlook] ?? (streak.mended ? 'green' : 'quiet')}
         maxFontSizeMultiplier={LARGEST_TEXT}
         style={atRisk && styles.urgent}
       >

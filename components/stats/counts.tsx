@@ -6,7 +6,8 @@ import type { IconName } from '@/constants/icons';
 import { SPACE, type Tone } from '@/constants/theme';
 import { dayOf, daysBetween } from '@/contract/days';
 import type { Stats } from '@/contract/replies';
-import { formatDay, useTimeZone, useToday } from '@/hooks/time/use-days';
+import { formatDay, useToday } from '@/hooks/time/use-days';
+import { useTimeZone } from '@/hooks/time/use-zone';
 import { useAppSelector } from '@/store/hooks';
 import { selectStreak } from '@/store/account/session';
 

@@ -18,9 +18,10 @@ import { outlookOf, type Outlook } from './outlook';
 const WITH_COUNTDOWN: Outlook[] = ['atRisk', 'yourTurn', 'yoursToStart', 'unknown'];
 
 function timeLeft(leftMs: number, t: TFunction): string {
-  const minutes = Math.max(1, Math.ceil(leftMs / MINUTE_MS));
-  if (minutes < 60) return t('time.minutesLeft', { minutes });
-  return t('time.hoursLeft', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+  const allMinutes = Math.max(1, Math.ceil(leftMs / MINUTE_MS));
+  const [hours, minutes] = [Math.floor(allMinutes / 60), allMinutes % 60];
+  if (hours === 0) return t('time.minutesLeft', { minutes });
+  return t(minutes === 0 ? 'time.hoursLeft' : 'time.hoursAndMinutesLeft', { hours, minutes });
 }
 
 /** Where the streak stands, and what to do about it by when. */

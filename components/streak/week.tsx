@@ -11,6 +11,8 @@ import { ACTED, WEEK_LENGTH } from '@/contract/streak';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { formatDay } from '@/hooks/time/use-days';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import { useAppSelector } from '@/store/hooks';
+import { selectOffline } from '@/store/space/connection';
 
 import { DayDisc } from './day-disc';
 
@@ -30,7 +32,9 @@ function Key({ name, half, today }: KeyProps): ReactElement {
       aria-label={t(`streak.today.${today}`, { name })}
       style={[styles.key, half === ACTED.partner && styles.yielding]}
     >
-      <DayDisc acted={half} size={10} />
+      <View>
+        <DayDisc acted={half} size={10} />
+      </View>
       <Text
         variant="caption"
         tone={acted ? 'ink' : 'quiet'}
@@ -62,7 +66,7 @@ export function Week({ streak, timeZone, pairedAt, short }: WeekProps): ReactEle
       return t('streak.week.day', { day: formatDay(day, 'weekdayName'), who });
     });
   const size = short ? 14 : 16;
-  const notYet = streak.assumed ? 'unknown' : 'waiting';
+  const notYet = useAppSelector(selectOffline) || streak.assumed ? 'unknown' : 'waiting';
 
   return (
     <View style={styles.week}>

@@ -27,7 +27,7 @@ export const streak = {
     yourTurn: 'Your turn. Tap by {{deadline}} to make it {{next}}.',
     theirTurn: 'It’s safe. Their tap by {{deadline}} makes it {{next}}.',
     open: 'A tap from either of you by {{deadline}} keeps it.',
-    atRisk: 'A tap from either of you by {{deadline}} keeps it.',
+    atRisk: 'A tap from either of you keeps it.',
     queued: 'What’s queued counts for the day you made it. This day ends at {{deadline}}.',
     unknown: 'Not up to date yet. The day ends at {{deadline}}.',
   },

@@ -2,7 +2,6 @@ import { formatInstant, type Instant } from '@/services/device/format-instant';
 
 import { useTimeZone } from './use-zone';
 
-export { isKnownZone } from '@/contract/zones';
 export { formatInstant, type DateStyle, type Instant } from '@/services/device/format-instant';
 
 /** Formats in the zone that the device is in. */

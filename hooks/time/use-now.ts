@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@/contract/days';
 import { useAppSelector } from '@/store/hooks';
 import { selectClockOffset } from '@/store/account/session';
 
-export { HOUR_MS, MINUTE_MS } from '@/contract/days';
 export const SECOND_MS = 1000;
 
 /** This device's clock, read again at each full `stepMs` of a clock that is `offsetMs` ahead of it. */
