@@ -43,6 +43,10 @@ export function withSqlite<Result>(file: string, work: (database: Sqlite.Databas
   }
 }
 
+export function requireIntact(database: Sqlite.Database): void {
+  if (database.pragma('integrity_check(1)', { simple: true }) !== 'ok') throw new Error('the database is corrupt');
+}
+
 export function photoFileNames(database: Sqlite.Database): string[] {
   // eslint-disable-next-line no-restricted-syntax -- a backup is of every couple
   const ids = database.prepare<[], string>('SELECT id FROM Photo').pluck().all();

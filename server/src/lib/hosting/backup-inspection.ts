@@ -5,7 +5,7 @@ import path from 'node:path';
 import { sqliteFile } from '../database/sqlite';
 import { photosDir } from '../photos/photo-files';
 import { toIso } from '../values';
-import { MANIFEST, checksumOf, manifestSchema, photoFileNames, withSqlite } from './backup-format';
+import { MANIFEST, checksumOf, manifestSchema, photoFileNames, requireIntact, withSqlite } from './backup-format';
 
 type Inspection = { takenAt: string; lostPhotoFiles: number };
 
@@ -27,7 +27,7 @@ async function compareWithManifest(folder: string): Promise<Inspection> {
 /** Copying changes a file's date, so the backup is dated by the last thing that happened in it. */
 function examineContents(folder: string): Inspection {
   return withSqlite(sqliteFile(folder), (database) => {
-    if (database.pragma('integrity_check(1)', { simple: true }) !== 'ok') throw new Error('the database is corrupt');
+    requireIntact(database);
     const isLost = (name: string): boolean =>
       !statSync(path.join(photosDir(folder), name), { throwIfNoEntry: false })?.size;
     const latest = database.prepare<[], number | null>(LATEST_ACTIVITY).pluck().get();

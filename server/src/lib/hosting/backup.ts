@@ -1,6 +1,8 @@
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { existsSync, fdatasyncSync } from 'node:fs';
+import { mkdir, mkdtemp, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import Sqlite from 'better-sqlite3';
 
 import { sqliteFile } from '../database/sqlite';
 import { photosDir } from '../photos/photo-files';
@@ -12,11 +14,34 @@ import {
   copyIfThere,
   holdsLiveDatabase,
   photoFileNames,
+  requireIntact,
   revokeWaysIn,
   withSqlite,
   type Manifest,
 } from './backup-format';
 import type { Settings } from './settings';
+
+const PAGES_PER_STEP = 256;
+
+async function copyDatabase(dataDir: string, snapshot: string): Promise<void> {
+  const live = new Sqlite(sqliteFile(dataDir));
+  const file = await open(snapshot, 'r+');
+  try {
+    // Outside one read transaction, the copy would begin again at every tap.
+    live.exec('BEGIN; SELECT 1 FROM KeyCheck');
+    await live.backup(snapshot, {
+      progress() {
+        // Flushed all at once, the file would keep the disk from the server's commits.
+        fdatasyncSync(file.fd);
+        return PAGES_PER_STEP;
+      },
+    });
+  } finally {
+    live.close();
+    await file.close();
+  }
+  withSqlite(snapshot, (database) => database.pragma('journal_mode = DELETE'));
+}
 
 async function copyNewPhotos(names: string[], dataDir: string, folder: string): Promise<void> {
   const copied = new Set(await readdir(photosDir(folder)));
@@ -43,9 +68,10 @@ async function fill(folder: string, dataDir: string): Promise<void> {
   // Before the snapshot as well as after it, so that a photo that is deleted meanwhile is already here.
   await copyNewPhotos(withSqlite(sqliteFile(dataDir), photoFileNames), dataDir, folder);
   const takenAt = new Date().toISOString();
-  withSqlite(sqliteFile(dataDir), (live) => live.prepare('VACUUM INTO ?').run(snapshot));
+  await copyDatabase(dataDir, snapshot);
   const names = withSqlite(snapshot, photoFileNames);
   await copyNewPhotos(names, dataDir, folder);
+  withSqlite(snapshot, requireIntact);
   withSqlite(snapshot, revokeWaysIn);
 
   const photos = await keepOnlyPhotos(new Set(names), folder);
