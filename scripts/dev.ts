@@ -14,6 +14,7 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import { freePort } from './free-port';
 import { prepareServerFolders, serverBundleOptions } from './server-bundle';
+import { writeIconFont } from './web/icon-font';
 
 const PORT = Number(process.env.PORT ?? 4000);
 const BUILD_DIR = path.resolve('dist/dev');
@@ -90,6 +91,7 @@ async function develop(): Promise<void> {
       whenListening(SERVER_SEGMENTS.has(firstSegment(url)) ? serverPort : appPort),
   });
   await once(createServer(proxy).on('upgrade', proxy.upgrade).listen(PORT, '127.0.0.1'), 'listening');
+  await writeIconFont();
   watchApp(appPort);
   await watchServer(serverPort);
   console.log(`Open http://127.0.0.1:${PORT}. The first load bundles the app, which takes a minute.`);
