@@ -1,8 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Memory } from '@/contract/records';
-
 export type TabParams = {
   Home: undefined;
   Timeline: { entryId?: string; at?: string; coupleId?: never } | undefined;
@@ -23,7 +21,7 @@ export type StackParams = {
   PastSpace: { coupleId: string };
   StatusEditor: undefined;
   MessageComposer: undefined;
-  MemoryEditor: { memory?: Memory; memoryId?: string } | undefined;
+  MemoryEditor: { memoryId?: string } | undefined;
   Profile: undefined;
   Password: undefined;
   Packs: undefined;
