@@ -1,6 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SignInNotice } from '@/components/account/sign-in-notice';
 import { NotificationNotice } from '@/components/alerts/notification-notice';
 import { BannerSlot } from '@/components/arrivals/banner-slot';
 import { CardScroller, type CardScrollerHandle } from '@/components/home/card-scroller';
@@ -53,6 +54,7 @@ export function HomeScreen(): ReactElement {
           </>
         }
       >
+        <SignInNotice />
         {welcoming && <Welcome onDismiss={dismissWelcome} />}
         {!offline && <NotificationNotice />}
         {!offline && <ZoneOffer />}
