@@ -14,7 +14,7 @@ import { usePartnerName } from '@/hooks/space/use-partner-name';
 import type { RootState } from '@/store';
 import type { PassingTap } from '@/store/alerts/arrivals';
 import { useAppSelector } from '@/store/hooks';
-import { selectPartnerLastTap } from '@/store/space/space';
+import { selectPartnerLastTap, selectUnread } from '@/store/space/space';
 import { selectLastTap } from '@/store/space/taps';
 
 const HALO_SCALES = [1.14, 1.28];
@@ -23,7 +23,10 @@ const RING_DELAYS_MS = [0, 280];
 const SENTENCE = { minSize: 170, maxNameLength: 10 };
 
 function selectOwesTap(state: RootState): boolean {
-  return (selectPartnerLastTap(state)?.sentAt ?? '') > (selectLastTap(state)?.sentAt ?? '');
+  const tappedAt = selectLastTap(state)?.sentAt ?? '';
+  return [selectPartnerLastTap(state), selectUnread(state).messages.at(-1)].some(
+    (came) => came && came.sentAt > tappedAt,
+  );
 }
 
 /** The glow around the button. Rings leave it with a tap that is sent, and close in on it with one that comes. */

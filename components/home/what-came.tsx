@@ -89,6 +89,7 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
   const now = useNow();
   const { count, tapCount, messageCount, memoryCount, oldestAt } = useAppSelector(selectUnread);
   const away = oldestAt !== null && now - Date.parse(oldestAt) > ABSENCE_MS;
+  const fromPartner = tapCount + messageCount + memoryCount > 0;
   const moreThanLastTap = count > Math.min(tapCount, 1);
   return (
     <>
@@ -101,7 +102,7 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
             maxFontSizeMultiplier={PINNED_FONT_SCALE}
             style={[styles.strong, styles.filling]}
           >
-            {t(away ? 'home.unread.away' : 'home.unread.fresh')}
+            {t(fromPartner ? `home.unread.${away ? 'away' : 'fresh'}` : 'home.arrival.milestone')}
             <Text variant="hint" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {messageCount > 0 && ` · ${t('home.unread.messageCount', { count: messageCount })}`}
               {memoryCount > 0 && ` · ${t('home.unread.memoryCount', { count: memoryCount })}`}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Milestone } from '@/contract/records';
 import { ownerValue } from '@/services/storage/kept';
@@ -26,15 +26,8 @@ function selectIsNewcomer(state: RootState): boolean {
   return selectSpaceLoaded(state) && !selectLastTap(state) && !hasWritten;
 }
 
-/** `null` until the device has been read. */
-function usePastMoments(): [string[] | null, (moment: string) => void] {
-  const dispatch = useAppDispatch();
-  const [past, setPast] = useState<string[] | null>(null);
-  useEffect(() => void dispatch(readKept(PAST_MOMENTS)).then((kept) => setPast(kept ?? [])), [dispatch]);
-  useEffect(() => {
-    if (past?.length) void dispatch(keep(PAST_MOMENTS, past));
-  }, [dispatch, past]);
-  return [past, useCallback((moment) => setPast((earlier) => earlier && [...earlier, moment]), [])];
+function adding(moment: string): (past: string[] | null) => string[] {
+  return (past) => [...(past ?? []), moment];
 }
 
 export type Celebration = {
@@ -50,7 +43,9 @@ export type Celebration = {
 /** Gives pairing and each milestone one moment, when the user next looks at Home. */
 export function useCelebration(): Celebration {
   const looking = useIsLooking();
-  const [past, putBehind] = usePastMoments();
+  const dispatch = useAppDispatch();
+  const [past, setPast] = useState<string[] | null>(null);
+  useEffect(() => void dispatch(readKept(PAST_MOMENTS)).then((kept) => setPast(kept ?? [])), [dispatch]);
   const isAhead = (moment: string): boolean => past !== null && !past.includes(moment);
   const welcoming = useAppSelector(selectIsNewcomer) && isAhead(WELCOME);
   const { milestones: unread } = useAppSelector(selectUnread);
@@ -65,9 +60,18 @@ export function useCelebration(): Celebration {
   const moment = (looking && due[0]) || null;
   useEffect(() => {
     if (!moment) return;
-    const timer = setTimeout(() => putBehind(moment), MOMENT_MS);
+    const timer = setTimeout(() => setPast(adding(moment)), MOMENT_MS);
     return () => clearTimeout(timer);
-  }, [moment, putBehind]);
+  }, [moment]);
+  // A moment is stored as it begins, since the app is often closed before it ends.
+  useEffect(() => {
+    if (past && (moment || past.length > 0)) void dispatch(keep(PAST_MOMENTS, moment ? [...past, moment] : past));
+  }, [dispatch, moment, past]);
 
-  return { moment, milestones: unread.length > 0 ? unread : owed, welcoming, dismissWelcome: () => putBehind(WELCOME) };
+  return {
+    moment,
+    milestones: unread.length > 0 ? unread : owed,
+    welcoming,
+    dismissWelcome: () => setPast(adding(WELCOME)),
+  };
 }

@@ -2,6 +2,8 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { AccessibilityInfo, Linking, Platform } from 'react-native';
 
 import { PACKS } from '@/contract/packs';
+import { guessPin, setPin } from '@/store/privacy/pin';
+import { selectUnread } from '@/store/space/space';
 import { newCouple } from '@/test/support/person';
 import { startServer, type TestServer } from '@/test/support/server';
 
@@ -17,9 +19,10 @@ afterAll(() => server.remove());
 async function openHome() {
   const { a: ana, b: ben } = await newCouple(server);
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-  await showApp(await launchSignedIn(server, ana));
+  const app = await launchSignedIn(server, ana);
+  await showApp(app);
   await findButton('Send a tap');
-  return { ana, ben };
+  return { app, ana, ben };
 }
 
 const expectSpoken = (words: string) =>
@@ -49,6 +52,21 @@ test('an arriving tap plays the pack, and its banner is shown and spoken on anot
   await waitFor(() => expect(phone.sounds).toEqual([PACKS.default.soundFile]));
   if (Platform.OS === 'android') expect(phone.vibrations).toEqual([PACKS.default.hapticPattern]);
   else await waitFor(() => expect(phone.haptics).toHaveLength(PACKS.default.hapticPattern.length / 2));
+});
+
+test('what comes behind the lock is neither spoken nor cleared, and waits on Home', async () => {
+  const { app, ben } = await openHome();
+  await app.store.dispatch(setPin('1234'));
+  act(() => phone.setAppState('background'));
+  act(() => phone.setAppState('active'));
+  await ben.post('/messages', { text: 'For your eyes only' });
+  await app.until((state) => selectUnread(state).messageCount === 1);
+  expect(screen.queryByText('For your eyes only')).toBeNull();
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.join()).not.toMatch(/eyes/);
+
+  await app.store.dispatch(guessPin('1234'));
+  expect(await screen.findByRole('link', { name: /For your eyes only/ })).toBeVisible();
+  expect(screen.getByLabelText('Timeline, 1 unread')).toBeVisible();
 });
 
 test('holding opens the four kinds without sending, and a screen reader has them as actions', async () => {
