@@ -48,6 +48,7 @@ async function listen(listener: http.Server, settings: Settings): Promise<string
 export async function startServer(settings: Settings, buildDir: string): Promise<RunningServer> {
   const listener = createListener(settings);
   const { resources, redisRelay, close } = await openResources(settings, path.join(buildDir, 'migrations'));
+  await resources.db.keepJournal(path.join(buildDir, 'server/journal-thread.mjs'));
   listener.on('request', createHttpApp(resources, path.join(buildDir, 'web')));
   const taps = await TapCommitter.start(resources, path.join(buildDir, 'server/tap-thread.mjs'));
   const sockets = new SocketServer(listener, resources, taps);
