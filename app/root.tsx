@@ -19,6 +19,7 @@ import { updateFound } from '@/store/alerts/notifications';
 
 import { CrashScreen } from './crash-screen';
 import { fetchLaterScreens } from './fetch-later-screens';
+import { linking, navigationRef } from './linking';
 import { RootStack } from './root-stack';
 
 function navigationTheme(scheme: keyof typeof PALETTES): Theme {
@@ -48,6 +49,8 @@ export function Root({ store }: { store: AppStore }): ReactElement {
               <StatusBar style="auto" />
               <ErrorBoundary FallbackComponent={CrashScreen} onError={reportError}>
                 <NavigationContainer
+                  ref={navigationRef}
+                  linking={linking}
                   theme={navigationTheme(scheme)}
                   documentTitle={{ enabled: false }}
                   onReady={() => fetchTheRest(store)}
