@@ -7,6 +7,7 @@ import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID || 'app.couples.privateconnection';
 const PAGE = { light: '#FFF5F9', dark: '#17151D' };
+const FACE_ID_REASON = 'Unlock your space without typing its PIN.';
 
 /** With `SERVER_URL`, the build skips the screen that asks for the server's address. */
 function builtInServer(): { serverUrl?: string } {
@@ -18,15 +19,15 @@ function builtInServer(): { serverUrl?: string } {
 
 /** The template and the libraries ask for these, and the app uses none. */
 const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
   'android.permission.ACCESS_WIFI_STATE',
   'android.permission.CAMERA',
   'android.permission.MODIFY_AUDIO_SETTINGS',
   'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.READ_MEDIA_IMAGES',
   'android.permission.RECORD_AUDIO',
+  'android.permission.SCHEDULE_EXACT_ALARM',
   'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.USE_BIOMETRIC',
-  'android.permission.USE_FINGERPRINT',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   // expo-notifications brings Firebase's push and a library for launcher badges.
   'com.google.android.c2dm.permission.RECEIVE',
@@ -59,8 +60,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    // The local network is for a debug build's bundler. A release build refuses http:// addresses itself.
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      // The local network is for a debug build's bundler. A release build refuses http:// addresses itself.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // The share sheet's "Save Image" needs it.
+      NSPhotoLibraryAddUsageDescription: "Save a memory's photo to your library.",
+    },
   },
   android: {
     package: APP_ID,
@@ -75,10 +80,16 @@ const config: ExpoConfig = {
   plugins: [
     // First, because a plugin's changes are applied after those of the plugins that follow it.
     './plugins/with-private-ios',
-    './plugins/with-tap-listener',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
-    // Debug builds override this, to reach the bundler.
-    ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
+    [
+      'expo-build-properties',
+      {
+        // Debug builds override this, to reach the bundler.
+        android: { usesCleartextTraffic: false },
+        // Built with Xcode 27, an app without scenes stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-image-picker',
       { photosPermission: 'Choose a photo for a memory.', cameraPermission: false, microphonePermission: false },
@@ -91,7 +102,8 @@ const config: ExpoConfig = {
         sounds: readdirSync(path.join(__dirname, 'assets/sounds')).map((file) => `./assets/sounds/${file}`),
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+    ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
     [
       'expo-splash-screen',
       {
@@ -103,6 +115,8 @@ const config: ExpoConfig = {
     ],
     ['expo-sqlite', { useSQLCipher: true }],
     '@react-native-community/datetimepicker',
+    // Unlike dataSync, this type of service has no daily time limit.
+    ['react-native-notify-kit', { android: { foregroundService: { types: ['remoteMessaging'] } } }],
   ],
 };
 
