@@ -21,8 +21,7 @@ export const alerts = {
   },
   onlyOpen: 'Taps arrive only while the app is open',
   ask: {
-    background: 'Feel their taps while the app is in the background.',
-    'open-tab': 'Feel their taps while the app is in the background.',
+    taps: 'Feel their taps while the app is in the background.',
     reminders: 'Get a reminder before your streak day ends.',
     allow: 'Turn on',
   },
@@ -45,7 +44,6 @@ export const alerts = {
     'open-app': 'Here, taps arrive only while the app is open. This switch is for your other devices.',
   },
   mail: {
-    offer: 'A closed app hears no taps.',
     accept: 'E-mail me',
     instead: 'E-mail me instead',
     accepted: "You'll get an e-mail when something is waiting.",
@@ -54,7 +52,7 @@ export const alerts = {
   },
   battery: {
     offer: 'Battery saving can delay taps.',
-    fix: 'Fix',
+    how: 'Fix',
     title: 'Let taps through',
     hint: 'Battery saving can delay them, and stops them after a restart',
     steps:

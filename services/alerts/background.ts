@@ -1,6 +1,6 @@
-import type { AlertReach } from './system-notification';
+import type { AlertReach, Listener } from './system-notification';
 
 /** iOS suspends an app in the background, and only Apple's push service could wake it. */
-export const ALERT_REACH: AlertReach = 'open-app';
+export const ALERT_REACH: AlertReach = 'reminders';
 
-export const keepRunning: ((wanted: boolean) => Promise<void>) | null = null;
+export const listener: Listener | null = null;

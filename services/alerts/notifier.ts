@@ -1,10 +1,11 @@
 import * as Notifications from 'expo-notifications';
-import { t } from 'i18next';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import type { Pack } from '@/contract/packs';
 
-import type { SystemNotification, NotificationPermission } from './system-notification';
+import { createSerial } from '../serial';
+import { packChannel, reminderChannel } from './channels';
+import type { NotificationPermission, ScheduledReminder } from './system-notification';
 
 // Notifications are raised only while the app is out of sight, but the system takes a moment longer to notice.
 Notifications.setNotificationHandler({
@@ -18,20 +19,6 @@ Notifications.setNotificationHandler({
 
 export const openNotificationSettings: (() => Promise<void>) | null = () => Linking.openSettings();
 
-/** Android fixes a channel's sound and vibration when it is made, so each pack has its own. */
-async function openChannel(pack: Pack): Promise<string> {
-  const id = `pack-${pack.id}`;
-  await Notifications.setNotificationChannelAsync(id, {
-    name: t('alerts.channel', { pack: pack.name }),
-    importance: Notifications.AndroidImportance.HIGH,
-    lockscreenVisibility: Notifications.AndroidNotificationVisibility.PRIVATE,
-    sound: pack.soundFile,
-    enableVibrate: true,
-    vibrationPattern: [...pack.hapticPattern],
-  });
-  return id;
-}
-
 export async function readPermission(askedBefore: boolean): Promise<NotificationPermission> {
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
   if (status === 'granted') return 'granted';
@@ -41,18 +28,28 @@ export async function readPermission(askedBefore: boolean): Promise<Notification
 
 export async function requestPermission(pack: Pack): Promise<void> {
   // Android shows its prompt only once a channel exists.
-  if (Platform.OS === 'android') await openChannel(pack);
+  await packChannel(pack);
   await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
-}
-
-export async function showNotification({ topic, title, pack }: SystemNotification): Promise<void> {
-  await Notifications.scheduleNotificationAsync({
-    identifier: topic,
-    content: { title, sound: pack.soundFile },
-    trigger: Platform.OS === 'android' ? { channelId: await openChannel(pack) } : null,
-  });
 }
 
 export function clearNotifications(): Promise<void> {
   return Notifications.dismissAllNotificationsAsync();
 }
+
+const serial = createSerial();
+
+/** Leaves exactly these scheduled. */
+export const replaceReminders: ((reminders: ScheduledReminder[]) => Promise<void>) | null = (reminders) =>
+  serial(async () => {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const { at, ...words } of reminders) {
+      await Notifications.scheduleNotificationAsync({
+        content: { ...words, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: at,
+          channelId: await reminderChannel(),
+        },
+      });
+    }
+  });

@@ -1,13 +1,11 @@
-import type { SystemNotification, NotificationPermission } from './system-notification';
+import { ALERT_REACH } from './background';
+import type { NotificationPermission } from './system-notification';
 
 /** No page may open the browser's settings. */
 export const openNotificationSettings = null;
 
-const raised = new Map<string, Notification>();
-
 export async function readPermission(): Promise<NotificationPermission> {
-  // Safari on an iPhone has no notifications for a page in a tab.
-  if (!('Notification' in window)) return 'denied';
+  if (ALERT_REACH === 'open-app') return 'unavailable';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
 }
 
@@ -15,14 +13,11 @@ export async function requestPermission(): Promise<void> {
   await Notification.requestPermission();
 }
 
-export async function showNotification({ topic, title }: SystemNotification): Promise<void> {
-  raised.get(topic)?.close();
-  const notification = new Notification(title);
-  notification.onclick = () => window.focus();
-  raised.set(topic, notification);
+export async function clearNotifications(): Promise<void> {
+  if (ALERT_REACH === 'open-app') return;
+  const worker = await navigator.serviceWorker.getRegistration();
+  (await worker?.getNotifications())?.forEach((notification) => notification.close());
 }
 
-export async function clearNotifications(): Promise<void> {
-  raised.forEach((notification) => notification.close());
-  raised.clear();
-}
+/** A closed page can't raise a notification. */
+export const replaceReminders = null;

@@ -1,16 +1,19 @@
+import { t } from 'i18next';
 import { Platform } from 'react-native';
 
 import { DEFAULT_PACK_ID, PACKS, type Pack } from '@/contract/packs';
 import type { Me } from '@/contract/records';
 
 import { type PartnerArrival, arrivalOf, headlineOf } from './arrival';
-import { ALERT_REACH, keepRunning } from './background';
+import { ALERT_REACH, listener } from './background';
 import { reportError } from '../crash-reports';
 import { playPack } from './feedback';
 import type { Http } from '../api/http';
 import type { Audience, News } from '../sync/inbox';
 import type { NotificationPermission } from './system-notification';
-import { showNotification, readPermission, requestPermission } from './notifier';
+import { readPermission, requestPermission } from './notifier';
+import { showNotification } from './show-notification';
+import { deviceSetting } from '../storage/kept';
 import { isInFront } from '../device/presence';
 import type { DeviceStorage } from '../storage/device-storage';
 import type { AppCopies } from '../device/app-copies';
@@ -28,22 +31,24 @@ type Ports = { http: Http; storage: DeviceStorage; copies: AppCopies; me(): Me |
 
 /** No vendor is involved, so the token only says that alerts come over the socket. */
 const PUSH_TOKEN = `local:${Platform.OS}`;
+const ASKED = deviceSetting<boolean>('askedForNotifications');
 
 /** Raises alerts on the device itself, from what the socket brings. */
 export class LocalPushService implements PushService, Audience {
   private readonly handlers = new Set<(arrival: PartnerArrival) => void>();
   private enabled = false;
+  private discreet = true;
 
   constructor(private readonly ports: Ports) {}
 
   async permission(): Promise<NotificationPermission> {
-    return readPermission((await this.ports.storage.readSetting('askedForNotifications')) ?? false);
+    return readPermission((await this.ports.storage.read(ASKED)) ?? false);
   }
 
   async register(): Promise<NotificationPermission> {
     if ((await this.permission()) === 'undetermined') {
       await requestPermission(this.pack());
-      await this.ports.storage.writeSetting('askedForNotifications', true);
+      await this.ports.storage.write(ASKED, true);
     }
     const permission = await this.permission();
     if (permission === 'granted') this.storeToken();
@@ -63,7 +68,12 @@ export class LocalPushService implements PushService, Audience {
 
   setEnabled(enabled: boolean): void {
     this.enabled = enabled;
-    keepRunning?.(enabled).catch(reportError);
+    listener?.keepRunning(enabled).catch(reportError);
+  }
+
+  /** Discreet notifications tell neither who sent something nor what, and can't be answered. */
+  setDiscreet(discreet: boolean): void {
+    this.discreet = discreet;
   }
 
   /** Whether the socket is of any use while the app is out of sight. */
@@ -86,8 +96,16 @@ export class LocalPushService implements PushService, Audience {
   }
 
   notify(news: News): Promise<void> {
-    const title = headlineOf(arrivalOf(news), this.ports.me()?.couple?.partner.displayName ?? null);
-    return showNotification({ topic: news.type, title, pack: this.pack() });
+    const pack = this.pack();
+    if (this.discreet) return showNotification({ topic: 'waiting', title: t('alerts.unnamed'), pack });
+    const arrival = arrivalOf(news);
+    const title = headlineOf(arrival, this.ports.me()?.couple?.partner.displayName ?? null);
+    return showNotification({
+      topic: news.type,
+      title,
+      pack,
+      tapBack: arrival.type === 'tap' ? arrival.kind : undefined,
+    });
   }
 
   private pack(): Pack {

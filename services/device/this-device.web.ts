@@ -1,5 +1,13 @@
 export const CAN_CHOOSE_SERVER = false;
 
+export const INSTALLED = matchMedia('(display-mode: standalone)').matches;
+
+// An iPad calls itself a Mac.
+const onIos =
+  /iPhone|iPad/.test(navigator.userAgent) || (/Mac/.test(navigator.userAgent) && navigator.maxTouchPoints > 1);
+
+export const IOS_WEB_APP = onIos ? (INSTALLED ? 'home-screen' : 'tab') : null;
+
 export function builtInServerUrl(): string {
   return window.location.origin;
 }

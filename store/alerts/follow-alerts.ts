@@ -1,34 +1,58 @@
+import type { TapKind } from '@/contract/records';
+import { listener } from '@/services/alerts/background';
 import { clearNotifications } from '@/services/alerts/notifier';
 import { reportError } from '@/services/crash-reports';
 import type { Services } from '@/services/create-services';
 import { onFrontChange } from '@/services/device/presence';
 
 import type { AppStore, RootState } from '..';
-import { readNotificationPermission, selectNotificationPermission } from './notifications';
-import { selectPhase, selectUser } from '../account/session';
+import { selectLockSet, selectLockStatus } from '../privacy/lock';
 import { selectOnline } from '../space/connection';
+import { selectQueuedCount, sendTap } from '../space/taps';
 import { type Stop, watch } from '../watch';
+import { followReminders } from './follow-reminders';
+import { readAlertSettings, selectAlertsWanted } from './notifications';
 
-function selectAlertsWanted(state: RootState): boolean {
-  const allowed = selectNotificationPermission(state) === 'granted' && selectUser(state)?.notificationsOn === true;
-  return allowed && selectPhase(state) === 'paired';
+/** With no timer, since a sleeping phone runs none. */
+function until(store: AppStore, holds: (state: RootState) => boolean): Promise<void> {
+  let stop: Stop;
+  return new Promise<void>((resolve) => {
+    stop = watch(store, holds, (held) => void (held && resolve()));
+  }).then(() => stop());
 }
 
-/** Keeps alerts outside the open app in step with the user's wish and the system's permission. */
-export function followAlerts(store: AppStore, { push }: Services): Stop[] {
-  void store.dispatch(readNotificationPermission());
+async function tapBack(store: AppStore, kind: TapKind): Promise<void> {
+  // The press may be what started the app.
+  await until(store, (state) => selectAlertsWanted(state) !== null && selectLockStatus(state) !== 'unknown');
+  if (selectLockSet(store.getState()) || !store.dispatch(sendTap(kind))) return;
+  await until(store, (state) => selectQueuedCount(state) > 0);
+  await until(store, (state) => selectQueuedCount(state) === 0);
+}
+
+/** Keeps alerts outside the open app in step with the user's wish, the lock and the system's permission. */
+export function followAlerts(store: AppStore, { link, push }: Services): Stop[] {
+  const applyWish = (wanted: boolean | null): void => void (wanted !== null && push.setEnabled(wanted));
+  const stopListening = listener?.subscribe({
+    onWake: () => link.socket.wake(),
+    onTapBack: (kind) => tapBack(store, kind),
+  });
+
+  store.dispatch(readAlertSettings());
   return [
+    () => stopListening?.(),
     onFrontChange((inFront) => {
       if (!inFront) return;
-      void store.dispatch(readNotificationPermission());
+      store.dispatch(readAlertSettings());
       clearNotifications().catch(reportError);
-      push.setEnabled(selectAlertsWanted(store.getState()));
+      applyWish(selectAlertsWanted(store.getState()));
     }),
-    watch(store, selectAlertsWanted, (wanted) => push.setEnabled(wanted)),
+    watch(store, selectAlertsWanted, applyWish),
+    watch(store, selectLockSet, (lockSet) => push.setDiscreet(lockSet)),
     watch(
       store,
       (state) => selectAlertsWanted(state) && selectOnline(state),
       (reachable) => void (reachable && push.storeToken()),
     ),
+    ...followReminders(store),
   ];
 }

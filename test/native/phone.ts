@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 type AppStateName = 'active' | 'inactive' | 'background';
-type RaisedNotification = { identifier: string; content: { title: string; sound: string }; trigger: unknown };
+export type RaisedNotification = { id: string; title: string; android?: Record<string, any> };
 
 function freshPhone() {
   return {
@@ -29,7 +29,11 @@ function freshPhone() {
     notifications: [] as RaisedNotification[],
     tray: new Set<string>(),
     channels: new Map<string, Record<string, unknown>>(),
-    foregroundService: null as Record<string, unknown> | null,
+    reminders: [] as { at: number; title: string; body?: string }[],
+    /** The notification of the running service, and the trigger that would start it again. */
+    foregroundService: null as RaisedNotification | null,
+    trigger: null as { notification: RaisedNotification; interval: number; timeUnit: string } | null,
+    batterySaving: false,
     /** Whether a face or finger is enrolled, and what the next scan says. */
     biometrics: 'none' as 'none' | 'passes' | 'fails',
     biometricPrompts: 0,
@@ -52,6 +56,11 @@ export const phone = {
   setAppState(state: AppStateName) {
     phone.appState = state;
     phone.events.emit('appState', state);
+  },
+
+  raise(notification: RaisedNotification) {
+    phone.notifications.push(notification);
+    phone.tray.add(notification.id);
   },
 
   setNetwork(isConnected: boolean) {

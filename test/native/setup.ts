@@ -1,11 +1,12 @@
 import { performance as nodePerformance } from 'node:perf_hooks';
 
-import { AppState, Vibration } from 'react-native';
+import { AppState, NativeModules, Vibration } from 'react-native';
 import WebSocket from 'ws';
 
 import '@/constants/text';
 
 import { runCleanUps } from './clean-up';
+import { notifyKit } from './fakes/android';
 import { phone } from './phone';
 
 const mockPhone = () => phone;
@@ -24,7 +25,6 @@ jest.mock('expo-secure-store', () => jest.requireActual('./fakes/storage').secur
 jest.mock('expo-haptics', () => jest.requireActual('./fakes/alerts').haptics);
 jest.mock('expo-audio', () => jest.requireActual('./fakes/alerts').audio);
 jest.mock('expo-notifications', () => jest.requireActual('./fakes/alerts').notifications);
-jest.mock('react-native-background-actions', () => jest.requireActual('./fakes/alerts').backgroundActions);
 jest.mock('@react-native-community/datetimepicker', () => jest.requireActual('./fakes/pickers').datePicker);
 jest.mock('expo-local-authentication', () => jest.requireActual('./fakes/system').localAuthentication);
 jest.mock('expo-screen-capture', () => jest.requireActual('./fakes/system').screenCapture);
@@ -53,6 +53,7 @@ jest.mock('expo-file-system', () => ({
 }));
 
 Object.assign(globalThis, { WebSocket });
+NativeModules.NotifeeApiModule = notifyKit;
 // The preset's stand-in follows the wall clock, which a phone's doesn't.
 globalThis.performance.now = () => nodePerformance.now();
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });

@@ -21,6 +21,7 @@ function permission() {
 export const notifications = {
   AndroidImportance: { HIGH: 'high' },
   AndroidNotificationVisibility: { PRIVATE: 'private' },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
   getPermissionsAsync: async () => permission(),
   async requestPermissionsAsync() {
@@ -31,15 +32,10 @@ export const notifications = {
     // As on Android, a channel's sound and vibration never change.
     if (!phone.channels.has(id)) phone.channels.set(id, channel);
   },
-  async scheduleNotificationAsync(request: (typeof phone.notifications)[number]) {
-    phone.notifications.push(request);
-    phone.tray.add(request.identifier);
+  async scheduleNotificationAsync({ identifier, content, trigger }: any) {
+    if (trigger) phone.reminders.push({ at: trigger.date, title: content.title, body: content.body });
+    else phone.raise({ id: identifier, title: content.title });
   },
+  cancelAllScheduledNotificationsAsync: async () => void (phone.reminders = []),
   dismissAllNotificationsAsync: async () => phone.tray.clear(),
-};
-
-export const backgroundActions = {
-  isRunning: () => phone.foregroundService !== null,
-  start: async (_task: unknown, options: Record<string, unknown>) => void (phone.foregroundService = options),
-  stop: async () => void (phone.foregroundService = null),
 };
