@@ -1,53 +1,66 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { openNotificationSettings } from '@/services/alerts/notifier';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { askForNotifications, selectNotificationPermission } from '@/store/alerts/notifications';
+import { useIsOffered } from '@/hooks/alerts/use-is-offered';
+import { useMailOffer } from '@/hooks/alerts/use-mail-offer';
+import { ALERT_REACH } from '@/services/alerts/background';
+import { IOS_WEB_APP } from '@/services/device/this-device';
+import { restartApp } from '@/services/installed-app/worker';
 import { selectUser } from '@/store/account/session';
+import {
+  askForNotifications,
+  dismissOffer,
+  selectBatterySaving,
+  selectNotificationPermission,
+  selectUpdateReady,
+} from '@/store/alerts/notifications';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
-import { Dialog } from '../ui/dialog';
 import { Notice } from '../ui/notice';
+import { DeniedNotice } from './denied-notice';
+import { DeviceGuide } from './device-guide';
 
-/** Gives the reason before the system asks, and the consequence after a refusal. Silent if the user wants no alerts. */
+/** Where a closed app hears nothing. Without mail to offer, it is only worth saying if nothing else is raised either. */
+function MailOffer(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const acceptMail = useMailOffer();
+  if (!acceptMail && ALERT_REACH !== 'open-app') return null;
+  return (
+    <Notice
+      icon={acceptMail ? 'mail' : 'notifications-off'}
+      tone="blue"
+      message={t('alerts.onlyOpen')}
+      action={acceptMail ? { label: t('alerts.mail.accept'), onPress: acceptMail } : undefined}
+      onDismiss={() => dispatch(dismissOffer('onlyOpen'))}
+    />
+  );
+}
+
+/** The one thing that would most help taps to reach this device. Silent about alerts if the user wants none. */
 export function NotificationNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const updateReady = useAppSelector(selectUpdateReady);
   const permission = useAppSelector(selectNotificationPermission);
+  const batterySaving = useAppSelector(selectBatterySaving);
   const wanted = useAppSelector((state) => selectUser(state)?.notificationsOn);
-  const [explaining, setExplaining] = useState(false);
+  const offersHomeScreen = useIsOffered('homeScreen') && IOS_WEB_APP === 'tab';
+  const offersBattery = useIsOffered('battery') && batterySaving;
+  const offersMail = useIsOffered('onlyOpen') && ALERT_REACH !== 'background';
 
-  if (!wanted || permission === null || permission === 'granted') return null;
-  if (permission === 'undetermined') {
-    return (
-      <Notice
-        icon="notifications"
-        tone="blue"
-        message={t('home.notifications.reason')}
-        action={{ label: t('home.notifications.allow'), onPress: () => dispatch(askForNotifications()) }}
-      />
-    );
+  if (updateReady && restartApp) {
+    const action = { label: t('alerts.update.take'), onPress: restartApp };
+    return <Notice icon="sparkles" tone="violet" message={t('alerts.update.ready')} action={action} />;
   }
-  return (
-    <>
-      <Notice
-        icon="notifications-off"
-        tone="amber"
-        message={t('home.notifications.denied')}
-        action={{
-          label: t('home.notifications.settings'),
-          onPress: openNotificationSettings ?? (() => setExplaining(true)),
-        }}
-      />
-      {explaining && (
-        <Dialog
-          icon="notifications"
-          title={t('home.notifications.browserTitle')}
-          message={t('home.notifications.browserSteps')}
-          cancelLabel={t('common.close')}
-          onCancel={() => setExplaining(false)}
-        />
-      )}
-    </>
-  );
+  if (offersHomeScreen) return <DeviceGuide name="homeScreen" as="notice" />;
+  if (!wanted || permission === null) return null;
+  if (permission === 'denied') return <DeniedNotice />;
+  if (permission === 'undetermined') {
+    const reason = t(ALERT_REACH === 'reminders' ? 'alerts.ask.reminders' : 'alerts.ask.taps');
+    const action = { label: t('alerts.ask.allow'), onPress: (): unknown => dispatch(askForNotifications()) };
+    return <Notice icon="notifications" tone="blue" message={reason} action={action} />;
+  }
+  if (offersBattery) return <DeviceGuide name="battery" as="notice" />;
+  return offersMail ? <MailOffer /> : null;
 }

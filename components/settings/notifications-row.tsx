@@ -11,13 +11,13 @@ export function NotificationsRow({ on }: { on: boolean }): ReactElement {
   const { t } = useTranslation();
   const attempt = useAttempt();
   const [updateMe, { isLoading, originalArgs }] = useUpdateMeMutation();
-  const label = t('settings.notifications.label');
+  const label = t('alerts.notifications.label');
   return (
     <Row
       icon="notifications"
       tone="amber"
       label={label}
-      hint={t(`settings.notifications.${ALERT_REACH}`)}
+      hint={t(`alerts.notifications.${ALERT_REACH}`)}
       trailing={
         <Toggle
           label={label}
