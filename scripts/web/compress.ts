@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-async function compress(file: string): Promise<void> {
+export async function compressFile(file: string): Promise<void> {
   const content = await readFile(file);
   await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
@@ -13,5 +13,5 @@ export async function compressFiles(webDir: string): Promise<void> {
   const names = (await readdir(webDir, { recursive: true })).filter((name) =>
     /\.(js|css|html|ttf|wav|ico)$/.test(name),
   );
-  await Promise.all(names.map((name) => compress(path.join(webDir, name))));
+  await Promise.all(names.map((name) => compressFile(path.join(webDir, name))));
 }
