@@ -8,7 +8,6 @@ import { IOS_WEB_APP } from '@/services/device/this-device';
 import { restartApp } from '@/services/installed-app/worker';
 import { selectUser } from '@/store/account/session';
 import {
-  askForNotifications,
   dismissOffer,
   selectBatterySaving,
   selectNotificationPermission,
@@ -17,8 +16,8 @@ import {
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import { Notice } from '../ui/notice';
-import { DeniedNotice } from './denied-notice';
 import { DeviceGuide } from './device-guide';
+import { PermissionNotice } from './permission-notice';
 
 /** Where a closed app hears nothing. Without mail to offer, it is only worth saying if nothing else is raised either. */
 function MailOffer(): ReactElement | null {
@@ -40,7 +39,6 @@ function MailOffer(): ReactElement | null {
 /** The one thing that would most help taps to reach this device. Silent about alerts if the user wants none. */
 export function NotificationNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const updateReady = useAppSelector(selectUpdateReady);
   const permission = useAppSelector(selectNotificationPermission);
   const batterySaving = useAppSelector(selectBatterySaving);
@@ -55,12 +53,7 @@ export function NotificationNotice(): ReactElement | null {
   }
   if (offersHomeScreen) return <DeviceGuide name="homeScreen" as="notice" />;
   if (!wanted || permission === null) return null;
-  if (permission === 'denied') return <DeniedNotice />;
-  if (permission === 'undetermined') {
-    const reason = t(ALERT_REACH === 'reminders' ? 'alerts.ask.reminders' : 'alerts.ask.taps');
-    const action = { label: t('alerts.ask.allow'), onPress: (): unknown => dispatch(askForNotifications()) };
-    return <Notice icon="notifications" tone="blue" message={reason} action={action} />;
-  }
+  if (permission === 'denied' || permission === 'undetermined') return <PermissionNotice />;
   if (offersBattery) return <DeviceGuide name="battery" as="notice" />;
   return offersMail ? <MailOffer /> : null;
 }
