@@ -59,6 +59,7 @@ test("with no server it opens any screen and queues, and the worker holds only t
 
 const testOnOwnBuild = test.extend({
   // Inside the build, where the server still finds its dependencies.
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   serverOptions: async ({}, provide) => {
     const build = path.resolve(CLI, '../..');
     const copy = mkdtempSync(path.join(build, 'copy-'));
