@@ -9,7 +9,9 @@ export function connectSqlite(dataDir: string) {
 }
 
 function connectMysql(url: string) {
-  return createConnection(`${url.replace(/^mysql:/, 'mariadb:')}?bigIntAsNumber=true&decimalAsNumber=true`);
+  return createConnection(
+    `${url.replace(/^mysql:/, 'mariadb:')}?bigIntAsNumber=true&decimalAsNumber=true&allowPublicKeyRetrieval=true`,
+  );
 }
 
 export async function queryDatabase(env: Record<string, string>, sql: string, args: unknown[] = []): Promise<any[]> {
