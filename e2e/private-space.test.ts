@@ -4,7 +4,7 @@ import { signIn } from '@/test/support/person';
 
 import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
-import { alert, button, heading, openTab, row, tapButton } from './support/steps';
+import { alert, button, field, heading, openTab, row, tapButton } from './support/steps';
 
 const TOUCH_PHONE = { viewport: { width: 360, height: 780 }, hasTouch: true };
 
@@ -38,6 +38,7 @@ test('no new screen, dialog or shifted row takes the second half of a double tap
   await openTab(page, 'Settings');
   await doubleTap(page, row(page, 'Unpair'), () => heading(page, 'Unpair from Ben?').waitFor());
   await expect(page.getByRole('alert')).toHaveCount(0);
+  await expect(field(page, 'Type UNPAIR to confirm')).not.toBeFocused();
   await audit(page, 'unpair');
   await button(page, 'Back').click();
 
@@ -60,6 +61,7 @@ test('a PIN locks the other tabs and a reload, and the tabs share one count of g
   const other = await page.context().newPage();
   await other.goto(page.url());
   await expect(tapButton(other)).toBeVisible();
+  await page.bringToFront();
   await openTab(page, 'Settings');
   await row(page, 'App lock').click();
   await button(page, 'Choose a PIN').press('Enter');

@@ -1,12 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { countCharacters } from '@/contract/text';
 import { themedStyles, useColors } from '@/hooks/ui/use-theme';
-import { forgetLastPress } from '@/services/device/double-tap';
+import { forgetLastPress, isPressMeantFor } from '@/services/device/double-tap';
 
 import { ErrorText } from './error-text';
 import { Text } from './text';
@@ -37,7 +37,15 @@ export function TextField({
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  const id = useId();
+  const touchedByMistake = useRef(false);
   const used = max === undefined ? 0 : countCharacters(input.value?.trim() ?? '');
+
+  function takeFocus(): void {
+    if (touchedByMistake.current) Keyboard.dismiss();
+    else setFocused(true);
+  }
+
   return (
     <View style={styles.field}>
       <View style={styles.labelRow}>
@@ -59,8 +67,10 @@ export function TextField({
           maxFontSizeMultiplier={2}
           {...input}
           onChange={forgetLastPress}
-          onFocus={() => setFocused(true)}
+          onTouchEnd={() => (touchedByMistake.current = !isPressMeantFor(id))}
+          onFocus={takeFocus}
           onBlur={(event) => {
+            touchedByMistake.current = false;
             setFocused(false);
             onBlur?.(event);
           }}

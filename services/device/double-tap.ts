@@ -27,6 +27,7 @@ export const TOUCH_WATCHER = Platform.select({
         at: timeStamp,
         by: event.pointerType === 'mouse' ? 'mouse' : 'finger',
       }),
+    onKeyDownCapture: forgetLastPress,
   } as object,
   default: {
     onTouchStart: ({ nativeEvent: event }: Located<{ timestamp: number }>) =>
