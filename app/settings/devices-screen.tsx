@@ -8,12 +8,16 @@ import { ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
 import type { Device } from '@/contract/replies';
 import { useDates } from '@/hooks/time/use-dates';
+import { useRelativeDates } from '@/hooks/time/use-relative-dates';
 import { useAttempt } from '@/hooks/forms/use-problem';
 import { useDevicesQuery, useSignOutDeviceMutation, useSignOutOthersMutation } from '@/store/account/account-api';
+import { selectUser } from '@/store/account/session';
+import { useAppSelector } from '@/store/hooks';
 
 function DeviceRow({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const { mediumDate: date } = useDates();
+  const { when } = useRelativeDates();
   const attempt = useAttempt();
   const [signOutDevice, { isLoading }] = useSignOutDeviceMutation();
   const name = device.name ?? t('settings.devices.unnamed');
@@ -23,7 +27,7 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
     <Row
       icon="phone-portrait"
       label={name}
-      hint={t('settings.devices.dates', { signedIn: date(device.signedInAt), lastUsed: date(device.lastUsedAt) })}
+      hint={t('settings.devices.dates', { signedIn: when(device.signedInAt), lastUsed: date(device.lastUsedAt) })}
       trailing={
         <IconButton
           icon="log-out-outline"
@@ -34,6 +38,27 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
         />
       }
     />
+  );
+}
+
+/** So that nobody hides a visit by signing out again. */
+function EndedSignIns({ devices }: { devices: Device[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { when } = useRelativeDates();
+  const ended = useAppSelector(selectUser)?.signIns.filter(({ id }) => !devices.some((device) => device.id === id));
+  if (!ended?.length) return null;
+  return (
+    <RowGroup title={t('settings.devices.ended')}>
+      {ended.map(({ id, name, at }) => (
+        <Row
+          key={id}
+          icon="log-out"
+          tone="quiet"
+          label={name ?? t('settings.devices.unnamed')}
+          hint={t('settings.devices.signedIn', { signedIn: when(at) })}
+        />
+      ))}
+    </RowGroup>
   );
 }
 
@@ -67,6 +92,7 @@ function DeviceList({ devices }: { devices: Device[] }): ReactElement {
           {t('settings.devices.alone')}
         </Text>
       )}
+      <EndedSignIns devices={devices} />
     </>
   );
 }

@@ -26,6 +26,8 @@ export const settings = {
     unnamed: 'Unnamed device',
     current: 'This device',
     dates: 'Signed in {{signedIn}}\nLast used {{lastUsed}}',
+    signedIn: 'Signed in {{signedIn}}',
+    ended: 'No longer signed in',
     signOutOne: 'Sign out {{name}}',
     signOutOthers: 'Sign out all other devices',
     newSignIn_one: 'New sign-in: {{name}}, {{when}}',
