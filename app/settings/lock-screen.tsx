@@ -82,6 +82,7 @@ function LockSettings(): ReactElement {
         icon="lock-open"
         tone="quiet"
         label={t('lock.remove')}
+        trailing={false}
         onPress={() => dispatch(removePin()).catch(sayNotStored)}
       />
     </RowGroup>

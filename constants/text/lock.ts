@@ -13,7 +13,7 @@ export const lock = {
     forgotten: 'If you forget it, or after {{guesses}} wrong tries, you sign in again.',
   },
   choose: 'Choose a PIN',
-  chooseHint: '{{digits}} digits, and not those that unlock your phone.',
+  chooseHint: "{{digits}} digits, other than your phone's.",
   repeat: 'Enter it once more',
   mismatch: "Those didn't match. Start again.",
   change: 'Change PIN',
