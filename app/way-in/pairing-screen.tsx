@@ -10,6 +10,7 @@ import { MyCode } from '@/components/pairing/my-code';
 import { PastSpaces } from '@/components/pairing/past-spaces';
 import { DayEnds } from '@/components/streak/day-ends';
 import { Button, IconButton } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Intro, Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
@@ -20,6 +21,8 @@ import { joinSchema } from '@/contract/requests';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useSubmit } from '@/hooks/forms/use-submit';
 import { useJoinMutation } from '@/store/account/account-api';
+import { useAppSelector } from '@/store/hooks';
+import { selectSocketBlocked } from '@/store/space/connection';
 
 const TABS = ['mine', 'theirs'] as const;
 
@@ -27,6 +30,7 @@ export function PairingScreen({ invitedCode }: { invitedCode?: string }): ReactE
   const { t } = useTranslation();
   const navigation = useNavigation();
   const short = useIsShort();
+  const socketBlocked = useAppSelector(selectSocketBlocked);
   const [tab, setTab] = useState<(typeof TABS)[number]>(invitedCode ? 'theirs' : 'mine');
   const [join, { isLoading }] = useJoinMutation();
   const form = useForm({ resolver: zodResolver(joinSchema), defaultValues: { code: invitedCode ?? '' } });
@@ -43,6 +47,7 @@ export function PairingScreen({ invitedCode }: { invitedCode?: string }): ReactE
       }
     >
       <SignInNotice />
+      {socketBlocked && <Notice icon="cloud-offline" tone="violet" message={t('pairing.socketBlocked')} />}
       <Panel below={<PastSpaces />}>
         {!short && <Intro icon="heart" tone="rose" title={t('pairing.heading')} />}
         <Segments options={TABS.map((id) => ({ id, label: t(`pairing.tabs.${id}`) }))} value={tab} onChange={setTab} />

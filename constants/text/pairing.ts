@@ -1,6 +1,8 @@
 export const pairing = {
   title: 'Pairing',
   heading: 'Find each other',
+  socketBlocked:
+    "A proxy is blocking the server's WebSocket upgrade, so this screen won't notice your partner joining.",
   tabs: { mine: 'My code', theirs: 'Enter code' },
   mine: {
     message: 'Give this code to your partner. Your space opens as soon as they join.',
