@@ -18,7 +18,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
   const attempt = useAttempt();
   const showToast = useToast();
   const email = useAppSelector((state) => selectUser(state)?.email ?? '');
-  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const [requestCode, { isLoading, isError }] = useRequestCodeMutation();
   const [codeSent, setCodeSent] = useState(false);
 
   async function sendCode(): Promise<void> {
@@ -44,6 +44,9 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
               message={t('account.password.message', { email })}
             />
             <Button label={t('account.signIn.sendCode')} busy={isLoading} onPress={() => attempt(sendCode)} />
+            {isError && (
+              <Button variant="plain" label={t('account.signIn.haveCode')} onPress={() => setCodeSent(true)} />
+            )}
           </>
         )}
       </Panel>

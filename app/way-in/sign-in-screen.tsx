@@ -53,6 +53,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     await dispatch(awaitCode(email, method === 'reset'));
   });
 
+  const enterEarlierCode = form.handleSubmit(({ email }) => dispatch(awaitCode(email, method === 'reset')));
+
   function switchTo(next: Method): void {
     form.clearErrors();
     setMethod(next);
@@ -138,6 +140,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           busy={requesting.isLoading || signingIn.isLoading}
           onPress={submit}
         />
+        {!byPassword && requesting.isError && (
+          <Button variant="plain" label={t('account.signIn.haveCode')} onPress={enterEarlierCode} />
+        )}
         {byPassword && <Button variant="plain" label={t('account.signIn.forgot')} onPress={() => switchTo('reset')} />}
       </Panel>
     </Screen>

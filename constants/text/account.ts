@@ -42,6 +42,7 @@ export const account = {
     emailPlaceholder: 'name@example.com',
     password: 'Password',
     sendCode: 'Send code',
+    haveCode: 'I already have a code',
     submit: 'Sign in',
     usePassword: 'Use a password',
     useCode: 'Use a code instead',

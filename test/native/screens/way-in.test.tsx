@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+
 import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
@@ -6,9 +8,12 @@ import * as Sharing from 'expo-sharing';
 import { DAY_MS } from '@/contract/days';
 import { newCouple, signIn, signUp } from '@/test/support/person';
 import { startServer, type TestServer } from '@/test/support/server';
+import { startSmtp } from '@/test/support/smtp';
 
 import { launchApp, launchSignedIn } from '../app';
+import { cleanUp } from '../clean-up';
 import { phone } from '../phone';
+import { serverForTest } from '../world';
 import { findButton, press, restartApp, showApp, typeInto } from './show-app';
 
 const mockWritten = jest.fn();
@@ -110,6 +115,36 @@ test('an app that restarts while the code is being fetched returns to the code f
   await typeInto('Code', await server.codeFor(email));
   await press('Sign in');
   expect(await findButton('Regenerate')).toBeVisible();
+});
+
+test("a mail server that refuses is told in the server's words, and an earlier code can still be entered", async () => {
+  const smtp = await startSmtp({ onConnect: (_, done) => done(new Error('Go away')) });
+  cleanUp(smtp.close);
+  const env = {
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'us@example.com',
+    PUBLIC_URL: 'https://us.example.com',
+    ALLOWED_EMAILS: 'anyone',
+  };
+  await showApp(await launchApp((await serverForTest({ env })).server.url));
+  await press('Continue');
+  await typeInto('E-mail', 'ana@example.com');
+  await press('Send code');
+  await screen.findByText(/^The mail server refused/);
+  await press('I already have a code');
+  expect(await screen.findByLabelText('Code')).toBeVisible();
+});
+
+test("whoever is signed out by a restore is told the backup's date", async () => {
+  const { server: restored } = await serverForTest();
+  const ana = await signUp(restored);
+  await showApp(await launchSignedIn(restored, ana));
+  await findButton('Regenerate');
+  const notice = { takenAt: '2020-03-05T12:00:00.000Z', restoredAt: new Date().toISOString() };
+  writeFileSync(`${restored.dataDir}/restored.json`, JSON.stringify(notice));
+  await restored.restart();
+  await ana.ok('POST', '/auth/signout');
+  expect(await screen.findByText(/restored from a backup made Mar \d, 2020/)).toBeVisible();
 });
 
 test('Regenerate on another device replaces the code on show here', async () => {
