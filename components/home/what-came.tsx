@@ -135,9 +135,9 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
 }
 
 const useStyles = themedStyles((colors) => ({
-  // Its button reaches over the rows on either side, which saves their room.
+  // Its button reaches into the gaps around it, but not up to the banner.
   heading: { flexDirection: 'row', alignItems: 'center', zIndex: 1 },
-  dismiss: { margin: -SPACE.md, marginLeft: 0 },
+  dismiss: { marginTop: -SPACE.sm, marginRight: -SPACE.md, marginBottom: -14, paddingBottom: 6 },
   strong: { fontWeight: '700' },
   filling: { flex: 1 },
   messages: { justifyContent: 'center', gap: SPACE.xs },
