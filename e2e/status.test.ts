@@ -41,7 +41,7 @@ test('acceptance check 6: free status limit', async ({ people: { ana }, openPhon
   expect((await ana.ok('GET', '/saved-statuses')).items).toHaveLength(5);
   await button(page, 'Close').click();
   await expect(field(page, 'Status message')).toHaveValue('A sixth');
-  await button(page, 'Close').click();
+  await button(page, 'Close').press('Enter');
   await expect(heading(page, 'Discard what you typed?')).toBeVisible();
 });
 
@@ -83,7 +83,7 @@ test('a shortcut is saved once, sets the status with one press, and can be remov
 
   await button(page, 'Use 🚗 Driving').click();
   await expect(field(page, 'Status message')).toBeHidden();
-  expect((await ana.me()).user.status).toMatchObject({ emoji: '🚗', message: 'Driving' });
+  await expect.poll(async () => (await ana.me()).user.status).toMatchObject({ emoji: '🚗', message: 'Driving' });
 
   await openStatusEditor(page);
   await button(page, 'Remove 🚗 Driving').click();

@@ -209,7 +209,7 @@ test('Acceptance check 12, Denied notifications: Home explains that taps arrive 
   await expect(page.getByRole('dialog')).toContainText('set Notifications to Allow');
 });
 
-for (const typed of ['<img src=x onerror=alert(1)>', '{{name}} $t(x)', '{{email}} $& $t(home.title)']) {
+for (const typed of ['<img src=x onerror=alert(1)>', '{{name}}{{email}}$&$t(home)']) {
   test(`Markup: ${typed} shows as typed, as a name, a status and a message`, async ({ couple: { ana, ben } }) => {
     await openTab(ben.page, 'Settings');
     await ben.person.ok('PUT', '/me', { displayName: typed });

@@ -7,7 +7,7 @@ import { selectUnread } from '@/store/space/space';
 import { newCouple } from '@/test/support/person';
 import { startServer, type TestServer } from '@/test/support/server';
 
-import { launchSignedIn } from '../app';
+import { launchSignedIn, until } from '../app';
 import { cleanUp } from '../clean-up';
 import { phone } from '../phone';
 import { findButton, openTab, press, showApp } from './show-app';
@@ -60,7 +60,7 @@ test('what comes behind the lock is neither spoken nor cleared, and waits on Hom
   act(() => phone.setAppState('background'));
   act(() => phone.setAppState('active'));
   await ben.post('/messages', { text: 'For your eyes only' });
-  await app.until((state) => selectUnread(state).messageCount === 1);
+  await until(() => selectUnread(app.store.getState()).messageCount === 1);
   expect(screen.queryByText('For your eyes only')).toBeNull();
   expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.join()).not.toMatch(/eyes/);
 
@@ -124,5 +124,5 @@ test('offline, Home says so and queues, and signing out warns about the waiting 
 
   await openTab('Settings');
   await press(/^Sign out/);
-  expect(await screen.findByText(/1 tap hasn't been sent yet/)).toBeVisible();
+  expect(await screen.findByText(/1 tap or entry hasn't been sent yet/)).toBeVisible();
 });
