@@ -34,4 +34,10 @@ export const screenCapture = {
 const getLocales = () => [{ languageTag: phone.locale, regionCode: new Intl.Locale(phone.locale).region ?? null }];
 const getCalendars = () => [{ calendar: 'gregory', timeZone: phone.timeZone, firstWeekday: phone.firstWeekday }];
 
-export const localization = { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
+export const localization = {
+  Weekday: { SUNDAY: 1, MONDAY: 2 },
+  getLocales,
+  getCalendars,
+  useLocales: getLocales,
+  useCalendars: getCalendars,
+};
