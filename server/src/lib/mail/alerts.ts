@@ -66,14 +66,17 @@ export class MailAlerts {
     }
   }
 
-  private async round(after = ''): Promise<void> {
-    const page = await findSubscribers(this.resources.db.read.sql, { after, limit: PAGE_SIZE }, Date.now());
-    for (const subscriber of page) {
-      if (this.stopping.signal.aborted) return;
-      await this.consider(subscriber).catch((error: unknown) => log.error({ error }, "Couldn't prepare a mail alert"));
+  private async round(): Promise<void> {
+    const { sql } = this.resources.db.read;
+    const users = await sql.rows<{ id: string }>('SELECT id FROM User WHERE mailAlerts = TRUE ORDER BY id', []);
+    const userIds = users.map(({ id }) => id);
+    while (userIds.length > 0) {
+      await nextTurn();
+      for (const subscriber of await findSubscribers(sql, userIds.splice(0, PAGE_SIZE), Date.now())) {
+        if (this.stopping.signal.aborted) return;
+        await this.consider(subscriber).catch((error: unknown) => log.error({ error }, 'A mail alert failed'));
+      }
     }
-    const last = page[PAGE_SIZE - 1];
-    if (last) await nextTurn().then(() => this.round(last.user.id));
   }
 
   private async consider(subscriber: Subscriber): Promise<void> {

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@couples/contract/days';
 
 import type { UserModel } from '../../generated/sqlite/models';
-import type { Sql } from '../database/sql';
+import { marks, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { LEDGER_COLUMNS, Ledger, type LedgerRow } from './ledger';
 
@@ -41,16 +41,13 @@ function hasWaited(id: string | null, now: number): boolean {
   return Math.abs(now - arrivedAt) >= WAIT_MS;
 }
 
-/** A page of them, by id. */
-export async function findSubscribers(
-  sql: Sql,
-  { after, limit }: { after: string; limit: number },
-  now: number,
-): Promise<Subscriber[]> {
-  const rows = await sql.rows<Row>(
-    `${SELECT_SUBSCRIBERS} WHERE mailAlerts = TRUE AND User.id > ? ORDER BY User.id LIMIT ${limit}`,
-    [now - WAIT_MS, now - WAIT_MS, after],
-  );
+/** Those of the users who are paired. */
+export async function findSubscribers(sql: Sql, userIds: string[], now: number): Promise<Subscriber[]> {
+  const rows = await sql.rows<Row>(`${SELECT_SUBSCRIBERS} WHERE User.id IN ${marks(userIds)} ORDER BY User.id`, [
+    now - WAIT_MS,
+    now - WAIT_MS,
+    ...userIds,
+  ]);
   return rows.map((row) => ({
     user: { id: row.id, wrappedKey: row.wrappedKey, sealedProfile: row.sealedProfile },
     ledger: new Ledger(row),
