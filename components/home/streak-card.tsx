@@ -34,17 +34,19 @@ function CardOf(props: WeekProps): ReactElement {
       <View style={styles.row}>
         <View accessible role="img" aria-label={t('streak.label', { count })} style={styles.count}>
           <Flame size={short ? 32 : 40} alight={alight} />
-          <Text
-            variant="figure"
-            tone={alight ? 'ink' : 'quiet'}
-            maxFontSizeMultiplier={1.1}
-            style={streak.lapsed && styles.lost}
-          >
-            {count}
-          </Text>
-          <Text variant="hint" tone="quiet" maxFontSizeMultiplier={LARGEST_TEXT} style={styles.unit}>
-            {t('streak.unit', { count })}
-          </Text>
+          <View style={styles.figure}>
+            <Text
+              variant="figure"
+              tone={alight ? 'ink' : 'quiet'}
+              maxFontSizeMultiplier={1.1}
+              style={streak.lapsed && styles.lost}
+            >
+              {count}
+            </Text>
+            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={LARGEST_TEXT}>
+              {t('streak.unit', { count })}
+            </Text>
+          </View>
         </View>
         <Week {...props} />
       </View>
@@ -74,8 +76,8 @@ const useStyles = themedStyles((colors) => ({
   tight: { gap: 2, paddingVertical: SPACE.sm, paddingHorizontal: SPACE.md },
   atRisk: { backgroundColor: colors.amberWash, borderColor: colors.amber },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACE.sm },
-  count: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  unit: { marginTop: SPACE.sm },
+  count: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  figure: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   lost: { textDecorationLine: 'line-through' },
   urgent: { fontWeight: '700' },
 }));

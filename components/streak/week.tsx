@@ -86,7 +86,7 @@ export function Week({ streak, timeZone, pairedAt, short }: WeekProps): ReactEle
 }
 
 const useStyles = themedStyles((colors) => ({
-  week: { flex: 1, maxWidth: 176, gap: 2 },
+  week: { flex: 1, minWidth: 124, maxWidth: 176, gap: 2 },
   days: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   day: { alignItems: 'center' },
   today: { padding: 2, borderWidth: 2, borderRadius: RADIUS.pill, borderColor: colors.ink },

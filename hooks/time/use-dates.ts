@@ -2,7 +2,7 @@ import { formatInstant, type Instant } from '@/services/device/format-instant';
 
 import { useTimeZone } from './use-zone';
 
-export { formatInstant, type DateStyle, type Instant } from '@/services/device/format-instant';
+export { formatInstant };
 
 /** Formats in the zone that the device is in. */
 export function useDates(): Record<'time' | 'date' | 'mediumDate', (instant: Instant) => string> {

@@ -1,6 +1,6 @@
 import { dayOf, type Day, type Month } from '@/contract/days';
+import { formatInstant, type DateStyle } from '@/services/device/format-instant';
 
-import { formatInstant, type DateStyle } from './use-dates';
 import { useNow } from './use-now';
 import { useProfileZone, useTimeZone } from './use-zone';
 

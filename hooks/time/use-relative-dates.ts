@@ -1,8 +1,8 @@
 import { t } from 'i18next';
 
 import { HOUR_MS, MINUTE_MS, dayOf, daysBetween } from '@/contract/days';
+import { formatInstant, type Instant } from '@/services/device/format-instant';
 
-import { formatInstant, type Instant } from './use-dates';
 import { formatDay } from './use-days';
 import { useNow } from './use-now';
 import { useTimeZone } from './use-zone';
