@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { SignInNotice } from '@/components/account/sign-in-notice';
 import { Avatar } from '@/components/avatar';
-import { NotificationNotice } from '@/components/alerts/notification-notice';
+import { PermissionNotice } from '@/components/alerts/permission-notice';
 import { PastSpaces } from '@/components/pairing/past-spaces';
-import { NotificationsRow } from '@/components/settings/notifications-row';
+import { AlertRows } from '@/components/settings/alert-rows';
 import { SignOutRow } from '@/components/settings/sign-out-row';
 import { DownloadStory } from '@/components/story/download-story';
 import { Icon } from '@/components/ui/icon';
@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement | null {
           onPress={() => navigate('Premium')}
         />
       </RowGroup>
-      <RowGroup title={t('settings.groups.alerts')}>
+      <AlertRows title={t('settings.groups.alerts')}>
         <Row
           icon="musical-notes"
           tone="rose"
@@ -67,9 +67,8 @@ export function SettingsScreen(): ReactElement | null {
           hint={PACKS[user.packId].name}
           onPress={() => navigate('Packs')}
         />
-        <NotificationsRow on={user.notificationsOn} />
-      </RowGroup>
-      {paired && <NotificationNotice />}
+      </AlertRows>
+      {paired && <PermissionNotice />}
       <RowGroup title={t('settings.groups.privacy')}>
         <Row
           icon="lock-closed"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
+import { HomeScreenNotice } from '@/components/alerts/device-guide';
 import { AppMark } from '@/components/app-mark';
 import { HeartDisc } from '@/components/heart-disc';
 import { Button } from '@/components/ui/button';
@@ -30,7 +31,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   const size = useIsShort() ? 72 : 112;
   return (
     <Screen>
-      <Panel>
+      <Panel below={!code && <HomeScreenNotice />}>
         <View style={styles.mark}>
           <HeartDisc size={size}>
             <Svg width={size * 0.8} height={size * 0.8} viewBox="0 0 100 100">
