@@ -1,11 +1,10 @@
-// Read at once, since navigation soon puts a screen's own address in its place.
-let first: string | null = window.location.href;
+// Read at once, since navigation soon puts a screen's own path in its place. It would leave the fragment there.
+let opened: string | null = window.location.href;
+window.history.replaceState(window.history.state, '', opened.split('#')[0]);
 
-/** Reports the address that opened the page, and each later change of fragment. Returns the function that stops it. */
+/** Reports the address that opened the page. Any later link loads the page anew. */
 export function watchOpenedLinks(onLink: (url: string) => void): () => void {
-  if (first) onLink(first);
-  first = null;
-  const report = ({ newURL }: HashChangeEvent): void => onLink(newURL);
-  window.addEventListener('hashchange', report);
-  return () => window.removeEventListener('hashchange', report);
+  if (opened) onLink(opened);
+  opened = null;
+  return () => undefined;
 }
