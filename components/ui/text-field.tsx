@@ -1,7 +1,7 @@
 import { useId, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
 
 import { RADIUS, SIZE, SPACE, TYPE } from '@/constants/theme';
 import { countCharacters } from '@/contract/text';
@@ -41,8 +41,8 @@ export function TextField({
   const touchedByMistake = useRef(false);
   const used = max === undefined ? 0 : countCharacters(input.value?.trim() ?? '');
 
-  function takeFocus(): void {
-    if (touchedByMistake.current) Keyboard.dismiss();
+  function takeFocus({ currentTarget }: FocusEvent): void {
+    if (touchedByMistake.current) currentTarget.blur();
     else setFocused(true);
   }
 
