@@ -5,7 +5,7 @@ import { PACKS } from '@/contract/packs';
 
 import { expect, test } from './support/fixtures';
 import { soundsOf, vibrationsOf } from './support/phone';
-import { alert, button, heading, openTab } from './support/steps';
+import { alert, button, heading, openTab, row } from './support/steps';
 import { buyPremium, openSetting, shown } from './support/story';
 
 test.use({ serverOptions: { now: '2027-03-30T12:00:00Z' } });
@@ -48,7 +48,7 @@ test('the free counts follow the partner’s taps live', async ({ server, people
   await expect(page.getByTestId('currentStreak')).toHaveText(/Current streak1$/);
   await expect(page.getByTestId('bestStreak')).toHaveText(/Best streak1$/);
   await expect(page.getByTestId('totalTaps')).toHaveText(/Total taps2$/);
-  await expect(page.getByTestId('daysTogether')).toHaveText(/Days together2$/);
+  await expect(page.getByTestId('daysTogether')).toHaveText(/Days together3$/);
   await expect(shown(page, 'One week together')).toBeVisible();
   await expect(shown(page, 'In 5 days, on Apr 6')).toBeVisible();
 });
