@@ -73,7 +73,7 @@ export function DownloadStory({ coupleId, variant = 'button', onBusyChange }: Pr
   return (
     <View>
       {variant === 'row' ? (
-        <Row {...control} hint={t('timeline.download.hint')} />
+        <Row {...control} hint={t('timeline.download.hint')} trailing={false} />
       ) : (
         <Button {...control} variant="soft" busy={busy} />
       )}

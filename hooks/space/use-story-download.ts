@@ -20,26 +20,20 @@ export function useStoryDownload(coupleId?: string): { state: DownloadState; sta
 
   function start(): void {
     if (running.current) return;
-    const download = new AbortController();
-    running.current = download;
-    function report(next: DownloadState): void {
-      if (running.current !== download) return;
-      if (next.step !== 'running') running.current = null;
-      setState(next);
+    const { signal } = (running.current = new AbortController());
+    function onProgress(progress: DownloadProgress): void {
+      if (running.current?.signal === signal) setState({ step: 'running', ...progress });
     }
-    const onProgress = (progress: DownloadProgress): void => report({ step: 'running', ...progress });
+    function end(outcome: DownloadState): void {
+      running.current = null;
+      setState(outcome);
+    }
     onProgress({ received: 0, expected: Infinity });
-    dispatch(downloadStory({ coupleId, name, signal: download.signal, onProgress })).then(
-      (step) => report({ step }),
-      (error: unknown) => report({ step: 'failed', error }),
+    dispatch(downloadStory({ coupleId, name, signal, onProgress })).then(
+      (step) => end({ step }),
+      (error: unknown) => end(signal.aborted ? { step: 'cancelled' } : { step: 'failed', error }),
     );
   }
 
-  function cancel(): void {
-    running.current?.abort();
-    running.current = null;
-    setState({ step: 'cancelled' });
-  }
-
-  return { state, start, cancel };
+  return { state, start, cancel: () => running.current?.abort() };
 }
