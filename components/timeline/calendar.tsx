@@ -47,7 +47,10 @@ function OpenCalendar({
 }: Props & { onFold: () => void }): ReactElement {
   const { t } = useTranslation();
   const { month, today, partnerName } = days;
-  const { marks, error, retry } = useMonthMarks({ coupleId, type, month });
+  const { marks: latestMarks, loaded, error, retry } = useMonthMarks({ coupleId, type, month });
+  // The last marks stay while another filter's are read, or they would all blink.
+  const [marks, setMarks] = useState(latestMarks);
+  if ((loaded || error) && marks !== latestMarks) setMarks(latestMarks);
   const [picking, setPicking] = useState(false);
   const range = { month, earliest: EARLIEST_MONTH, latest: monthOf(today) };
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -51,7 +51,8 @@ type Props = Shared & { month: Month; chosen: Day | undefined; marks: Map<Day, D
 export function MonthDays({ month, chosen, marks, partnerName, ...shared }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const weeks = weeksOf(month, firstWeekday());
+  const [weekStart] = useState(firstWeekday);
+  const weeks = weeksOf(month, weekStart);
   const words = {
     you: t('timeline.calendar.you'),
     partner: t('timeline.calendar.partner', { name: partnerName }),

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SPACE, faintTint } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 /** A band behind the row that has just been brought into view. */
@@ -17,6 +17,6 @@ const useStyles = themedStyles((colors) => ({
     bottom: 0,
     left: -SPACE.lg,
     right: -SPACE.lg,
-    backgroundColor: faintTint(colors.blue),
+    backgroundColor: colors.blueWash,
   },
 }));

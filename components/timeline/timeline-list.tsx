@@ -21,7 +21,8 @@ import { useIsShort } from '@/hooks/ui/use-is-short';
 import { selectUser } from '@/store/account/session';
 import { useAppSelector } from '@/store/hooks';
 
-import { EmptyState, ErrorState, LoadingState } from '../ui/states';
+import { EmptyState, ErrorState } from '../ui/states';
+import { AwaitedRows } from './awaited-rows';
 import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
 import { OlderRow } from './older-row';
@@ -123,7 +124,7 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
   const complete = loaded && !hasOlder;
 
   function emptyState(): ReactElement {
-    if (!complete) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+    if (!complete) return error ? <ErrorState error={error} onRetry={retry} /> : <AwaitedRows />;
     if (!narrowed) return empty;
     const action = { label: t('timeline.showEverything'), onPress: () => move({}) };
     return <EmptyState icon="search" message={t('timeline.noMatch')} action={action} />;
