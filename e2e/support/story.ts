@@ -13,6 +13,7 @@ export const MARKUP = ['<img src=x onerror=alert(1)>', '{{name}} $t(x)'];
 
 export const entries = (page: Page) => page.getByTestId('timeline-entry').filter({ visible: true });
 export const entry = (page: Page, text: string) => entries(page).filter({ hasText: text });
+export const tapRuns = (page: Page) => page.getByTestId('timeline-run');
 export const chip = (page: Page, name: string) => page.getByRole('checkbox', { name });
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
@@ -62,13 +63,17 @@ export async function tapInThePast(person: Person, agesMs: number[]) {
 /** The next such request reaches the server, but its reply never comes back. */
 export function loseNextReply(page: Page, path: string, method = 'POST') {
   let lost = false;
-  return page.route(`**${path}`, async (route) => {
+  return page.route(`**${path}{,?*}`, async (route) => {
     if (lost || route.request().method() !== method) return route.fallback();
     lost = true;
     await route.fetch();
     await route.abort();
   });
 }
+
+/** The next such request is answered as a proxy answers while the server restarts. */
+export const failOnce = (page: Pick<Page, 'route'>, url: RegExp) =>
+  page.route(url, (route) => route.fulfill({ status: 503 }), { times: 1 });
 
 /** A sunset over the sea. */
 export function drawPhoto(width: number, height: number) {
@@ -85,7 +90,7 @@ export async function choosePhoto(page: Page, buffer: Buffer) {
   await (await chooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
 
-export async function postMemoryWithPhoto(person: Person, fields: object) {
-  const { body } = await person.upload(await drawPhoto(1200, 900).toBuffer());
+export async function postMemoryWithPhoto(person: Person, fields: object, photo = drawPhoto(1200, 900)) {
+  const { body } = await person.upload(await photo.toBuffer());
   return person.post('/memories', { photoId: body.id, ...fields });
 }
