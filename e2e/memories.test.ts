@@ -1,20 +1,27 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { DAY_MS } from '@/contract/days';
+
 import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
-import { alert, button, field, heading, openTab } from './support/steps';
+import { alert, button, field, heading, openTab, signInWithCode } from './support/steps';
 import {
   choosePhoto,
   drawPhoto,
+  entries,
   entry,
+  failOnce,
   loseNextReply,
   postMemoryWithPhoto,
   shown,
   storedEvents,
+  tapInThePast,
 } from './support/story';
 
 const NOTE = `${'We missed the last tram and walked. '.repeat(13)}The end.`;
+
+const UPLOAD = /\/photos(\?|$)/;
 
 const dateField = (page: Page) => page.getByLabel('Date', { exact: true });
 const sizeOf = (image: HTMLImageElement) => [image.naturalWidth, image.naturalHeight];
@@ -23,6 +30,14 @@ async function startMemory(page: Page, title: string) {
   await openTab(page, 'Timeline');
   await button(page, 'Add').click();
   await field(page, 'Title').fill(title);
+}
+
+/** Such requests wait on their way to the server until the returned function is called. */
+async function holdRequests(page: Page, url: RegExp) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return release;
 }
 
 test('acceptance check 9: memory editing', async ({ couple: { ana, ben } }) => {
@@ -61,40 +76,44 @@ test("the author's edits and deletion reach the partner live", async ({ couple: 
   await button(ana.page, 'Save').click();
 
   await expect(entry(ben.page, 'Sintra')).not.toContainText('Windy');
-  await expect(heading(ben.page, 'June 2, 2025')).toBeVisible();
+  await expect(heading(ben.page, 'Monday, June 2, 2025')).toBeVisible();
   await expect(button(ben.page, /^Open the photo/)).toBeHidden();
 
   await button(ana.page, 'Edit Sintra').click();
   await loseNextReply(ana.page, '/memories/*', 'DELETE');
   await button(ana.page, 'Delete memory').click();
   await button(ana.page, 'Delete').click();
-  await button(ana.page, 'Retry').click();
   await expect(alert(ana.page, 'Memory deleted')).toBeVisible();
-  await expect(shown(ben.page, 'Your story starts with a first tap.')).toBeVisible();
+  for (const { page } of [ana, ben]) await expect(shown(page, 'Your story starts with a first tap.')).toBeVisible();
 });
 
-for (const { name, width, height, orientation, sent } of [
-  { name: 'Rotated photo', width: 4032, height: 3024, orientation: 6, sent: [1200, 1600] },
-  { name: 'Small photo', width: 800, height: 600, orientation: 1, sent: [800, 600] },
-]) {
-  test(`${name}: it leaves the device as ${sent.join('×')}, without its metadata`, async ({ people, openPhone }) => {
-    const page = await openPhone(people.ana);
-    const original = drawPhoto(width, height)
-      .withMetadata({ orientation })
-      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '38/1 42/1 0/1' } });
-    await page.route('**/photos', (route) => route.continue());
-    await startMemory(page, name);
-    await choosePhoto(page, await original.toBuffer());
-    const upload = page.waitForRequest('**/photos');
+test('a photo leaves the device upright, at 1600 px at most, without its metadata, and on white', async ({
+  people,
+  openPhone,
+}) => {
+  const page = await openPhone(people.ana);
+  await page.route(UPLOAD, (route) => route.continue());
+  async function sent(photo: sharp.Sharp) {
+    await startMemory(page, 'A photo');
+    await choosePhoto(page, await photo.toBuffer());
+    const upload = page.waitForRequest(UPLOAD);
     await button(page, 'Save').click();
-
     const body = (await upload).postDataBuffer()!;
-    const photo = await sharp(body.subarray(body.indexOf('\r\n\r\n') + 4)).metadata();
-    expect([photo.width, photo.height]).toEqual(sent);
-    expect(photo.exif).toBeUndefined();
-    await expect(alert(page, 'Memory saved')).toBeVisible();
-  });
-}
+    return sharp(body.subarray(body.indexOf('\r\n\r\n') + 4));
+  }
+  const turned = drawPhoto(4032, 3024)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '38/1 42/1 0/1' } });
+  const ring =
+    '<svg width="800" height="600"><circle cx="400" cy="300" r="200" fill="none" stroke="black" stroke-width="80"/></svg>';
+
+  const { width, height, exif } = await (await sent(turned)).metadata();
+  expect([width, height, exif]).toEqual([1200, 1600, undefined]);
+
+  const shades = await (await sent(sharp(Buffer.from(ring)).png())).greyscale().raw().toBuffer();
+  expect(shades).toHaveLength(800 * 600);
+  expect([0, 200, 400].map((x) => shades[300 * 800 + x])).toEqual([255, 0, 255]);
+});
 
 test('a missing title, a bad date and a file that is no photo each name their cause', async ({ people, openPhone }) => {
   const page = await openPhone(people.ana);
@@ -113,45 +132,148 @@ test('a missing title, a bad date and a file that is no photo each name their ca
   expect(await storedEvents(people.ana, 'memory')).toEqual([]);
 });
 
-test('a memory edited after a lost reply is saved once, as last written, with one upload', async ({
-  people,
+test('a draft outlives a revoked token, with its photo, and goes when it is discarded', async ({
+  server,
+  people: { ana },
   openPhone,
 }) => {
-  const page = await openPhone(people.ana);
-  const uploads: string[] = [];
-  page.on('request', (request) => request.url().endsWith('/photos') && uploads.push(request.method()));
-  await loseNextReply(page, '/memories');
-  await startMemory(page, 'First wording');
+  const page = await openPhone(ana);
+  await startMemory(page, 'Half written');
   await choosePhoto(page, await drawPhoto(400, 300).toBuffer());
-  await button(page, 'Save').click();
-  await expect(alert(page, "Can't reach the server")).toBeVisible();
-  await expect(field(page, 'Title')).toHaveValue('First wording');
+  await expect(button(page, 'Remove photo')).toBeVisible();
 
-  await field(page, 'Title').fill('Second wording');
-  await button(page, 'Retry').click();
+  await ana.ok('DELETE', '/devices');
+  await signInWithCode(page, server, ana.email);
+  await openTab(page, 'Timeline');
+  await button(page, 'Add').click();
+  await expect(field(page, 'Title')).toHaveValue('Half written');
+  await expect(page.getByAltText('The chosen photo')).toBeVisible();
 
-  await expect(button(page, 'Open the photo of Second wording')).toBeVisible();
-  expect(await storedEvents(people.ana, 'memory')).toMatchObject([{ title: 'Second wording' }]);
-  expect(uploads).toEqual(['POST']);
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Add').click();
+  await field(page, 'Title').pressSequentially('Anew');
+  await button(page, 'Save').dblclick();
+  await expect.poll(() => storedEvents(ana, 'memory')).toMatchObject([{ title: 'Anew', photoId: null }]);
 });
 
-test('a photo that cannot load says so, and loads when the connection returns', async ({
+test('the editor closes during a slow upload, and a photo removed meanwhile is not published', async ({
   people: { ana, ben },
-  openPhoneOnTrain,
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  const partner = await ben.connect();
+  const finishUpload = await holdRequests(page, UPLOAD);
+  await startMemory(page, 'Cascais');
+  await choosePhoto(page, await drawPhoto(400, 300).toBuffer());
+  await button(page, 'Save').click();
+  await expect(entry(page, 'Cascais')).toContainText('Queued');
+  await expect(page.getByAltText('Photo: Cascais')).toBeVisible();
+
+  await button(page, 'Edit Cascais').click();
+  await button(page, 'Remove photo').click();
+  await button(page, 'Save').click();
+  await expect(field(page, 'Title')).toBeHidden();
+  finishUpload();
+
+  expect((await partner.next('memory')).memory).toMatchObject({ title: 'Cascais', photoId: null });
+  await expect(entry(page, 'Cascais')).not.toContainText('Queued');
+  await partner.close();
+});
+
+test('a note saved on a slow link survives fixing the title at once, as does another device’s date', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const { id, photoId } = await postMemoryWithPhoto(ana, { title: 'Cascias', date: '2025-06-01' });
+  const page = await openPhone(ana);
+  await loseNextReply(page, '/memories/*', 'PATCH');
+  const deliver = await holdRequests(page, /\/memories\//);
+  await openTab(page, 'Timeline');
+
+  await button(page, 'Edit Cascias').click();
+  await field(page, 'Note').fill('Windy');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Cascias').click();
+  await expect(field(page, 'Note')).toHaveValue('Windy');
+  await ana.ok('PATCH', `/memories/${id}`, { date: '2025-06-02' });
+  await field(page, 'Title').fill('Cascais');
+  await button(page, 'Save').click();
+  deliver();
+
+  await expect
+    .poll(() => storedEvents(ana, 'memory'))
+    .toMatchObject([{ title: 'Cascais', note: 'Windy', date: '2025-06-02', photoId }]);
+  await expect(entries(page)).toHaveText([/CascaisWindy.?You/]);
+});
+
+test('a memory that is refused keeps its text, says why, and can be discarded', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  const json = { code: 'quota_exceeded', message: 'Your space holds 2 GB of photos.' };
+  await page.route(UPLOAD, (route) => route.fulfill({ status: 413, json }));
+  await startMemory(page, 'One too many');
+  await choosePhoto(page, await drawPhoto(400, 300).toBuffer());
+  await button(page, 'Save').click();
+
+  await expect(entry(page, 'One too many')).toContainText(json.message);
+  await button(page, 'Discard').scrollIntoViewIfNeeded();
+  await audit(page, 'memory-refused');
+  await button(page, 'Discard').click();
+  await expect(shown(page, 'Your story starts with a first tap.')).toBeVisible();
+});
+
+test('a saved memory is brought into view, however far down it belongs', async ({
+  server,
+  people: { ana, ben },
+  openPhone,
+}) => {
+  await server.advanceClock(40 * DAY_MS);
+  await tapInThePast(
+    ben,
+    Array.from({ length: 120 }, (_, index) => (index * DAY_MS) / 3.2),
+  );
+  const page = await openPhone(ana);
+
+  for (const daysAgo of [20, 700, 0]) {
+    await startMemory(page, `${daysAgo} days ago`);
+    await dateField(page).fill(new Date(server.now() - daysAgo * DAY_MS).toISOString().slice(0, 10));
+    await button(page, 'Save').click();
+    await expect(shown(page, `${daysAgo} days ago`)).toBeInViewport();
+  }
+});
+
+test('a note’s web address is a link, and a portrait photo is whole after one 503', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  const note = 'All at https://example.org/album, not javascript:alert(1)';
+  await postMemoryWithPhoto(ben, { title: 'Cascais', note, date: '2025-06-01' }, drawPhoto(900, 1200));
+  const page = await openPhone(ana, { prepare: (context) => failOnce(context, /\/photos\//) });
+  await openTab(page, 'Timeline');
+
+  await expect(entries(page).getByRole('link')).toHaveAttribute('href', 'https://example.org/album');
+  const shape = () => page.getByAltText('Photo: Cascais').evaluate((image) => image.clientWidth / image.clientHeight);
+  await expect.poll(shape).toBeCloseTo(3 / 4);
+});
+
+test('an open photo can be saved, and a tap that arrives shows over it', async ({
+  people: { ana, ben },
+  openPhone,
 }) => {
   await postMemoryWithPhoto(ben, { title: 'Cascais', date: '2025-06-01' });
-  const { page, network } = await openPhoneOnTrain(ana);
-  await page.route('**/photos/*', (route) => route.abort());
+  const page = await openPhone(ana);
   await openTab(page, 'Timeline');
-  await shown(page, "This photo can't be loaded right now.").scrollIntoViewIfNeeded();
-  await audit(page, 'photo-failed');
+  await button(page, 'Open the photo of Cascais').click();
 
-  await network.cut();
-  await expect(page.getByText('This is what you last saw.')).toBeVisible();
-  await page.unroute('**/photos/*');
-  await network.restore();
+  const [saved] = await Promise.all([page.waitForEvent('download'), button(page, 'Save photo').click()]);
+  expect(saved.suggestedFilename()).toBe('memory-2025-06-01.jpg');
+  expect(await sharp(await saved.path()).metadata()).toMatchObject({ format: 'jpeg', width: 1200 });
 
-  await expect(page.getByAltText('Photo: Cascais')).toBeVisible({ timeout: 45_000 });
+  await ben.tap({ kind: 'hug' });
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText(/hug/i);
 });
 
 test.describe('at 00:30 on 11 January in Tokyo', () => {
