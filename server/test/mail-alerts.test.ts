@@ -50,7 +50,7 @@ test('one mail, naming no one, tells of a tap or message that has waited two min
   await sender.next('tap.delivered');
   await received.a.post('/messages', { text: 'Hello' });
   reader.send({ type: 'marks', coupleId: received.coupleId, received: (await reader.next('message')).seq });
-  await reader.next('marks');
+  await until(async () => (await received.b.me()).couple.marks.received);
 
   await server.advanceClock(1.5 * MINUTE);
   await fresh.a.tap();
