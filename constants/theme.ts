@@ -99,5 +99,5 @@ export const TYPE = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
 
-/** How far text grows where it can't scroll, so that large text leaves room for the tap button. */
+/** How far text grows where room is fixed, as it is around the tap button. */
 export const PINNED_FONT_SCALE = 1.3;

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { SignInNotice } from '@/components/account/sign-in-notice';
 import { NotificationNotice } from '@/components/alerts/notification-notice';
@@ -14,7 +14,7 @@ import { MESSAGES_ON_HOME, WhatCame } from '@/components/home/what-came';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { ZoneOffer } from '@/components/streak/zone-offer';
 import { Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/theme';
+import { PINNED_FONT_SCALE, SPACE } from '@/constants/theme';
 import { useCelebration } from '@/hooks/home/use-celebration';
 import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -22,7 +22,7 @@ import { selectOffline } from '@/store/space/connection';
 import { markRead, selectUnread } from '@/store/space/space';
 
 /** That of the row with the partner's name, which is this screen's title. */
-const BANNER_HEIGHT = { short: 56, roomy: 66 };
+const BANNER_HEIGHT = { short: 56, roomy: 66, ofText: 40 };
 
 /** Only the partner's card and the notices scroll, so the streak is whole and the button under the thumb on any screen. */
 export function HomeScreen(): ReactElement {
@@ -32,6 +32,9 @@ export function HomeScreen(): ReactElement {
   const { count, tapCount, messageCount, memoryCount } = useAppSelector(selectUnread);
   const { moment, milestones, welcoming, dismissWelcome } = useCelebration();
   const cards = useRef<CardScrollerHandle>(null);
+  const newsFirst = short && count > tapCount;
+  const textGrowth = Math.min(Math.max(useWindowDimensions().fontScale, 1), PINNED_FONT_SCALE) - 1;
+  const bannerHeight = BANNER_HEIGHT[short ? 'short' : 'roomy'] + BANNER_HEIGHT.ofText * textGrowth;
 
   useEffect(() => void cards.current?.showTop(), [count, offline]);
 
@@ -47,13 +50,14 @@ export function HomeScreen(): ReactElement {
         ref={cards}
         lead={
           <>
-            {offline && <OfflineNotice />}
-            <PartnerCard short={short} statusLast={short && count > tapCount}>
+            {offline && !newsFirst && <OfflineNotice />}
+            <PartnerCard short={short} statusLast={newsFirst}>
               <WhatCame milestones={milestones} />
             </PartnerCard>
           </>
         }
       >
+        {offline && newsFirst && <OfflineNotice />}
         <SignInNotice />
         {welcoming && <Welcome onDismiss={dismissWelcome} />}
         {!offline && <NotificationNotice />}
@@ -66,7 +70,7 @@ export function HomeScreen(): ReactElement {
       <View style={[styles.ad, short && styles.tight]}>
         <AdSlot />
       </View>
-      <View style={[styles.banner, { height: short ? BANNER_HEIGHT.short : BANNER_HEIGHT.roomy }]}>
+      <View style={[styles.banner, { height: bannerHeight }]}>
         <BannerSlot />
       </View>
     </Screen>

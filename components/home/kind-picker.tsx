@@ -9,7 +9,7 @@ import { Overlay } from '@/components/ui/dialog';
 import { Intro } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { HEART, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { HEART, PINNED_FONT_SCALE, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
@@ -28,7 +28,7 @@ export function KindPicker({ onChoose, onDismiss }: Props): ReactElement {
             <HeartDisc kind={kind} size={SIZE.disc}>
               <KindGlyph kind={kind} size={SIZE.disc * 0.56} color={HEART.glyph} />
             </HeartDisc>
-            <Text variant="label" centered>
+            <Text variant="label" centered maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {t(`common.tapKinds.${kind}`)}
             </Text>
           </Touchable>

@@ -21,10 +21,10 @@ import { Shortcut } from './shortcut';
 import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
-const STAGE_HEIGHT = { min: 112, shareOfWindow: 0.19, max: 330 };
+const STAGE_HEIGHT = { min: 116, shareOfWindow: 0.19, max: 330 };
 /** The share of the stage's height that the button takes; its halos fill the rest. */
 const BUTTON_SHARE = 0.76;
-const MAX_BUTTON_SIZE = 216;
+const BUTTON_SIZE = { min: 96, max: 216 };
 
 type Props = { celebrating: string | null; onTapped: () => void };
 
@@ -62,7 +62,7 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
         <View style={[styles.centre, { height }]}>
           {celebrating && <Confetti key={celebrating} />}
           <TapButton
-            size={Math.round(Math.min(height * BUTTON_SHARE, MAX_BUTTON_SIZE))}
+            size={Math.round(Math.min(Math.max(height * BUTTON_SHARE, BUTTON_SIZE.min), BUTTON_SIZE.max))}
             resting={restUntil !== null}
             onTap={tap}
             onHold={openPicker}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
-import { RADIUS, SPACE, faintTint, tint } from '@/constants/theme';
+import { PINNED_FONT_SCALE, RADIUS, SPACE, faintTint, tint } from '@/constants/theme';
 import type { TapKind } from '@/contract/records';
 import { useColors } from '@/hooks/ui/use-theme';
 
@@ -24,7 +24,7 @@ export function KindChip({ kind, count = 1 }: { kind: TapKind; count?: number })
   return (
     <View style={[styles.chip, { backgroundColor: faintTint(color), borderColor: tint(color) }]}>
       <KindGlyph kind={kind} size={18} />
-      <Text variant="hint" tone={tone} style={styles.label}>
+      <Text variant="hint" tone={tone} maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.label}>
         {countedKind(kind, count, t)}
       </Text>
     </View>
