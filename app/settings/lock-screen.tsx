@@ -13,13 +13,15 @@ import { useHasBiometrics } from '@/hooks/privacy/use-has-biometrics';
 import { useToast } from '@/hooks/ui/use-toast';
 import { scanBiometrics } from '@/services/device/biometrics';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectNeedsPin } from '@/store/privacy/lock';
 import { PIN_DIGITS, PIN_GUESSES, removePin, selectPin, setPin, updatePin } from '@/store/privacy/pin';
 
 const PLATFORM = Platform.select({ android: 'android', ios: 'ios', default: 'web' } as const);
 
-function ChoosePin({ onChosen }: { onChosen: () => void }): ReactElement {
+function ChoosePin({ onChosen }: { onChosen: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const lockIsAsking = useAppSelector(selectNeedsPin);
   const [first, setFirst] = useState<string | null>(null);
 
   async function take(digits: string): Promise<string | void> {
@@ -32,6 +34,8 @@ function ChoosePin({ onChosen }: { onChosen: () => void }): ReactElement {
     onChosen();
   }
 
+  // Or guesses typed at the lock would also choose the new PIN.
+  if (lockIsAsking) return null;
   return (
     <PinPad
       title={first ? t('lock.repeat') : t('lock.choose')}

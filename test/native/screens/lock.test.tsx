@@ -95,6 +95,19 @@ test('the lock covers an editor and its dialog, and loses nothing typed', async 
   expect(screen.getByDisplayValue('Anita')).toBeVisible();
 });
 
+test('no other PIN pad listens behind the lock', async () => {
+  await anaWithPin();
+  await openTab('Settings');
+  for (const opensPad of [/^App lock/, 'Change PIN']) {
+    await press(opensPad);
+    await leaveFor(MINUTE_MS);
+    expect(screen.getAllByLabelText('0 of 4 digits entered', { includeHiddenElements: true })).toHaveLength(1);
+    await enter(PIN);
+    await findButton('Back');
+    await enter(PIN);
+  }
+});
+
 test('a tap that reaches a locked app is delivered, but neither shown, read aloud nor seen until it opens', async () => {
   const { ben } = await anaWithPin();
   await leaveFor(MINUTE_MS);
