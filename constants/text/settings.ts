@@ -3,12 +3,6 @@ export const settings = {
   groups: { alerts: 'When a tap arrives', privacy: 'Privacy', leaving: 'Leaving', account: 'Account' },
   profile: { label: 'Profile', hint: '{{name}} · {{email}}' },
   pack: 'Sound and haptic pack',
-  notifications: {
-    label: 'Notifications',
-    background: 'Alerts come while the app runs in the background. If it is stopped, taps wait until you open it.',
-    'open-app': 'On iPhone, a closed or background app gets no alert. Taps wait until you open it.',
-    'open-tab': 'Alerts come while this tab is open. Once it is closed, taps wait until you come back.',
-  },
   premium: { label: 'Premium', free: 'Packs, charts and no ads', active: 'Yours until {{date}}' },
   password: { label: 'Password', choose: 'Choose one, to sign in without a code', change: 'Change your password' },
   support: { label: 'Support', hint: 'Help and privacy, in your browser', failed: "Couldn't open {{url}}" },
