@@ -23,10 +23,10 @@ async function openSettings() {
   return { ana, ben };
 }
 
-test('Settings says where this phone gets no alert, saves the toggle and opens Support', async () => {
+test('Settings says what alerts this phone, saves the toggle and opens Support', async () => {
   const { ana } = await openSettings();
   await screen.findByText(
-    Platform.OS === 'ios' ? /a closed or background app gets no alert/ : /If it is stopped, taps wait/,
+    Platform.OS === 'ios' ? /On iPhone, taps wait until you open the app/ : /Alerts come while the app is closed too/,
   );
   fireEvent(screen.getByLabelText('Notifications'), 'valueChange', false);
   await waitFor(async () => expect((await ana.me()).user.notificationsOn).toBe(false));
