@@ -9,6 +9,7 @@ export type SqlWork<Result> = (sql: Sql) => Promise<Result>;
 /** What SQLite and MySQL each supply: Prisma's client, and their own driver for what must be quicker than that. */
 export type Engine = {
   name: 'sqlite' | 'mysql';
+  /** Loads Prisma, which the threads never do. */
   connectPrisma: (role: 'reader' | 'writer') => Promise<PrismaClient>;
   /** Sees only what is committed. */
   reader: Sql;

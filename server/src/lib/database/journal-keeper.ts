@@ -11,7 +11,7 @@ export type CheckpointMode = 'NOOP' | 'PASSIVE' | 'TRUNCATE';
 export type Checkpoint = { busy: number; log: number; checkpointed: number };
 
 const LOOK_EVERY_MS = 250;
-const PAGES_TO_CHECKPOINT = 8000;
+const PAGES_TO_CHECKPOINT = 30_000;
 /** Each takes over what was written during the one before, which is less each time. */
 const OPEN_PASSES = 3;
 

@@ -3,9 +3,9 @@ import { checkServerIdentity, type ConnectionOptions } from 'node:tls';
 
 import { createConnection, defaultOptions, type ConnectionConfig, type SqlError } from 'mariadb';
 
+import { isLoopback } from '../hosting/settings';
 import { SetupError } from '../refusal';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3})$/i;
 /** The certificate that Oracle's MySQL makes for itself names no host, and its authority signs no other server's. */
 const MADE_BY_MYSQL = /^MySQL_Server_.*_Auto_Generated_Server_Certificate$/;
 
@@ -26,7 +26,7 @@ function verifiedTls({ hostname, searchParams }: URL): ConnectionOptions {
 function optionsOf(url: URL): ConnectionConfig {
   const options = defaultOptions(url.href.replace(/^mysql:/, 'mariadb:')) as ConnectionConfig;
   // On loopback no one stands in between, so the key or certificate that the database shows is its own.
-  const isLocal = LOOPBACK.test(url.hostname);
+  const isLocal = isLoopback(url.hostname);
   if (isLocal) options.allowPublicKeyRetrieval = true;
   if (url.searchParams.has('sslcert') || (options.ssl && !isLocal)) options.ssl = verifiedTls(url);
   else if (options.ssl) options.ssl = { rejectUnauthorized: false };

@@ -1,7 +1,6 @@
 import { PrismaMariaDb } from '@prisma/adapter-mariadb';
 import { createPool, type Pool, type PoolConnection } from 'mariadb';
 
-import { PrismaClient } from '../../generated/mysql/client';
 import type { PrismaClient as SqliteClient } from '../../generated/sqlite/client';
 import { SetupError } from '../refusal';
 import { retryLockConflicts, type Engine } from './engine';
@@ -50,6 +49,7 @@ export async function openMysql(databaseUrl: string): Promise<Engine> {
   return {
     name: 'mysql',
     async connectPrisma(role) {
+      const { PrismaClient } = await import('../../generated/mysql/client');
       const adapter = new PrismaMariaDb({ ...options, ...(role === 'writer' && { connectionLimit: 1 }) });
       // Both clients are generated from one schema, so one's types serve for the other.
       return new PrismaClient({ adapter }) as unknown as SqliteClient;

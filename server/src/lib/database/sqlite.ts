@@ -4,7 +4,6 @@ import path from 'node:path';
 import { PrismaBetterSQLite3 } from '@prisma/adapter-better-sqlite3';
 import Sqlite from 'better-sqlite3';
 
-import { PrismaClient } from '../../generated/sqlite/client';
 import type { Engine } from './engine';
 import { Sql, type Dialect } from './sql';
 
@@ -17,6 +16,8 @@ const PREPARED = { maxCount: 1000, maxLength: 2000 };
 const PRAGMAS = {
   reader: ['query_only = ON'],
   writer: [
+    // A tap changes five scattered pages, and each is written whole. This takes effect in a new database.
+    'page_size = 1024',
     'journal_mode = WAL',
     'synchronous = FULL',
     'secure_delete = ON',
@@ -24,7 +25,7 @@ const PRAGMAS = {
     // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
     'temp_store = MEMORY',
     // Only a last resort: it stalls the commit that sets it off, so JournalKeeper checkpoints long before.
-    'wal_autocheckpoint = 100000',
+    'wal_autocheckpoint = 250000',
   ],
 };
 
@@ -66,6 +67,7 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
   return {
     name: 'sqlite',
     async connectPrisma(role) {
+      const { PrismaClient } = await import('../../generated/sqlite/client');
       const prisma = new PrismaClient({ adapter: new PrismaBetterSQLite3({ url: file, timeout: LOCK_WAIT_MS }) });
       for (const pragma of PRAGMAS[role]) await prisma.$queryRawUnsafe(`PRAGMA ${pragma}`);
       return prisma;
@@ -82,8 +84,4 @@ export async function openSqlite(dataDir: string): Promise<Engine> {
       writer.close();
     },
   };
-}
-
-export function connectSqlite(file: string, _pragmas: string[]): ReturnType<PrismaBetterSQLite3['connect']> {
-  return new PrismaBetterSQLite3({ url: file, timeout: LOCK_WAIT_MS }).connect();
 }
