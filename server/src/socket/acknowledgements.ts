@@ -7,6 +7,7 @@ import { MARK_NAMES } from '../lib/space/marks';
 import type { Receipt } from '../lib/space/store-receipts';
 import { RETRY_UNAVAILABLE_MS, type Job } from '../lib/taps/group';
 import type { SocketContext } from './context';
+import type { Feed } from './feed';
 import type { GuardedSocket } from './guarded-socket';
 import { TAPS_PER_STEP } from './slow-lane';
 
@@ -22,7 +23,7 @@ export class Acknowledgements {
   constructor(
     private readonly context: SocketContext,
     private readonly socket: GuardedSocket,
-    private readonly userId: string,
+    private readonly feed: Feed,
   ) {}
 
   addReceipts({ ids, seen }: AppFrameOf<'tap.received'>): Promise<void> {
@@ -41,16 +42,17 @@ export class Acknowledgements {
   private async storeAll(): Promise<void> {
     if (this.storing) return;
     this.storing = true;
+    const { userId } = this.feed.caller;
     // A receipt and its marks come in one read, and so share a commit.
-    await undefined;
+    await Promise.resolve();
     while (this.receipts.length > 0 || this.marks) {
       if (this.receipts.length > FEW_RECEIPTS) await this.context.slowLane.wait();
-      const { userId, marks } = this;
+      const { marks } = this;
       const receipts = this.receipts.splice(0, TAPS_PER_STEP);
       this.marks = undefined;
       await Promise.all([
         receipts.length > 0 && this.store({ type: 'receipts', userId, receipts }),
-        marks && this.store({ ...marks, userId }),
+        marks && this.store({ ...marks, userId, origin: this.feed.origin }),
       ]);
       if (this.receipts.length <= MAX_RECEIPT_IDS) this.socket.resume();
     }

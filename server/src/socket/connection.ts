@@ -103,7 +103,7 @@ export class Connection {
     await this.feed.noteIfInView();
   }
 
-  private acknowledgementsOf({ caller }: Feed): Acknowledgements {
-    return (this.acknowledgements ??= new Acknowledgements(this.context, this.socket, caller.userId));
+  private acknowledgementsOf(feed: Feed): Acknowledgements {
+    return (this.acknowledgements ??= new Acknowledgements(this.context, this.socket, feed));
   }
 }

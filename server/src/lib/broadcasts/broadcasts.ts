@@ -5,7 +5,7 @@ import { toIso } from '../values';
 
 /** What one user's sockets must hear of, on whichever server they are. Published only after the commit. */
 export type Broadcast = { userId: string } &
-  /** `origin` is the socket that sent a tap, which gets `tap.accepted` instead. */
+  /** `origin` is the socket that sent the tap or the marks, which is not told. */
   (
     | { type: 'frame'; coupleId: string; frame: ServerFrame; origin?: string }
     /** The user's `Me` is no longer what their sockets last sent. */

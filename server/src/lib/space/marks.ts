@@ -5,7 +5,7 @@ import { marks as placeholders, type Sql } from '../database/sql';
 import { clamp } from '../values';
 import type { Ledger } from './ledger';
 
-export type MarksJob = AppFrameOf<'marks'> & { userId: string };
+export type MarksJob = AppFrameOf<'marks'> & { userId: string; origin: string };
 export type MarkColumns = Record<`${keyof Marks}Seq`, number>;
 type MarksRow = MarkColumns & { coupleId: string; userId: string };
 

@@ -51,12 +51,11 @@ function reportDeliveries(taps: NamedTap[] = [], deliveredAt: string): JobResult
   return { stored: true, answers: [], broadcasts };
 }
 
-function reportMarks({ userId, coupleId }: MarksJob, marks: Marks | undefined): JobResult {
-  return {
-    stored: true,
-    answers: [],
-    broadcasts: marks ? frameBroadcasts([userId], coupleId, { type: 'marks', marks }) : [],
-  };
+function reportMarks({ userId, coupleId, origin }: MarksJob, marks: Marks | undefined): JobResult {
+  const broadcasts: Broadcast[] = marks
+    ? [{ type: 'frame', userId, coupleId, frame: { type: 'marks', marks }, origin }]
+    : [];
+  return { stored: true, answers: [], broadcasts };
 }
 
 /** A whole group in a few shared statements. Its results, in the jobs' order, hold once it is committed. */
