@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 

@@ -18,7 +18,7 @@ const FEW_RECEIPTS = 3;
 export class Acknowledgements {
   private readonly receipts: Receipt[] = [];
   private marks: AppFrameOf<'marks'> | undefined;
-  private storing = false;
+  private storing: Promise<void> | undefined;
 
   constructor(
     private readonly context: SocketContext,
@@ -28,20 +28,18 @@ export class Acknowledgements {
 
   addReceipts({ ids, seen }: AppFrameOf<'tap.received'>): Promise<void> {
     for (const id of ids) this.receipts.push({ id, seen });
-    if (this.receipts.length > MAX_RECEIPT_IDS) this.socket.pause();
-    return this.storeAll();
+    this.storing ??= this.storeAll();
+    return this.receipts.length > MAX_RECEIPT_IDS ? this.socket.pauseUntil(this.storing) : this.storing;
   }
 
   addMarks(marks: AppFrameOf<'marks'>): Promise<void> {
     if (this.marks?.coupleId === marks.coupleId)
       for (const name of MARK_NAMES) marks[name] = Math.max(marks[name] ?? 0, this.marks[name] ?? 0);
     this.marks = marks;
-    return this.storeAll();
+    return (this.storing ??= this.storeAll());
   }
 
   private async storeAll(): Promise<void> {
-    if (this.storing) return;
-    this.storing = true;
     const { userId } = this.feed.caller;
     // A receipt and its marks come in one read, and so share a commit.
     await Promise.resolve();
@@ -54,9 +52,8 @@ export class Acknowledgements {
         receipts.length > 0 && this.store({ type: 'receipts', userId, receipts }),
         marks && this.store({ ...marks, userId, origin: this.feed.origin }),
       ]);
-      if (this.receipts.length <= MAX_RECEIPT_IDS) this.socket.resume();
     }
-    this.storing = false;
+    this.storing = undefined;
   }
 
   private async store(job: Job): Promise<void> {

@@ -10,6 +10,8 @@ import type { Roster } from './roster';
 import { TapQueue } from './tap-queue';
 
 const BEATS_TO_SAY_HELLO = 2;
+/** Longer than any frame but the receipt of a backlog. */
+const LONG_FRAME = 4096;
 const MAX_EARLY_TEXT = 2 * 1024 * 1024;
 
 function parseJson(text: string): unknown {
@@ -37,6 +39,7 @@ export class Connection {
   ) {}
 
   receive(text: string): void {
+    if (text.length > LONG_FRAME) void this.socket.pauseUntil(this.context.slowLane.wait());
     if (!this.early) return this.read(text);
     this.early.texts.push(text);
     this.early.length += text.length;

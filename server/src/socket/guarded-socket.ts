@@ -16,6 +16,7 @@ export class GuardedSocket {
   private allowance = FRAME_BURST;
   private refilledAt = 0;
   private silentBeats = 0;
+  private pauses = 0;
   private heard: (() => void) | undefined;
 
   constructor(private readonly socket: WebSocket) {}
@@ -61,12 +62,11 @@ export class GuardedSocket {
   }
 
   /** What the other end goes on sending waits with it, and not in our memory. */
-  pause(): void {
+  async pauseUntil(done: Promise<unknown>): Promise<void> {
+    this.pauses += 1;
     this.socket.pause();
-  }
-
-  resume(): void {
-    if (this.socket.isPaused) this.socket.resume();
+    await done;
+    if (--this.pauses === 0) this.socket.resume();
   }
 
   /** Beats are counted, not timed, so that neither a busy server nor a changed clock drops anyone. */

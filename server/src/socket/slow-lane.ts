@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export const TAPS_PER_STEP = 50;
 const GAP_MS = 4;
 
-/** Backlogs and their receipts go one step at a time, all sockets in turn, which leaves the server free for live taps. */
+/** Backlogs, their receipts and long frames go a step at a time, all sockets in turn, which leaves room for live taps. */
 export class SlowLane {
   private nextStep: Promise<unknown> = Promise.resolve();
 
