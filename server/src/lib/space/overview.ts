@@ -5,6 +5,7 @@ import type { UserModel } from '../../generated/sqlite/models';
 import { openAccount } from '../accounts/account';
 import { isPremium } from '../accounts/premium';
 import type { Keyring } from '../crypto/keyring';
+import { unlessDamaged } from '../damage';
 import { marks, unindexed, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { signedOut } from '../refusal';
@@ -82,11 +83,9 @@ function toCouple(
           'status',
           sealed,
         );
-  const { displayName, avatarEmoji, timeZone } = openAccount(keys, {
-    id: partnerId,
-    wrappedKey: row.partnerKey,
-    sealedProfile: row.partnerProfile,
-  }).profile;
+  const sealed = { id: partnerId, wrappedKey: row.partnerKey, sealedProfile: row.partnerProfile };
+  const profile = unlessDamaged(partnerId, () => openAccount(keys, sealed).profile);
+  const { displayName = null, avatarEmoji = null, timeZone = row.timeZone } = profile ?? {};
   return {
     couple: {
       id: coupleId,
