@@ -1,5 +1,6 @@
 import type { Clock } from './clock';
 import { type Content, type Write, subjectOf, withWrite, withoutRefused } from './write';
+import { STALE } from '../api/problem';
 import type { Row } from '../storage/database';
 import type { OwnerStorage } from '../storage/device-storage';
 import { type OutboxChange, changeOutbox } from '../storage/outbox-table';
@@ -108,7 +109,8 @@ export class Outbox {
       if (photo) await tables.photos.put([photo]);
       return changeOutbox(tables, change);
     });
-    this.stored = stored ?? [];
+    if (!stored) throw STALE;
+    this.stored = stored;
     for (const { clientId } of this.stored) this.unstored.delete(clientId);
     this.ports.onWrites(this.writes());
   }

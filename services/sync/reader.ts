@@ -1,10 +1,8 @@
 import { type Day, addDays, daysOfMonth, startOfDay } from '@/contract/days';
-import type { Tap, TimelineEvent } from '@/contract/records';
+import type { TimelineEvent } from '@/contract/records';
 import type { PhotoSize } from '@/contract/requests';
 
-import { type EntryOf, toEntry } from './entry';
 import type { EntryScope, Gateway, MonthScope, Page } from './gateway';
-import { readMarks } from './marks';
 import { PROGRESS, type Progress } from './progress';
 import { UNREACHABLE } from '../api/problem';
 import { EVERYTHING } from '../storage/database';
@@ -17,18 +15,11 @@ import {
   placeOf,
   readDayMarks,
   readEvents,
-  readLane,
 } from '../storage/entries';
 import { readValue } from '../storage/kept';
 import { isQueuedPhoto, keepThumbnail, readPhoto } from '../storage/photos';
-import { type Unread, readUnread } from '../storage/unread';
 
 export type ReaderPorts = Members & { storage: OwnerStorage; gateway: Gateway; onError(error: unknown): void };
-
-/** What Home shows. Marking it read sets the mark to `cursor`. */
-export type Summary = { cursor: number; unread: Unread; messages: EntryOf<'message'>[]; partnerLastTap: Tap | null };
-
-export const RECENT_MESSAGES = 10;
 
 /** The place below which a scope's entries lie. */
 export function topOf({ to, before }: EntryScope, timeZone: string): string {
@@ -45,21 +36,6 @@ function heldFrom(progress: Progress | undefined): string {
 /** Reads the current space from the device, and from the server whatever the fill has yet to bring. */
 export class Reader {
   constructor(private readonly ports: ReaderPorts) {}
-
-  summary(): Promise<Summary | undefined> {
-    const { ports } = this;
-    return ports.storage.transaction(async (tables) => {
-      const [{ read }, progress] = await Promise.all([readMarks(tables), readValue(tables, PROGRESS)]);
-      const cursor = progress?.cursor ?? 0;
-      const [unread, messages, [tap]] = await Promise.all([
-        readUnread(tables, { tapsAfter: read, after: read, upTo: cursor }),
-        readEvents(tables, ports, { type: 'message', places: EVERYTHING, limit: RECENT_MESSAGES }),
-        readLane(tables, 'tap', ports.partnerId, 1),
-      ]);
-      const partnerLastTap = tap?.type === 'tap' ? tap.tap : null;
-      return { cursor, unread, messages: messages.map(toEntry) as Summary['messages'], partnerLastTap };
-    });
-  }
 
   async page(scope: EntryScope, limit: number, timeZone: string): Promise<Page> {
     const { ports } = this;

@@ -7,9 +7,10 @@ import { type ChangeFrame, type Gateway, changeOf } from './gateway';
 import { type Audience, Inbox } from './inbox';
 import { MarkExchange } from './marks';
 import { Outbox } from './outbox';
-import { Reader, type Summary } from './reader';
+import { Reader } from './reader';
 import { RouteSender } from './route-sender';
 import { Stream } from './stream';
+import { type Summary, readSummary } from './summary';
 import { TapSender } from './tap-sender';
 import type { RouteWrite, Write } from './write';
 import { coalesce } from '../serial';
@@ -56,8 +57,9 @@ export class Replica {
   private readonly listeners = new Set<EntryListener>();
 
   private readonly summarise = coalesce(async () => {
-    const summary = await this.reader.summary().catch(this.ports.onError);
-    if (summary) this.ports.onSummary(summary);
+    const { storage, onSummary, onError } = this.ports;
+    const summary = await storage.transaction((tables) => readSummary(tables, this.ports)).catch(onError);
+    if (summary) onSummary(summary);
   });
 
   constructor(private readonly ports: ReplicaPorts) {
@@ -119,7 +121,7 @@ export class Replica {
     const more = frame.type === 'tap' && frame.more === true;
     if (frame.type === 'tap.accepted') this.taps.accepted(frame.tap.clientId);
     this.stream.receive(changeOf(frame, coupleId, timeZone), more).catch((error: unknown) => {
-      if (!(error instanceof Error) || more) return;
+      if (more) return;
       onError(error);
       if (frame.type === 'tap.accepted') void this.outbox.finish([frame.tap.clientId]);
       if (frame.type === 'tap' && frame.tap.senderId !== userId) this.inbox.tapNotStored(frame.tap, frame.seq);

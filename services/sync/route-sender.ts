@@ -36,12 +36,13 @@ export class RouteSender {
 
   setReachable(reachable: boolean): void {
     this.reachable = reachable;
+    // The next connection starts without waiting.
+    if (!reachable) for (const backoff of this.backoffs.values()) backoff.reset();
     this.flush();
   }
 
   close(): void {
-    this.reachable = false;
-    for (const backoff of this.backoffs.values()) backoff.cancel();
+    this.setReachable(false);
     for (const { call } of this.underWay.values()) call.abort();
   }
 

@@ -121,7 +121,7 @@ export class Stream {
   }
 
   private retryLater(error: unknown): void {
-    if (error instanceof Error) this.ports.onError(error);
+    this.ports.onError(error);
     const problem = toProblem(error);
     if (this.reachable) this.backoff.failed(problem.kind === 'stale' ? undefined : problem.retryAfterMs);
   }
@@ -141,6 +141,7 @@ export class Stream {
       });
       await onEntries(entries, more);
     }
+    this.backoff.failures = 0;
   }
 
   /** `covered` is the number up to which the changes leave no gap. */

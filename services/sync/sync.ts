@@ -84,6 +84,8 @@ export class Link {
       onWrites: whileCurrent(host.onWrites),
       onSummary: whileCurrent(host.onSummary),
       onCaughtUp: whileCurrent(host.onCaughtUp),
+      // A Problem is the network's doing or a change of owner, and no fault of the app.
+      onError: (error) => void (error instanceof Error && host.onError(error)),
     });
     this.replica = replica;
   }

@@ -1,6 +1,6 @@
 const BACKOFF = { firstMs: 500, longestMs: 15_000 };
 const ROUND_TRIPS_ALLOWED = 4;
-const LONGEST_ROUND_TRIP_MS = 30_000;
+const LONGEST_ROUND_TRIP_MS = 15_000;
 
 /** Tries again after a wait that grows with each failure, or after the wait that the server names. */
 export class Backoff {

@@ -2,6 +2,7 @@ import type { Me } from '@/contract/records';
 import { reportError } from '@/services/crash-reports';
 import { SERVER_URL, type SavedAccount, ownerOf } from '@/services/storage/device-storage';
 import { readSecret, removeSecret, writeSecret } from '@/services/storage/secrets';
+import { readAtLaunch } from '@/services/sync/summary';
 import { builtInServerUrl } from '@/services/device/this-device';
 import { wipeTraces } from '@/services/device/traces';
 
@@ -17,6 +18,7 @@ import {
   storageFailed,
   tokenChanged,
 } from './session';
+import { spaceChanged } from '../space/space';
 import type { AppThunk } from '../thunk';
 
 /** Makes this the running app's account. If its owner is another, nothing of the last one stays in memory. */
@@ -43,8 +45,11 @@ export function restoreSession(): AppThunk<Promise<void>> {
         // A phone that won't give the token now is locked, which is not the same as signed out.
         const token = await readSecret('session-token').catch(() => undefined);
         if (account && token !== null) {
-          const otherCouple = token === selectToken(getState()) && ownerOf(account.me) !== selectOwner(getState());
+          const space = await readAtLaunch(storage, account.me);
+          const otherOwner = ownerOf(account.me) !== selectOwner(getState());
+          const otherCouple = otherOwner && token === selectToken(getState());
           dispatch(switchAccount(account, token ?? null));
+          if (otherOwner && space) dispatch(spaceChanged(space));
           if (otherCouple) link.socket.reconnect();
           return;
         }

@@ -4,7 +4,7 @@ import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 import type { Status, Tap } from '@/contract/records';
 import { NOTHING_UNREAD, type Unread } from '@/services/storage/unread';
 import { type EntryOf, type Pending, type Viewer, layOver, pendingOf } from '@/services/sync/entry';
-import { RECENT_MESSAGES, type Summary } from '@/services/sync/reader';
+import { RECENT_MESSAGES, type Summary } from '@/services/sync/summary';
 import { type Write, isRefused, timeOf } from '@/services/sync/write';
 
 import { type SessionRoot, ownerChanged, selectUser } from '../account/session';

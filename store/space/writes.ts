@@ -57,7 +57,8 @@ function queueMemory(
   return async (dispatch) => {
     const picked =
       photo && 'dataUri' in photo ? { key: queuedPhotoId(randomUUID()), dataUri: photo.dataUri } : undefined;
-    const photoId = photo && ('id' in photo ? photo.id : picked?.key);
+    // A photo named by its id is the one that the memory has, whatever it is called by now.
+    const photoId = photo && picked?.key;
     const changed = Object.entries({ title, note: note === null ? '' : note, date, photoId }).filter(
       ([name, value]) => value !== undefined && value !== memory[name as keyof MemoryFields],
     );
