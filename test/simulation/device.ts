@@ -1,78 +1,76 @@
-import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { FaultyProxy } from './faulty-proxy';
-import type { ServerFrame } from '../../contract/frames';
-import type { Me, Tap, TapKind } from '../../contract/records';
-import { allowTap } from '../../contract/tap-limit';
-import { Clock } from '../../services/sync/clock';
-import type { Audience, News } from '../../services/sync/inbox';
-import { Link } from '../../services/sync/sync';
+import type { Me, TimelineEvent } from '../../contract/records';
+import { Http } from '../../services/api/http';
+import type { Row } from '../../services/storage/database';
 import { DeviceStorage } from '../../services/storage/device-storage';
 import { sqliteDatabase } from '../../services/storage/sqlite-database';
+import { Clock } from '../../services/sync/clock';
+import { layOver, toEntry } from '../../services/sync/entry';
+import type { Audience, News } from '../../services/sync/inbox';
+import type { Summary } from '../../services/sync/summary';
+import { Link, type LinkHost } from '../../services/sync/sync';
+import type { Content, Write } from '../../services/sync/write';
 import { connectSqlite } from '../native/fakes/sqlite-connection';
+import { photoForm } from '../native/fakes/upload';
 
-/** `saved` stays false if the app was killed in the instant before the tap reached its disk. */
-export type Press = { clientId: string; at: number; saved: boolean };
+/** `saved` stays false if the app was killed in the instant before the write reached its disk. */
+export type Act = Content & { clientId: string; at: number; saved: boolean };
 
-const clientIds = ({ items }: News) => items.map(({ clientId }) => clientId);
+const ignore = () => undefined;
 
-function deliveredIn(frame: ServerFrame): string | undefined {
-  if (frame.type === 'tap.delivered') return frame.clientId;
-  const tap: Tap | null | undefined = 'tap' in frame ? frame.tap : 'me' in frame ? frame.me.couple?.lastTap : null;
-  return tap?.deliveredAt ? tap.clientId : undefined;
-}
-
-/** One partner's phone: the app's own link and storage code, with a record of all that its user did and saw. */
+/** One phone: the app's own sync and storage code, with a record of all that its user did and saw. */
 export class Device {
-  partner!: Device;
-  readonly presses: Press[] = [];
+  partnersDevices: Device[] = [];
+  readonly acts: Act[] = [];
+  /** Client ids that were played, and those that were played or raised as a notification. */
   readonly played: string[] = [];
-  /** Played, or raised as a notification. */
-  readonly had = new Set<string>();
+  readonly announced = new Set<string>();
+  /** Announced only as part of a count. */
+  unnamed = 0;
   readonly violations: string[] = [];
-  /** Presses that a kill overtook on their way to the disk. */
-  interrupted = 0;
-  queued = 0;
+  writes: readonly Write[] = [];
+  summary?: Summary;
   clockErrorMs = 0;
 
+  /** The ids of the entries in every statement that has stored any. */
+  private readonly stored = new Set<string>();
   private watching = true;
-  private recent: number[] = [];
   private app?: { link: Link; clock: Clock; kill(): void };
 
   constructor(
     readonly proxy: FaultyProxy,
     private readonly token: string,
-    private readonly me: Me,
+    readonly me: Me,
     private readonly file: string,
   ) {}
 
   async launch(offset = 0) {
     let alive = true;
+    const complain = (what: unknown) => void (alive && this.violations.push(String(what)));
     const connection = connectSqlite(this.file);
-    // A phone's writes take time, and a kill may fall between any two.
-    const runAsync = (sql: string, values: unknown[]) => nextTurn().then(() => connection.runAsync(sql, values));
+    const runAsync = async (sql: string, values: unknown[]) => {
+      // A phone's writes take time, and a kill may fall between any two.
+      await nextTurn();
+      await connection.runAsync(sql, values);
+      if (sql.includes('INTO entries')) for (const { key } of JSON.parse(String(values[0]))) this.stored.add(key);
+    };
     const storage = new DeviceStorage(sqliteDatabase(async () => ({ ...connection, runAsync })));
     const clock = new Clock({ wall: () => Date.now() + this.clockErrorMs, steady: () => performance.now() });
     clock.offset = offset;
-    const complain = (what: unknown) => void (alive && this.violations.push(String(what)));
-    const link = new Link({
-      storage,
-      clock,
-      audience: this.audience(),
-      events: {
-        onFrame: (frame) => this.checkDelivered(frame),
-        onQueue: (queue) => void (this.queued = queue.length),
-        onTokenRefused: () => complain('A good token was refused'),
-        onError: complain,
-        onState: () => undefined,
-        onOffline: () => undefined,
-        onStored: () => undefined,
-      },
-    });
-    await storage.handTo({ me: this.me, clockOffset: offset, signedInAt: this.me.serverTime });
+    const target = { serverUrl: this.proxy.url, token: this.token };
+    const access = () => (alive ? target : null);
+    const onTokenRefused = () => complain('A good token was refused');
+    const http = new Http({ access, owner: () => this.me.user.id, onTokenRefused });
+    const refreshMe = async () => link.hear(await http.call('GET /me'));
+    const host = { ...this.listeners(), refreshMe, onTokenRefused, onError: complain };
+    const link: Link = new Link({ storage, clock, http, access, photoForm, audience: this.audience(), host });
+
+    await storage.handTo({ me: this.me, clockOffset: offset });
     link.enter(this.me);
-    link.socket.connectTo({ serverUrl: this.proxy.url, token: this.token });
+    link.socket.setBackground(!this.watching);
+    link.socket.connectTo(target);
     const kill = () => {
       alive = false;
       void connection.closeAsync();
@@ -85,7 +83,6 @@ export class Device {
 
   kill() {
     this.app?.kill();
-    this.interrupted = this.presses.filter(({ saved }) => !saved).length;
     this.app = undefined;
   }
 
@@ -96,21 +93,39 @@ export class Device {
     await this.launch(offset);
   }
 
-  /** False if the app is starting or the button rests. */
-  press(kind: TapKind) {
+  /** False if the app is starting. */
+  write(clientId: string, content: Content, photo?: Row<'photos'>) {
     const { app } = this;
-    const allowance = allowTap(this.recent, Date.now());
-    if (!app || !allowance.allowed) return false;
-    this.recent = allowance.recent;
-    const press = { clientId: randomUUID(), at: Date.now(), saved: false };
-    this.presses.push(press);
-    void app.link.sendTap(press.clientId, kind).then(() => (press.saved = this.app === app));
+    if (!app?.link.replica) return false;
+    const act = { ...content, clientId, at: Date.now(), saved: false };
+    this.acts.push(act);
+    app.link.replica.outbox.add(clientId, content, photo).then(() => (act.saved = this.app === app), ignore);
     return true;
+  }
+
+  markRead() {
+    if (this.watching && this.summary) void this.app?.link.replica?.markRead(this.summary.cursor);
+  }
+
+  /** All that is stored, newest first. */
+  async events(): Promise<TimelineEvent[]> {
+    const page = await this.app?.link.replica?.reader.page({}, 1_000_000, this.me.user.timeZone).catch(ignore);
+    return page && !page.more ? page.events : [];
+  }
+
+  /** The user's own memories as the timeline shows them, queued ones included. */
+  async ownMemories() {
+    const { id: userId, timeZone } = this.me.user;
+    const entries = layOver((await this.events()).map(toEntry), this.writes, { userId, timeZone });
+    return entries.flatMap((entry) => (entry.type === 'memory' && entry.actorId === userId ? entry.memory : []));
   }
 
   setWatching(watching: boolean) {
     this.watching = watching;
-    if (watching) this.app?.link.space?.inbox.catchUp();
+    this.app?.link.socket.setBackground(!watching);
+    if (!watching) return;
+    this.wake();
+    void this.app?.link.replica?.inbox.announce();
   }
 
   wake() {
@@ -118,21 +133,41 @@ export class Device {
   }
 
   private audience(): Audience {
-    const have = (news: News) => clientIds(news).forEach((clientId) => this.had.add(clientId));
+    const note = ({ items, count }: News) => {
+      items.forEach(({ clientId }) => this.announced.add(clientId));
+      this.unnamed += count - items.length;
+    };
     return {
       isWatching: () => this.watching,
       canNotify: async () => true,
-      notify: async (news) => have(news),
+      notify: async (news) => note(news),
       show: (news) => {
-        have(news);
-        this.played.push(...clientIds(news));
+        note(news);
+        this.played.push(...news.items.map(({ clientId }) => clientId));
       },
     };
   }
 
-  private checkDelivered(frame: ServerFrame) {
-    const clientId = deliveredIn(frame);
-    const own = this.presses.some((press) => press.clientId === clientId);
-    if (clientId && own && !this.partner.had.has(clientId)) this.violations.push(`Delivered too early: ${clientId}`);
+  private listeners(): Omit<LinkHost, 'refreshMe' | 'onTokenRefused' | 'onError'> {
+    return {
+      isLocked: () => false,
+      onWrites: (writes) => void (this.writes = writes),
+      onSummary: (summary) => void (this.summary = summary),
+      onDelivered: ({ id }) => {
+        if (!this.partnersDevices.some(({ stored }) => stored.has(id)))
+          this.violations.push(`Delivered too early: ${id}`);
+      },
+      onCaughtUp: ignore,
+      onMe: ignore,
+      onMilestone: ignore,
+      onOffline: ignore,
+      onOwnTap: ignore,
+      onSocketBlocked: ignore,
+      onState: ignore,
+      onStatus: ignore,
+      onStored: ignore,
+      onStreak: ignore,
+      onTapsHeld: ignore,
+    };
   }
 }

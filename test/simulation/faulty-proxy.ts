@@ -21,6 +21,9 @@ export class FaultyProxy {
   holds: (request: IncomingMessage) => Promise<unknown> | undefined = () => undefined;
   /** Hears every frame that enters the proxy, lost or not, and may change it. */
   onFrame: (frame: Frame, direction: Direction) => void = () => undefined;
+  /** A status with which to answer a call, in place of the server. */
+  answers: (request: IncomingMessage) => number | undefined = () => undefined;
+  upgrades = true;
   socketsOpened = 0;
 
   private reachable = true;
@@ -67,6 +70,8 @@ export class FaultyProxy {
 
   private forward(incoming: IncomingMessage, reply: ServerResponse) {
     if (!this.reachable) return void reply.destroy();
+    const status = this.answers(incoming);
+    if (status) return void reply.writeHead(status, { 'retry-after': 1 }).end();
     const { method, headers } = incoming;
     const onward = request(this.target.url + incoming.url, { method, headers, agent: false }, async (answer) => {
       answer.on('error', () => reply.destroy());
@@ -84,7 +89,7 @@ export class FaultyProxy {
   private async upgrade(incoming: IncomingMessage, socket: Duplex, head: Buffer) {
     socket.on('error', () => socket.destroy());
     await this.holds(incoming);
-    if (!this.reachable) return void socket.destroy();
+    if (!this.reachable || !this.upgrades) return void socket.destroy();
     const server = new WebSocket(this.target.url.replace('http', 'ws') + incoming.url, { autoPong: false });
     server.on('error', () => socket.destroy());
     server.on('open', () => this.sockets.handleUpgrade(incoming, socket, head, (app) => this.join(app, server)));
