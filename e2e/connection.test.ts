@@ -20,7 +20,7 @@ function untilOutboxHolds(page: Page, taps: number) {
     new Promise((resolve) => {
       const opening = indexedDB.open('couples');
       opening.onsuccess = () => {
-        const counting = opening.result.transaction('entries').objectStore('entries').index('shelf').count('outbox');
+        const counting = opening.result.transaction('outbox').objectStore('outbox').count();
         counting.onsuccess = () => resolve(counting.result);
       };
     });

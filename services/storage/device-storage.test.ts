@@ -1,111 +1,140 @@
-import 'fake-indexeddb/auto';
-
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { IDBFactory } from 'fake-indexeddb';
-import { openDB } from 'idb';
-
-import type { Me } from '@/contract/records';
-import { connectSqlite } from '@/test/native/fakes/sqlite-connection';
+import { meSchema } from '@/contract/records';
+import { DATABASES } from '@/test/native/both-databases';
 import { phone } from '@/test/native/phone';
 
-import { DeviceStorage } from './device-storage';
-// eslint-disable-next-line import/no-duplicates -- lint takes the first for its web twin
+import { EVERYTHING } from './database';
+import { DeviceStorage, type OwnerStorage, SERVER_URL, ownerOf } from './device-storage';
+import { addUnnumbered } from './entries';
+import { ownerValue } from './kept';
 import { openDatabase as openSqlite } from './open-database';
-// eslint-disable-next-line import/no-duplicates
-import { openDatabase as openIndexedDb } from './open-database.web';
+import { changeOutbox } from './outbox-table';
+import { keepThumbnail, readPhoto } from './photos';
+import released from './released/format-1.json';
+import type { Write } from '../sync/write';
 
-const account = (userId: string, coupleId: string) => ({
-  me: { user: { id: userId }, couple: { id: coupleId } } as Me,
-  clockOffset: 0,
-  signedInAt: '2027-01-01T00:00:00.000Z',
-});
-const file = () => path.join(phone.folder, 'couples.db');
+const releasedOn = (name: string) =>
+  released.filter(({ shelf }) => shelf === name).map(({ value }) => JSON.parse(value));
+const [{ me: releasedMe }] = releasedOn('account');
+const WORDS = ownerValue<string>('words');
 
-beforeEach(() => {
-  globalThis.indexedDB = new IDBFactory();
-});
+function account(userId: string, coupleId: string) {
+  const me = {
+    ...releasedMe,
+    user: { ...releasedMe.user, id: userId },
+    couple: { ...releasedMe.couple, id: coupleId },
+  };
+  return { me: meSchema.parse(me), clockOffset: 0 };
+}
 
-describe.each([
-  ['SQLite', openSqlite, () => connectSqlite(file()).execAsync('PRAGMA user_version = 99')],
-  ['IndexedDB', openIndexedDb, async () => (await openDB('couples', 99)).close()],
-])('%s', (_name, open, writeFutureFormat) => {
+const writeOf = (clientId: string, photoId?: string) => ({ type: 'memory', clientId, changes: { photoId } }) as Write;
+const outboxOf = (storage: OwnerStorage) => storage.transaction((tables) => changeOutbox(tables, (writes) => writes));
+
+async function fillEveryTable(storage: OwnerStorage) {
+  await storage.transaction(async (tables) => {
+    await addUnnumbered(tables, releasedOn('cache')[0]);
+    await changeOutbox(tables, () => [writeOf('write', 'queued/photo')]);
+    await tables.photos.put([{ key: 'queued/photo', dataUri: 'data:' }]);
+    await keepThumbnail(tables, 'seen', 'data:');
+  });
+  await storage.writeDraft('message', 'See you at nine');
+  await storage.write(WORDS, 'See you at ten');
+}
+
+async function whatIsIn(storage: OwnerStorage) {
+  const found = {
+    ...(await storage.transaction(async (tables) => ({
+      entries: await tables.entries.count('place', EVERYTHING),
+      outbox: await tables.outbox.count('position', EVERYTHING),
+      'queued photo': await readPhoto(tables, 'queued/photo'),
+      thumbnail: await readPhoto(tables, 'seen'),
+    }))),
+    draft: await storage.readDraft('message'),
+    value: await storage.read(WORDS),
+  };
+  return Object.entries(found).flatMap(([name, value]) => (value ? name : []));
+}
+
+describe.each(DATABASES)('$name', ({ open, leave }) => {
   async function anasStorage() {
     const storage = new DeviceStorage(open());
     await storage.handTo(account('ana', 'first'));
-    return { storage, shelves: storage.shelvesOf('ana/first') };
+    return { storage, anas: storage.of('ana/first') };
   }
 
-  test('keeps entries in the order first put, across a restart', async () => {
-    const { shelves } = await anasStorage();
-    await Promise.all(['z', 'a', 'm', 'gone'].map((key) => shelves.put('outbox', key, key)));
-    await shelves.put('outbox', 'z', "'; DROP TABLE entries; -- 👩‍❤️‍👨");
-    await shelves.remove('outbox', 'gone');
-    await shelves.remove('outbox', 'never there');
-
-    const reopened = new DeviceStorage(open()).shelvesOf('ana/first');
-    expect(await reopened.list('outbox')).toEqual(["'; DROP TABLE entries; -- 👩‍❤️‍👨", 'a', 'm']);
-    expect(await reopened.list('cache')).toEqual([]);
+  test('keeps every table across a restart', async () => {
+    await fillEveryTable((await anasStorage()).anas);
+    expect(await whatIsIn(new DeviceStorage(open()).of('ana/first'))).toHaveLength(6);
   });
 
-  test('trims a shelf to its newest entries', async () => {
-    const { shelves } = await anasStorage();
-    for (const key of ['a', 'b', 'c']) await shelves.put('outbox', key, key);
-    await shelves.trim('outbox', 2);
-    expect(await shelves.list('outbox')).toEqual(['b', 'c']);
-  });
-
-  test('lets one of two racing callers raise a level, and never lowers it', async () => {
-    const { shelves } = await anasStorage();
-    const race = await Promise.all([shelves.raise('heard-taps', ['a'], 2), shelves.raise('heard-taps', ['a', 'b'], 1)]);
-    expect(race).toEqual([[0], [2, 0]]);
-    expect(await shelves.raise('heard-taps', ['a', 'b'], 2)).toEqual([2, 1]);
+  test('keeps the outbox in the order written, and a photo only as long as its write', async () => {
+    const { anas } = await anasStorage();
+    await fillEveryTable(anas);
+    await anas.transaction(async (tables) => {
+      await changeOutbox(tables, (writes) => [...writes, ...['z', 'a', 'm'].map((id) => writeOf(id))]);
+      await changeOutbox(tables, ([, z, ...rest]) => [{ ...z, refusal: 'No' } as Write, ...rest]);
+    });
+    expect(await outboxOf(anas)).toMatchObject([
+      { clientId: 'z', refusal: 'No' },
+      { clientId: 'a' },
+      { clientId: 'm' },
+    ]);
+    expect(await whatIsIn(anas)).not.toContain('queued photo');
   });
 
   test('undoes a transaction that fails, and goes on', async () => {
     const database = open();
-    const failing = database.transaction(async (table) => {
-      await table.put('shelf', 'key', 'half done');
+    const failing = database.transaction(async ({ drafts }) => {
+      await drafts.put([{ key: 'key', draft: 'half done' }]);
       throw new Error('Failed midway');
     });
     await expect(failing).rejects.toThrow('Failed midway');
-    expect(await database.transaction((table) => table.list('shelf'))).toEqual([]);
+    expect(await database.transaction(({ drafts }) => drafts.get(['key']))).toEqual([]);
   });
 
   test.each([
     ['another user', account('cleo', 'first')],
     ['another couple', account('ana', 'second')],
-  ])('passing to %s erases the data, and late writes do nothing', async (_to, next) => {
-    const { storage, shelves } = await anasStorage();
-    await storage.writeSetting('serverUrl', 'https://ours.example');
-    await shelves.put('outbox', 'early', 1);
+  ])('passing to %s erases every table, and late writes do nothing', async (_to, next) => {
+    const { storage, anas } = await anasStorage();
+    await storage.write(SERVER_URL, 'https://ours.example');
+    await fillEveryTable(anas);
     await storage.handTo(next);
-    await shelves.put('outbox', 'late', 2);
-    await shelves.saveAccount(account('ana', 'first'));
+    await fillEveryTable(anas);
+    await anas.saveAccount(account('ana', 'first'));
     await storage.handTo(account('ana', 'third'), 'ana/first');
 
     expect(await storage.readAccount()).toEqual(next);
-    expect(await storage.shelvesOf(`${next.me.user.id}/${next.me.couple?.id}`).list('outbox')).toEqual([]);
-    expect(await storage.readSetting('serverUrl')).toBe('https://ours.example');
+    expect(await whatIsIn(storage.of(ownerOf(next.me)))).toEqual([]);
+    expect(await storage.read(SERVER_URL)).toBe('https://ours.example');
   });
 
-  test('a dead token erases what can be read, and keeps the outbox', async () => {
-    const { storage, shelves } = await anasStorage();
-    await shelves.put('outbox', 'tap', 'hug');
-    await shelves.put('cache', 'timeline', 'our words');
-    await storage.eraseReadable();
-    await shelves.put('cache', 'late', 'more words');
-    await shelves.saveAccount(account('ana', 'first'));
+  test('a dead token erases what came from the server, and keeps what the user wrote', async () => {
+    const { storage, anas } = await anasStorage();
+    await fillEveryTable(anas);
+    await storage.eraseReceived();
+    await anas.write(WORDS, 'Late');
+    await anas.saveAccount(account('ana', 'first'));
     expect(await storage.readAccount()).toBeUndefined();
 
     await storage.handTo(account('ana', 'first'));
-    expect([await shelves.list('outbox'), await shelves.list('cache')]).toEqual([['hug'], []]);
+    expect(await whatIsIn(anas)).toEqual(['outbox', 'queued photo', 'draft']);
+  });
+
+  test('opens what format 1 stored, with its queued taps', async () => {
+    await leave(1, [...released, { shelf: 'device', key: 'serverUrl', value: '"https://ours.example"' }]);
+    const storage = new DeviceStorage(open());
+    const { me } = (await storage.readAccount())!;
+    const owned = storage.of(ownerOf(me));
+
+    expect(me).toMatchObject(releasedMe);
+    expect(me.couple).toMatchObject({ seq: 0, marks: { read: 0 } });
+    expect(await storage.read(SERVER_URL)).toBe('https://ours.example');
+    expect(await outboxOf(owned)).toEqual(releasedOn('outbox').map((tap) => ({ ...tap, type: 'tap' })));
+    expect(await whatIsIn(owned)).toEqual(['entries', 'outbox']);
   });
 
   test("refuses a later release's format", async () => {
-    await anasStorage();
-    await writeFutureFormat();
+    await leave(99, []);
     await expect(new DeviceStorage(open()).readAccount()).rejects.toThrow(/version/i);
   });
 });
@@ -136,8 +165,9 @@ describe('on a phone', () => {
   test('erased words leave no trace in the file', async () => {
     const storage = new DeviceStorage(openSqlite());
     await storage.handTo(account('ana', 'first'));
-    await storage.shelvesOf('ana/first').put('cache', 'timeline', 'meet me in Lisbon '.repeat(500));
+    await fillEveryTable(storage.of('ana/first'));
+    expect(phone.readFile('couples.db').includes('See you at')).toBe(true);
     await storage.eraseAll();
-    expect(readFileSync(file()).includes('Lisbon')).toBe(false);
+    expect(phone.readFile('couples.db').includes('See you at')).toBe(false);
   });
 });

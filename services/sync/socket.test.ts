@@ -90,3 +90,37 @@ test("a newer server's frames are ignored", async () => {
   await until(() => events.onFrame.mock.calls.length > 0);
   expect(events.onFrame.mock.calls).toMatchObject([[{ type: 'tap.refused' }]]);
 });
+
+test('on a link with a round trip of 8 seconds, the wait grows until the answer fits', async () => {
+  const { socket, proxy, untilState } = await connectedSocket();
+  const tap = { type: 'tap', clientId: 'any', coupleId: 'any', kind: 'hug', ageMs: 0 } as const;
+  proxy.silence();
+  socket.send(tap);
+  jest.advanceTimersToNextTimer();
+  expect(socket.state).toBe('waiting');
+
+  const { now } = performance;
+  cleanUp(() => (performance.now = now));
+  proxy.onFrame = ({ type }) => void (type === 'hello' && (performance.now = () => now() + 8000));
+  socket.reconnect();
+  await untilState('online');
+  proxy.silence();
+  socket.send(tap);
+  jest.advanceTimersByTime(16_000);
+  expect(socket.state).toBe('online');
+});
+
+test('a background socket says so, sends no pings, and reconnects the first time without a timer', async () => {
+  const { socket, proxy } = await connectedSocket();
+  const sent: unknown[] = [];
+  proxy.onFrame = (frame, direction) => void (direction === 'up' && sent.push(frame));
+  socket.setBackground(true);
+  jest.advanceTimersByTime(600_000);
+  await until(() => sent.length > 0);
+  proxy.cut();
+  await until(() => sent.length > 1 && socket.state === 'online');
+  expect(sent).toMatchObject([
+    { type: 'presence', background: true },
+    { type: 'hello', background: true },
+  ]);
+});

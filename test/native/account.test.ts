@@ -11,17 +11,12 @@ import { selectLastTap, selectQueuedCount } from '@/store/space/taps';
 
 import { launchApp, until } from './app';
 import { phone } from './phone';
-import { anaOnHerPhone, drive, serverForTest, storedTaps } from './world';
+import { anaOnHerPhone, drive, gate, serverForTest, storedTaps } from './world';
 import { call, newCouple, newEmail, pair, signUp } from '../support/person';
 
 const { endpoints } = accountApi;
 const WORDS = ownerValue<string>('words');
 const inPhase = (phase: string) => (state: any) => selectPhase(state) === phase;
-
-function gate() {
-  let open!: () => void;
-  return { opened: new Promise<void>((resolve) => (open = resolve)), open };
-}
 
 describe('signing in', () => {
   test('keeps the token in the keychain only, and a wrong code is a refusal', async () => {

@@ -1,7 +1,10 @@
 import type { TapKind } from '@/contract/records';
+import { layOver, toEntry } from '@/services/sync/entry';
+import { isRefused } from '@/services/sync/write';
 import type { RootState } from '@/store';
 import { accountApi } from '@/store/account/account-api';
 import { selectOnline } from '@/store/space/connection';
+import { selectCaughtUp, selectViewer, selectWrites } from '@/store/space/space';
 import { selectLastTap, sendTap } from '@/store/space/taps';
 
 import { type App, launchSignedIn, until } from './app';
@@ -13,14 +16,23 @@ import { type ServerOptions, type TestServer, startServer } from '../support/ser
 /** Drives an app through its store, as its screens do. */
 export function drive({ store, stop }: App) {
   const read = <Value>(select: (state: RootState) => Value) => select(store.getState());
+  const services = store.dispatch((_dispatch, _getState, extra) => extra);
   return {
     store,
+    services,
     stop,
     read,
     dispatch: store.dispatch,
     tap: (kind: TapKind = 'thinking') => store.dispatch(sendTap(kind)),
     until: (holds: (state: RootState) => unknown) => until(() => read(holds), String(holds), 30_000),
     untilTap: (state: string) => until(() => read(selectLastTap)?.state === state, `the tap to be ${state}`, 30_000),
+    untilSent: () => until(() => read(selectWrites).every(isRefused), 'the outbox to drain', 30_000),
+    /** The timeline as the screens get it. */
+    async entries() {
+      const viewer = read(selectViewer);
+      const { events } = await services.link.replica!.reader.page({}, 10_000, viewer.timeZone);
+      return layOver(events.map(toEntry), read(selectWrites), viewer);
+    },
     async signIn(server: TestServer, email: string, password?: string) {
       await store.dispatch(accountApi.endpoints.requestCode.initiate({ email })).unwrap();
       const code = await server.codeFor(email);
@@ -44,6 +56,7 @@ export async function anaOnHerPhone({ ana: first, ben: second, ...options }: Opt
   const { server, proxy } = await serverForTest(options);
   const { a: onPhone, b: ben, coupleId } = await newCouple(server, first, second);
   const app = drive(await launchSignedIn(proxy, onPhone));
+  await app.until(selectCaughtUp);
   async function goOffline() {
     proxy.setReachable(false);
     await app.until((state) => !selectOnline(state));
@@ -73,4 +86,9 @@ export async function tapMany(server: TestServer, person: Person, count: number)
     await socket.tap();
   }
   await socket.close();
+}
+
+export function gate() {
+  let open!: () => void;
+  return { opened: new Promise<void>((resolve) => (open = resolve)), open };
 }
