@@ -58,6 +58,7 @@ export function withWrite(writes: Write[], write: Write): Write[] {
   const [first] = open;
   const others = writes.filter((each) => !open.some((taken) => taken === each));
   if (!first) return [...writes, write];
+  if (open.some((each) => each.action === 'remove' && !isRefused(each))) return writes;
   if (write.action === 'remove') return first.action === 'add' ? others : [...others, write];
   const changes: MemoryWrite['changes'] = Object.assign({}, ...[...open, write].map((each) => each.changes));
   // An add keeps its client id, by which the memory is known.
