@@ -4,9 +4,8 @@ import type { Services } from '@/services/create-services';
 import type { Http } from '@/services/api/http';
 import { type Problem, toProblem } from '@/services/api/problem';
 
-/** Fetched again whenever the server describes the account. */
-export const ACCOUNT_TAGS = ['SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
-const TAGS = [...ACCOUNT_TAGS, 'Timeline', 'Stats'] as const;
+/** All are fetched again whenever the server describes the account. */
+export const TAGS = ['SavedStatuses', 'Devices', 'PairingCode', 'Config'] as const;
 
 export function servicesOf(queryApi: Pick<BaseQueryApi, 'extra'>): Services {
   return queryApi.extra as Services;

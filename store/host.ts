@@ -5,7 +5,7 @@ import type { AppDispatch, RootState } from '.';
 import { adoptMe, expireSession, refreshMe } from './account/account';
 import { ownTapStored, selectMe, selectOwner, statusChanged, streakChanged, tapDelivered } from './account/session';
 import { arrived } from './alerts/arrivals';
-import { ACCOUNT_TAGS, api } from './api';
+import { TAGS, api } from './api';
 import { selectLocked } from './privacy/lock';
 import { connectionChanged } from './space/connection';
 import { spaceChanged } from './space/space';
@@ -28,7 +28,7 @@ export function createHost(dispatch: AppDispatch, getState: () => RootState): Ho
     onSocketBlocked: (socketBlocked) => dispatch(connectionChanged({ socketBlocked })),
     onMe(me) {
       dispatch(adoptMe(me));
-      dispatch(api.util.invalidateTags([...ACCOUNT_TAGS]));
+      dispatch(api.util.invalidateTags([...TAGS]));
     },
     onStreak: (streak) => dispatch(streakChanged(streak)),
     onOwnTap: (tap) => dispatch(ownTapStored(tap)),

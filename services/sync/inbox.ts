@@ -1,6 +1,6 @@
 import type { AppFrame } from '@/contract/frames';
 import { MAX_RECEIPT_IDS } from '@/contract/limits';
-import type { Message, Milestone, Tap, TapKind } from '@/contract/records';
+import type { Message, Milestone, Tap } from '@/contract/records';
 
 import { type MarkExchange, raiseMarks, readMarks } from './marks';
 import { type OwnMarks, PROGRESS } from './progress';
@@ -11,9 +11,7 @@ import { readValue } from '../storage/kept';
 import { NOTHING_UNREAD, type Unread, readUnread } from '../storage/unread';
 
 /** `count` things that the partner sent. `items` are the newest few, oldest first. */
-export type News =
-  | { type: 'tap'; items: Tap[]; count: number; kinds: Record<TapKind, number> }
-  | { type: 'message'; items: Message[]; count: number };
+export type News = { type: 'tap'; items: Tap[]; count: number } | { type: 'message'; items: Message[]; count: number };
 
 /** The user, as far as the inbox needs to reach them. */
 export type Audience = {
@@ -39,9 +37,9 @@ type Claim = { fresh: Unread; before: OwnMarks; after: OwnMarks };
 /** About as long as a pack plays. */
 const BURST_MS = 1000;
 
-function newsOf({ newestTaps, tapCount, taps, messages, messageCount }: Unread): News[] {
+function newsOf({ newestTaps, tapCount, messages, messageCount }: Unread): News[] {
   const news: News[] = [
-    { type: 'tap', items: newestTaps, count: tapCount, kinds: taps },
+    { type: 'tap', items: newestTaps, count: tapCount },
     { type: 'message', items: messages, count: messageCount },
   ];
   return news.filter(({ count }) => count > 0);
@@ -84,7 +82,7 @@ export class Inbox {
   tapNotStored(tap: Tap, seq: number): void {
     if (this.closed || seq <= this.lastUnstoredSeq || !this.isWatched()) return;
     this.lastUnstoredSeq = seq;
-    this.show([{ type: 'tap', items: [tap], count: 1, kinds: { ...NOTHING_UNREAD.taps, [tap.kind]: 1 } }], false);
+    this.show([{ type: 'tap', items: [tap], count: 1 }], false);
   }
 
   close(): void {

@@ -1,10 +1,9 @@
-import { type PayloadAction, createSelector, createSlice, original } from '@reduxjs/toolkit';
+import { type PayloadAction, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 import { packInForce } from '@/contract/packs';
 import type { Couple, Me, Partner, PastCouple, Status, Streak, Tap, User } from '@/contract/records';
 import { turnOver } from '@/contract/streak';
-import { bearer } from '@/services/api/http';
 import { type SavedAccount, ownerOf } from '@/services/storage/device-storage';
 
 export type Phase = 'starting' | 'blocked' | 'signedOut' | 'needsProfile' | 'unpaired' | 'paired';
@@ -120,7 +119,3 @@ export function selectPhase(state: SessionRoot): Phase {
   if (me.user.displayName === null) return 'needsProfile';
   return me.couple ? 'paired' : 'unpaired';
 }
-
-export const selectPhotoAccess = createSelector([selectServerUrl, selectToken], (serverUrl, token) =>
-  serverUrl && token ? { serverUrl, headers: bearer(token) } : null,
-);
