@@ -6,9 +6,7 @@ import { IDBFactory } from 'fake-indexeddb';
 import { openDB } from 'idb';
 
 import type { ShelfItem } from '@/services/storage/format-1';
-// eslint-disable-next-line import/no-duplicates -- lint takes the first for its web twin
 import { openDatabase as openSqlite } from '@/services/storage/open-database';
-// eslint-disable-next-line import/no-duplicates
 import { openDatabase as openIndexedDb } from '@/services/storage/open-database.web';
 
 import { connectSqlite } from './fakes/sqlite-connection';
