@@ -82,14 +82,6 @@ export class DeviceStorage {
     return this.database.transaction((tables) => writeValue(tables, setting, value));
   }
 
-  readSetting(name: 'askedForNotifications'): Promise<boolean | undefined> {
-    return this.read(deviceSetting(name));
-  }
-
-  writeSetting(name: 'askedForNotifications' | 'serverUrl', value: unknown): Promise<void> {
-    return this.write(deviceSetting(name), value);
-  }
-
   /** The schema fills in the fields that an earlier release did not save. */
   async readAccount(): Promise<SavedAccount | undefined> {
     const account = await this.database.transaction((tables) => readValue(tables, ACCOUNT));
