@@ -1,34 +1,11 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { newCouple, type Person } from '@/test/support/person';
 
 import { expect, test } from './support/fixtures';
 import { soundsOf } from './support/phone';
 import { alert, button, openTab, row, signInWithCode, tapButton, tapState } from './support/steps';
-
-declare global {
-  interface Window {
-    notified: string[];
-  }
-}
-
-/** A headless browser has neither hidden tabs nor a notification tray. */
-function recordNotifications(context: BrowserContext) {
-  return context.addInitScript(() => {
-    window.notified = [];
-    window.Notification = new Proxy(Notification, {
-      construct: (target, [title, options]) => (window.notified.push(title), new target(title, options)),
-      get: (target, name) => Reflect.get(target, name),
-    });
-  });
-}
-
-function setVisibility(page: Page, visibility: DocumentVisibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibility);
-}
+import { WITH_WORKER, notificationsOf, setVisibility, untilInstalled } from './support/worker';
 
 async function anotherTab(page: Page) {
   await expect(tapButton(page)).toBeVisible();
@@ -38,18 +15,18 @@ async function anotherTab(page: Page) {
   return tab;
 }
 
-const notifiedIn = (page: Page) => page.evaluate(() => window.notified);
 const soundsIn = async (...pages: Page[]) => (await Promise.all(pages.map(soundsOf))).flat();
 const tapsOf = async (person: Person) =>
   (await person.ok('GET', '/timeline?type=tap')).events.map(({ tap }: any) => tap);
 
 test('Hidden tab', async ({ people: { ana, ben }, openPhone }) => {
-  const tab = await openPhone(ben, { prepare: recordNotifications });
+  const tab = await openPhone(ben, WITH_WORKER);
   await expect.poll(async () => (await ben.me()).user.pushToken).toBe('local:web');
+  await untilInstalled(tab);
   await setVisibility(tab, 'hidden');
   await ana.tap({ kind: 'hug' });
   await expect.poll(() => tapsOf(ana)).toMatchObject([{ deliveredAt: expect.any(String), seenAt: null }]);
-  expect([await notifiedIn(tab), await soundsOf(tab)]).toEqual([['Ana sent you a hug'], []]);
+  expect([await notificationsOf(tab), await soundsOf(tab)]).toEqual([['Ana sent you a hug'], []]);
 
   const phone = await openPhone(ben);
   await expect.poll(() => tapsOf(ana)).toMatchObject([{ seenAt: expect.any(String) }]);
@@ -79,7 +56,7 @@ test('a tab that comes back into view plays only what no other device has shown'
 });
 
 test('two tabs play a tap once between them, and the one in view plays it', async ({ people, openPhone }) => {
-  const first = await openPhone(people.ben, { prepare: recordNotifications });
+  const first = await openPhone(people.ben, WITH_WORKER);
   const second = await anotherTab(first);
   await tapButton(second).click();
   for (const tab of [first, second]) await expect(tapState(tab)).toContainText('Sent');
@@ -97,7 +74,7 @@ test('two tabs play a tap once between them, and the one in view plays it', asyn
   await setVisibility(first, 'visible');
   await people.ana.tap({ kind: 'miss' });
   await expect(alert(first, 'Miss you')).toBeVisible();
-  expect([(await soundsIn(first, second)).length, await notifiedIn(first)]).toEqual([3, []]);
+  expect([(await soundsIn(first, second)).length, await notificationsOf(first)]).toEqual([3, []]);
 });
 
 test('taps queued in a tab that is then closed go out from the other', async ({ people, openPhoneOnTrain }) => {
