@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 
-import { type Day, dayOf, monthOf } from '@/contract/days';
+import type { Day } from '@/contract/days';
 import type { Problem } from '@/services/api/problem';
-import { type DayMark, addDayMark } from '@/services/storage/entries';
+import { type DayMark, markDays } from '@/services/storage/days';
 import { layOver } from '@/services/sync/entry';
 import type { MonthScope } from '@/services/sync/gateway';
 import { useAppSelector } from '@/store/hooks';
@@ -27,13 +27,9 @@ export function useMonthMarks({ month, type, coupleId }: MonthScope): MonthMarks
   }, [month, type, coupleId, replica, gateway, viewer]);
   const { value, ...outcome } = useRead(read, replica);
 
-  const marks = useMemo(() => {
-    const all = new Map(value);
-    for (const entry of replica ? layOver([], writes, viewer) : []) {
-      const day = dayOf(Date.parse(entry.at), viewer.timeZone);
-      if (monthOf(day) === month && (type ?? entry.type) === entry.type) addDayMark(all, day, 'you');
-    }
-    return all;
-  }, [value, replica, writes, viewer, month, type]);
+  const marks = useMemo(
+    () => markDays(replica ? layOver([], writes, viewer) : [], { month, type, ...viewer }, value),
+    [value, replica, writes, viewer, month, type],
+  );
   return { ...outcome, marks };
 }

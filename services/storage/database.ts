@@ -1,11 +1,14 @@
 import type { TimelineEvent } from '@/contract/records';
 
+import type { Activity } from './days';
 import type { Write } from '../sync/write';
 
 /** What each table holds beside its `key`. */
 type Columns = {
   /** Without `event` the entry was removed. `seq` is 0 for one that came unnumbered, in a page of the timeline. */
   entries: { seq: number; event?: TimelineEvent };
+  /** A summary of the entries for the calendar. */
+  days: { activity: Activity[] };
   outbox: { write: Write };
   drafts: { draft: unknown };
   photos: { dataUri: string };
@@ -15,6 +18,7 @@ type Columns = {
 /** Indexed columns are text. A row that leaves one out is not in that index. */
 export const INDEXES = {
   entries: ['place', 'lane', 'unread', 'clientId', 'photoId'],
+  days: ['day'],
   outbox: ['position'],
   drafts: [],
   photos: ['storedAt'],

@@ -1,8 +1,8 @@
 import { type Me, meSchema } from '@/contract/records';
 
 import type { Database, Tables } from './database';
+import { eraseEntries } from './entries';
 import { type Kept, deviceSetting, eraseOwnerValues, ownerValue, readValue, writeValue } from './kept';
-import { eraseThumbnails } from './photos';
 
 export type SavedAccount = { me: Me; clockOffset: number };
 
@@ -23,12 +23,14 @@ async function isSignedIn(tables: Tables, owner: string): Promise<boolean> {
 
 /** All that came from the server. */
 async function eraseReceived(tables: Tables): Promise<void> {
-  await Promise.all([tables.entries.clear(), eraseThumbnails(tables), eraseOwnerValues(tables)]);
+  await eraseEntries(tables);
+  await eraseOwnerValues(tables);
 }
 
 async function changeOwner(tables: Tables, owner: string | null): Promise<void> {
   if ((await readValue(tables, OWNER)) === owner) return;
-  await Promise.all([eraseReceived(tables), tables.outbox.clear(), tables.drafts.clear(), tables.photos.clear()]);
+  await eraseReceived(tables);
+  for (const table of [tables.outbox, tables.drafts, tables.photos]) await table.clear();
   await writeValue(tables, OWNER, owner);
 }
 

@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { daySpanAt } from '@/contract/days';
+import { dayOf } from '@/contract/days';
 import { memoryEvent, messageEvent, milestoneEvent, tapEvent } from '@/contract/events';
 import type { TapKind } from '@/contract/records';
 import type { Change } from '@/contract/replies';
@@ -8,7 +8,7 @@ import { DATABASES } from '@/test/native/both-databases';
 import { connectSqlite } from '@/test/native/fakes/sqlite-connection';
 
 import { EVERYTHING } from './database';
-import { addUnnumbered, applyChanges, findMemory, placeOf, readDayMarks, readEvents } from './entries';
+import { addUnnumbered, applyChanges, eraseEntries, findMemory, placeOf, readDayMarks, readEvents } from './entries';
 import { MAX_THUMBNAILS, keepThumbnail, readPhoto } from './photos';
 import { sqliteDatabase } from './sqlite-database';
 import { readUnread } from './unread';
@@ -16,7 +16,7 @@ import { readUnread } from './unread';
 const members = { userId: 'ana', partnerId: 'ben' };
 const all = { places: EVERYTHING, limit: 1000 };
 const on = (day: number) => `2027-01-0${day}T12:00:00.000Z`;
-const days = [1, 2, 3, 4].map((day) => daySpanAt(Date.parse(on(day)), 'UTC'));
+const january = { ...members, month: '2027-01', timeZone: 'UTC' };
 const tap = (id: string, senderId: string, day: number, kind: TapKind = 'hug') =>
   tapEvent({ id, clientId: id, senderId, kind, sentAt: on(day), deliveredAt: null, seenAt: null });
 const message = (id: string, senderId: string, day: number, text = id) =>
@@ -50,13 +50,38 @@ describe.each(DATABASES)('$name', ({ open }) => {
       const places = { from: '', below: placeOf(events[2]) };
       expect(await readEvents(tables, members, { ...all, places })).toEqual(events.slice(3));
 
-      expect(Object.fromEntries(await readDayMarks(tables, members, days))).toEqual({
+      expect(Object.fromEntries(await readDayMarks(tables, january))).toEqual({
         '2027-01-01': { you: true, partner: false, milestone: false },
         '2027-01-02': { you: true, partner: true, milestone: false },
         '2027-01-04': { you: false, partner: false, milestone: true },
       });
-      expect([...(await readDayMarks(tables, members, days, 'message')).keys()]).toEqual(['2027-01-02']);
+      expect([...(await readDayMarks(tables, { ...january, type: 'message' })).keys()]).toEqual(['2027-01-02']);
     });
+  });
+
+  test("a month's marks are those of its entries, in any zone and across a clock change", async () => {
+    const database = open();
+    const zones = fc.constantFrom(
+      'Europe/Lisbon',
+      'Atlantic/Azores',
+      'Asia/Kathmandu',
+      'Pacific/Kiritimati',
+      'Pacific/Niue',
+    );
+    const quarterHours = fc.array(fc.nat(6 * 96), { maxLength: 12 });
+    const property = fc.asyncProperty(zones, quarterHours, (timeZone, quarters) =>
+      database.transaction(async (tables) => {
+        await eraseEntries(tables);
+        const instants = quarters.map((quarter) => Date.parse('2027-03-27') + quarter * 900_000);
+        for (const at of instants)
+          await addUnnumbered(tables, [{ ...tap(`${at}`, 'ana', 1), at: new Date(at).toISOString() }]);
+        const marks = await readDayMarks(tables, { ...members, month: '2027-03', timeZone });
+        expect(new Set(marks.keys())).toEqual(
+          new Set(instants.map((at) => dayOf(at, timeZone)).filter((day) => day < '2027-04')),
+        );
+      }),
+    );
+    await fc.assert(property, { seed: 1, numRuns: 40 });
   });
 
   test('changes in any order, repeated, and beside an outdated page end the same', async () => {
@@ -139,11 +164,11 @@ test('SQLite answers every read of the entries from an index', async () => {
     steps.length = 0;
     await readEvents(tables, members, all);
     await readEvents(tables, members, { ...all, type: 'memory' });
-    await readDayMarks(tables, members, days);
+    await readDayMarks(tables, january);
     await readUnread(tables, { tapsAfter: 0, after: 0 });
     await findMemory(tables, 'one');
   });
-  expect(new Set(steps.filter((step) => step.includes('entries')).map((step) => step.split(' ')[0]))).toEqual(
+  expect(new Set(steps.filter((step) => /entries|days/.test(step)).map((step) => step.split(' ')[0]))).toEqual(
     new Set(['SEARCH']),
   );
 });

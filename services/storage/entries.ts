@@ -1,15 +1,15 @@
-import type { Day, DaySpan } from '@/contract/days';
-import { EVENT_TYPES, type EventType, type TimelineEvent } from '@/contract/records';
+import type { Day } from '@/contract/days';
+import type { EventType, TimelineEvent } from '@/contract/records';
 import type { Change } from '@/contract/replies';
 
 import { type Range, type Row, type Tables, exactly, startingWith } from './database';
-import { removeThumbnails } from './photos';
+import { type DayMark, type MonthQuery, aroundMonth, markDays, noteActivity, readActivity } from './days';
+import { eraseThumbnails, removeThumbnails } from './photos';
 import { unreadKey } from './unread';
 
 export type Members = { userId: string; partnerId: string };
 /** An entry as it stands on the device. Without `event`, it is gone. */
 export type StoredEntry = { key: string; event?: TimelineEvent };
-export type DayMark = { you: boolean; partner: boolean; milestone: boolean };
 
 /** Sorts as the server's timeline does. A bare instant sorts before every entry at that instant. */
 export function placeOf({ at, id }: Pick<TimelineEvent, 'at' | 'id'>): string {
@@ -20,7 +20,7 @@ export function newestFirst(one: TimelineEvent, other: TimelineEvent): number {
   return (one.at === other.at ? one.id < other.id : one.at < other.at) ? 1 : -1;
 }
 
-/** One person's entries of one type. This one index serves both the filters and the calendar. */
+/** One person's entries of one type. */
 function laneOf(type: EventType, actorId: string | null): string {
   return `${type} ${actorId ?? ''} `;
 }
@@ -29,12 +29,8 @@ function within(lane: string, { from, below }: Range): Range {
   return { from: lane + from, below: lane + below };
 }
 
-function lanesOf(type: EventType, { userId, partnerId }: Members): { lane: string; mark: keyof DayMark }[] {
-  if (type === 'milestone') return [{ lane: laneOf(type, null), mark: 'milestone' }];
-  return [
-    { lane: laneOf(type, userId), mark: 'you' },
-    { lane: laneOf(type, partnerId), mark: 'partner' },
-  ];
+function lanesOf(type: EventType, { userId, partnerId }: Members): string[] {
+  return (type === 'milestone' ? [null] : [userId, partnerId]).map((actorId) => laneOf(type, actorId));
 }
 
 function rowOf(event: TimelineEvent, seq: number, unread?: string): Row<'entries'> {
@@ -48,6 +44,11 @@ function rowOf(event: TimelineEvent, seq: number, unread?: string): Row<'entries
 
 function eventsOf(rows: Row<'entries'>[]): TimelineEvent[] {
   return rows.flatMap(({ event }) => event ?? []);
+}
+
+async function putEntries(tables: Tables, rows: Row<'entries'>[]): Promise<void> {
+  await noteActivity(tables, eventsOf(rows));
+  await tables.entries.put(rows);
 }
 
 function photoOf(event: TimelineEvent | undefined): string | null {
@@ -84,15 +85,18 @@ export async function applyChanges(tables: Tables, changes: Change[], userId: st
     rows.set(row.key, row);
     changed.push(row);
   }
-  await tables.entries.put(changed);
+  await putEntries(tables, changed);
   await removeThumbnails(tables, droppedPhotos);
   return [...rows.values()];
 }
 
 /** For a page of the timeline, which never replaces what a change has brought. */
-export async function addUnnumbered({ entries }: Tables, events: TimelineEvent[]): Promise<void> {
-  const held = new Set((await entries.get(events.map(({ id }) => id))).map(({ key }) => key));
-  await entries.put(events.filter(({ id }) => !held.has(id)).map((event) => rowOf(event, 0)));
+export async function addUnnumbered(tables: Tables, events: TimelineEvent[]): Promise<void> {
+  const held = new Set((await tables.entries.get(events.map(({ id }) => id))).map(({ key }) => key));
+  await putEntries(
+    tables,
+    events.filter(({ id }) => !held.has(id)).map((event) => rowOf(event, 0)),
+  );
 }
 
 export async function moveMemories({ entries }: Tables, move: (event: TimelineEvent) => TimelineEvent): Promise<void> {
@@ -108,7 +112,7 @@ export async function readEvents(
 ): Promise<TimelineEvent[]> {
   const order = { descending: true, limit };
   if (!type) return eventsOf(await entries.list('place', places, order));
-  const lanes = lanesOf(type, members).map(({ lane }) => entries.list('lane', within(lane, places), order));
+  const lanes = lanesOf(type, members).map((lane) => entries.list('lane', within(lane, places), order));
   return eventsOf((await Promise.all(lanes)).flat())
     .sort(newestFirst)
     .slice(0, limit);
@@ -134,36 +138,18 @@ export async function findMemory({ entries }: Tables, id: string): Promise<Timel
   return eventsOf(rows).find(({ type }) => type === 'memory');
 }
 
-export function addDayMark(marks: Map<Day, DayMark>, day: Day, mark: keyof DayMark): void {
-  marks.set(day, { you: false, partner: false, milestone: false, ...marks.get(day), [mark]: true });
+/** Reads a row a day, so that a busy month costs no more than a quiet one. */
+export async function readDayMarks(tables: Tables, query: MonthQuery & Members): Promise<Map<Day, DayMark>> {
+  const [activity, ...memories] = await Promise.all([
+    readActivity(tables, query.month),
+    ...lanesOf('memory', query).map((lane) => tables.entries.list('lane', within(lane, aroundMonth(query.month)))),
+  ]);
+  return markDays([...activity, ...eventsOf(memories.flat())], query);
 }
 
-/** Asks the index about each day, so that a busy month costs no more than a quiet one. */
-export async function readDayMarks(
-  { entries }: Tables,
-  members: Members,
-  days: DaySpan[],
-  type?: EventType,
-): Promise<Map<Day, DayMark>> {
-  const marks = new Map<Day, DayMark>();
-  const ranges = days.map(({ day, start, end }) => ({
-    day,
-    from: new Date(start).toISOString(),
-    below: new Date(end).toISOString(),
-  }));
-  const whole = { from: ranges[0]?.from ?? '', below: ranges.at(-1)?.below ?? '' };
-  const lanes = (type ? [type] : EVENT_TYPES).flatMap((each) => lanesOf(each, members));
-  const used = await entries.hasAny(
-    'lane',
-    lanes.map(({ lane }) => within(lane, whole)),
-  );
-  for (const { lane, mark } of lanes.filter((_, index) => used[index])) {
-    const unmarked = ranges.filter(({ day }) => !marks.get(day)?.[mark]);
-    const found = await entries.hasAny(
-      'lane',
-      unmarked.map((range) => within(lane, range)),
-    );
-    for (const { day } of unmarked.filter((_, index) => found[index])) addDayMark(marks, day, mark);
-  }
-  return marks;
+/** With all that is derived from them. */
+export async function eraseEntries(tables: Tables): Promise<void> {
+  await tables.entries.clear();
+  await tables.days.clear();
+  await eraseThumbnails(tables);
 }

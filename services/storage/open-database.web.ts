@@ -62,6 +62,7 @@ const MIGRATIONS: ((database: IDBPDatabase, transaction: Transaction) => Promise
       for (const index of indexes) store.createIndex(index, index);
     };
     create('entries', 'place', 'lane', 'unread', 'clientId', 'photoId');
+    create('days', 'day');
     create('outbox', 'position');
     create('drafts');
     create('photos', 'storedAt');

@@ -86,6 +86,8 @@ const MIGRATIONS: ((connection: SqliteConnection) => Promise<void>)[] = [
       CREATE INDEX entries_unread ON entries (unread) WHERE unread IS NOT NULL;
       CREATE INDEX entries_clientId ON entries (clientId) WHERE clientId IS NOT NULL;
       CREATE INDEX entries_photoId ON entries (photoId) WHERE photoId IS NOT NULL;
+      CREATE TABLE days (key TEXT PRIMARY KEY, body TEXT NOT NULL, day TEXT);
+      CREATE INDEX days_day ON days (day);
       CREATE TABLE outbox (key TEXT PRIMARY KEY, body TEXT NOT NULL, position TEXT);
       CREATE TABLE drafts (key TEXT PRIMARY KEY, body TEXT NOT NULL);
       CREATE TABLE photos (key TEXT PRIMARY KEY, body TEXT NOT NULL, storedAt TEXT);

@@ -9,7 +9,7 @@ import { type StoredEntry, newestFirst, placeOf } from '../storage/entries';
 
 export type WindowState = { entries: Entry[]; loaded: boolean; hasOlder: boolean; error?: Problem };
 
-export const WINDOW = { first: 100, step: 500, most: 5000 };
+export const WINDOW = { first: 40, step: 500, most: 5000 };
 
 /** A stretch of the timeline with no gap in it, newest first, that grows downwards and follows changes. */
 export class EntryWindow {

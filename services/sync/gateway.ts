@@ -14,7 +14,7 @@ import type { MemoryWrite, RouteWrite, TapWrite, Write } from './write';
 import { type Access, type Http, bearer } from '../api/http';
 import { UNREACHABLE } from '../api/problem';
 import { createSerial } from '../serial';
-import type { DayMark } from '../storage/entries';
+import type { DayMark } from '../storage/days';
 
 export type GatewayPorts = {
   http: Http;
@@ -76,15 +76,9 @@ export class Gateway {
     return { events: page.events, more: page.nextCursor !== null };
   }
 
-  async fetchDayMarks(scope: MonthScope): Promise<Map<Day, DayMark>> {
-    const [active, milestones] = await Promise.all(
-      [scope, ...(scope.type ? [] : [{ ...scope, type: 'milestone' as const }])].map((query) =>
-        this.patiently((http, timeout) => http.call('GET /timeline/calendar', { query, timeout })),
-      ),
-    );
-    const hasMilestone = (day: Day): boolean =>
-      milestones?.days.some((each) => each.day === day) ?? scope.type === 'milestone';
-    return new Map(active?.days.map(({ day, you, partner }) => [day, { you, partner, milestone: hasMilestone(day) }]));
+  async fetchDayMarks(query: MonthScope): Promise<Map<Day, DayMark>> {
+    const { days } = await this.patiently((http, timeout) => http.call('GET /timeline/calendar', { query, timeout }));
+    return new Map(days.map(({ day, ...mark }) => [day, { milestone: false, ...mark }]));
   }
 
   /** As a data address, so that no library keeps a plain copy in a file. */

@@ -2,9 +2,8 @@ import { memoryEvent } from '@/contract/events';
 import type { Couple, Marks, TimelineEvent } from '@/contract/records';
 
 import type { Tables } from '../storage/database';
-import { moveMemories } from '../storage/entries';
+import { eraseEntries, moveMemories } from '../storage/entries';
 import { ownerValue, writeValue } from '../storage/kept';
-import { eraseThumbnails } from '../storage/photos';
 
 /** How much of the space the device holds. It is stored in the same transaction as the entries that it describes. */
 export type Progress = {
@@ -33,7 +32,8 @@ export function placedIn(timeZone: string, event: TimelineEvent): TimelineEvent 
 /** Empties the device's copy. The cursor starts at the read mark, since the fill's entries carry no numbers. */
 export async function startAfresh(tables: Tables, { seq, marks }: Couple, timeZone: string): Promise<Progress> {
   const progress = { cursor: Math.max(marks.read, seq - UNREAD_REACH), filled: seq === 0, timeZone };
-  await Promise.all([tables.entries.clear(), eraseThumbnails(tables), writeValue(tables, MARKS, undefined)]);
+  await eraseEntries(tables);
+  await writeValue(tables, MARKS, undefined);
   await writeValue(tables, PROGRESS, progress);
   return progress;
 }

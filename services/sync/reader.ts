@@ -1,4 +1,4 @@
-import { type Day, addDays, daysOfMonth, startOfDay } from '@/contract/days';
+import { type Day, addDays, startOfDay } from '@/contract/days';
 import type { TimelineEvent } from '@/contract/records';
 import type { PhotoSize } from '@/contract/requests';
 
@@ -6,16 +6,9 @@ import type { EntryScope, Gateway, MonthScope, Page } from './gateway';
 import { PROGRESS, type Progress } from './progress';
 import { UNREACHABLE } from '../api/problem';
 import { EVERYTHING } from '../storage/database';
+import { type DayMark, aroundMonth } from '../storage/days';
 import type { OwnerStorage } from '../storage/device-storage';
-import {
-  type DayMark,
-  type Members,
-  findMemory,
-  isPhotoHeld,
-  placeOf,
-  readDayMarks,
-  readEvents,
-} from '../storage/entries';
+import { type Members, findMemory, isPhotoHeld, placeOf, readDayMarks, readEvents } from '../storage/entries';
 import { readValue } from '../storage/kept';
 import { isQueuedPhoto, keepThumbnail, readPhoto } from '../storage/photos';
 
@@ -50,16 +43,10 @@ export class Reader {
 
   async dayMarks(scope: MonthScope, timeZone: string): Promise<Map<Day, DayMark>> {
     const { ports } = this;
-    let end = startOfDay(`${scope.month}-01`, timeZone);
-    const monthStart = new Date(end).toISOString();
-    const days = daysOfMonth(scope.month).map((day) => ({
-      day,
-      start: end,
-      end: (end = startOfDay(addDays(day, 1), timeZone)),
-    }));
+    const query = { ...scope, userId: ports.userId, partnerId: ports.partnerId, timeZone };
     const marks = await ports.storage.transaction(async (tables) => {
       const progress = await readValue(tables, PROGRESS);
-      return progress && heldFrom(progress) < monthStart ? readDayMarks(tables, ports, days, scope.type) : undefined;
+      return progress && heldFrom(progress) < aroundMonth(scope.month).from ? readDayMarks(tables, query) : undefined;
     });
     return marks ?? ports.gateway.fetchDayMarks(scope);
   }
