@@ -3,7 +3,7 @@ import type { Me } from '@/contract/records';
 import { Http, type HttpSession } from './api/http';
 import { photoForm } from './photos/photos-file';
 import { Clock } from './sync/clock';
-import { Link, type LinkHost } from './sync/sync';
+import { Sync, type SyncHost } from './sync/sync';
 import { LocalPushService } from './alerts/push-service';
 import { DeviceStorage } from './storage/device-storage';
 import { openDatabase } from './storage/open-database';
@@ -13,14 +13,15 @@ import { joinCopies } from './device/join-copies';
 export type Services = {
   clock: Clock;
   http: Http;
-  link: Link;
+  sync: Sync;
+  link: Sync;
   push: LocalPushService;
   storage: DeviceStorage;
   copies: AppCopies;
 };
 
 /** What the services need from whoever holds the app's state. */
-export type Host = HttpSession & Omit<LinkHost, 'onStored'> & { me(): Me | null };
+export type Host = HttpSession & Omit<SyncHost, 'onStored'> & { me(): Me | null };
 
 /** Nothing is opened or sent until it is first used. */
 export function createServices(host: Host): Services {
@@ -29,7 +30,7 @@ export function createServices(host: Host): Services {
   const storage = new DeviceStorage(openDatabase());
   const copies = joinCopies();
   const push = new LocalPushService({ http, storage, copies, me: host.me });
-  const link = new Link({
+  const sync = new Sync({
     http,
     clock,
     storage,
@@ -38,5 +39,5 @@ export function createServices(host: Host): Services {
     audience: push,
     host: { ...host, onStored: () => copies.tell({ about: 'space' }) },
   });
-  return { clock, http, link, push, storage, copies };
+  return { clock, http, sync, link: sync, push, storage, copies };
 }

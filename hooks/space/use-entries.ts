@@ -25,7 +25,7 @@ export type Entries = {
 };
 
 export function useEntries({ coupleId, type, to, before }: EntryScope): Entries {
-  const { gateway } = useServices().link;
+  const { gateway } = useServices().sync;
   const replica = useReplica(coupleId);
   const viewer = useAppSelector(selectViewer);
   const writes = useAppSelector(selectWrites);

@@ -16,7 +16,7 @@ export type MonthMarks = { marks: Map<Day, DayMark>; loaded: boolean; error?: Pr
 
 /** Who was active on each day of a month, queued writes included. */
 export function useMonthMarks({ month, type, coupleId }: MonthScope): MonthMarks {
-  const { gateway } = useServices().link;
+  const { gateway } = useServices().sync;
   const replica = useReplica(coupleId);
   const viewer = useAppSelector(selectViewer);
   const writes = useAppSelector(selectWrites);

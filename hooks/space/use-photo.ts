@@ -7,7 +7,7 @@ import { useReplica, useServices } from './use-services';
 
 /** A photo as a data address, from the device if it is there. */
 export function usePhoto(id: string, size: PhotoSize): { uri: string | null; failed: boolean; retry: () => void } {
-  const { gateway } = useServices().link;
+  const { gateway } = useServices().sync;
   const replica = useReplica();
   const { value, error, retry } = useRead(
     useCallback(

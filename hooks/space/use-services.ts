@@ -8,6 +8,6 @@ export function useServices(): Services {
 
 /** The current space, or null for a past one. It changes only together with the store's owner. */
 export function useReplica(pastCoupleId?: string): Replica | null {
-  const { link } = useServices();
-  return useAppSelector(() => (pastCoupleId ? null : link.replica));
+  const { sync } = useServices();
+  return useAppSelector(() => (pastCoupleId ? null : sync.replica));
 }

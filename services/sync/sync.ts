@@ -10,7 +10,7 @@ import { Patience } from './waits';
 import { peek } from '../api/http';
 import { type DeviceStorage, ownerOf } from '../storage/device-storage';
 
-export type LinkHost = ReplicaHost &
+export type SyncHost = ReplicaHost &
   Pick<SocketEvents, 'onState' | 'onOffline' | 'onTokenRefused'> & {
     /** Calls get through and the socket doesn't, as behind a proxy that drops `Upgrade`. */
     onSocketBlocked(blocked: boolean): void;
@@ -22,20 +22,20 @@ export type LinkHost = ReplicaHost &
     onStatus(change: { userId: string; status: Status }): void;
   };
 
-export type LinkPorts = GatewayPorts & { storage: DeviceStorage; audience: Audience; host: LinkHost };
+export type SyncPorts = GatewayPorts & { storage: DeviceStorage; audience: Audience; host: SyncHost };
 
 /** A server that has just come back answers once between two sockets. Twice is no coincidence. */
 const ANSWERS_TO_BE_BLOCKED = 2;
 
 /** The way between two partners: the socket, the one router of its frames, and the current couple's replica. */
-export class Link {
+export class Sync {
   readonly socket: Socket;
   readonly gateway: Gateway;
   replica: Replica | null = null;
   private userId: string | undefined;
   private answersWithoutSocket = 0;
 
-  constructor(private readonly ports: LinkPorts) {
+  constructor(private readonly ports: SyncPorts) {
     const { host } = ports;
     const patience = new Patience();
     this.gateway = new Gateway(ports, patience);

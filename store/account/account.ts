@@ -23,11 +23,11 @@ import type { AppThunk } from '../thunk';
 
 /** Makes this the running app's account. If its owner is another, nothing of the last one stays in memory. */
 function switchAccount(account: SavedAccount | null, token: string | null, expired = false): AppThunk {
-  return (dispatch, getState, { clock, link }) => {
+  return (dispatch, getState, { clock, sync }) => {
     const previous = selectOwner(getState());
     if (account && ownerOf(account.me) === previous) return void dispatch(tokenChanged(token));
     if (account) clock.offset = account.clockOffset;
-    link.enter(account?.me ?? null);
+    sync.enter(account?.me ?? null);
     dispatch(ownerChanged({ account, token, expired }));
     if (!previous) return;
     dispatch(api.util.resetApiState());
@@ -37,7 +37,7 @@ function switchAccount(account: SavedAccount | null, token: string | null, expir
 
 /** Takes up what the device has stored: at launch, once a locked phone is unlocked, and after another tab's change. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { link, storage, copies }) =>
+  return (dispatch, getState, { sync, storage, copies }) =>
     copies
       .exclusively(async () => {
         dispatch(serverChosen((await storage.read(SERVER_URL)) ?? builtInServerUrl()));
@@ -50,7 +50,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
           const otherCouple = otherOwner && token === selectToken(getState());
           dispatch(switchAccount(account, token ?? null));
           if (otherOwner && space) dispatch(spaceChanged(space));
-          if (otherCouple) link.socket.reconnect();
+          if (otherCouple) sync.socket.reconnect();
           return;
         }
         if (selectPhase(getState()) !== 'signedOut') dispatch(switchAccount(null, null));
@@ -118,7 +118,7 @@ export function adoptMe(me: Me): AppThunk {
 
 /** For a Me from an HTTP reply, which may be older than what the socket has brought meanwhile. */
 export function applyMe(me: Me): AppThunk {
-  return (dispatch, getState, { clock, link }) => {
+  return (dispatch, getState, { clock, sync }) => {
     const current = selectAccount(getState())?.me;
     if (current?.user.id !== me.user.id) return;
     clock.sync(me.serverTime);
@@ -126,11 +126,11 @@ export function applyMe(me: Me): AppThunk {
     const streak = current.couple?.streak;
     // A day that the device turned over by its own clock is a guess, and the server's word is better.
     const sameDay = !streak?.assumed && me.couple?.streak.dayEndsAt === streak?.dayEndsAt;
-    const socketKnowsBetter = sameCouple && sameDay && link.socket.state === 'online';
+    const socketKnowsBetter = sameCouple && sameDay && sync.socket.state === 'online';
     dispatch(adoptMe(socketKnowsBetter ? { ...me, couple: current.couple } : me));
-    if (sameCouple) return link.hear(me);
+    if (sameCouple) return sync.hear(me);
     // Frames about the former couple may still be on their way.
-    link.socket.reconnect();
+    sync.socket.reconnect();
   };
 }
 

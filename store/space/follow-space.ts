@@ -16,27 +16,27 @@ import { selectLocked } from '../privacy/lock';
 import { type Stop, watch } from '../watch';
 
 /** Holds the socket while it is of use: in front, for alerts, or to get the last writes out. */
-function connectWhileUseful(state: RootState, { link, push }: Services): void {
+function connectWhileUseful(state: RootState, { sync, push }: Services): void {
   const serverUrl = selectServerUrl(state);
   const token = selectToken(state);
   const flushing = selectOnline(state) && !selectWrites(state).every(isRefused);
   const wanted = isInFront() || push.listensInBackground() || flushing;
-  link.socket.connectTo(wanted && serverUrl && token ? { serverUrl, token } : null);
+  sync.socket.connectTo(wanted && serverUrl && token ? { serverUrl, token } : null);
 }
 
 function followPresence(store: AppStore, services: Services): Stop[] {
-  const { link, copies } = services;
+  const { sync, copies } = services;
 
   function cameToFront(): void {
     if (!selectToken(store.getState())) void store.dispatch(restoreSession());
     checkDeadlines(store);
-    link.socket.wake();
-    void link.replica?.inbox.announce();
+    sync.socket.wake();
+    void sync.replica?.inbox.announce();
   }
 
   function setInFront(inFront: boolean): void {
     copies.setInFront(inFront);
-    link.socket.setBackground(!inFront);
+    sync.socket.setBackground(!inFront);
   }
 
   setInFront(isInFront());
@@ -46,14 +46,14 @@ function followPresence(store: AppStore, services: Services): Stop[] {
       if (inFront) cameToFront();
       connectWhileUseful(store.getState(), services);
     }),
-    onNetworkChange((connected) => (connected ? link.socket.wake() : link.socket.loseNetwork())),
-    watch(store, selectLocked, (locked) => void (locked || link.replica?.inbox.announce())),
+    onNetworkChange((connected) => (connected ? sync.socket.wake() : sync.socket.loseNetwork())),
+    watch(store, selectLocked, (locked) => void (locked || sync.replica?.inbox.announce())),
     store.subscribe(() => connectWhileUseful(store.getState(), services)),
-    () => link.socket.connectTo(null),
+    () => sync.socket.connectTo(null),
   ];
 }
 
-function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: Services): Stop[] {
+function followCopies({ dispatch, getState }: AppStore, { sync, push, copies }: Services): Stop[] {
   return [
     push.onReceive((arrival) => {
       dispatch(arrived(arrival));
@@ -61,7 +61,7 @@ function followCopies({ dispatch, getState }: AppStore, { link, push, copies }: 
     }),
     copies.listen((note) => {
       if (note.about === 'account') void dispatch(restoreSession());
-      if (note.about === 'space') link.replica?.reload();
+      if (note.about === 'space') sync.replica?.reload();
       // One tab makes the sound, and every tab in view shows the banner.
       if (note.about === 'arrival' && note.owner === selectOwner(getState()) && isInFront()) {
         dispatch(arrived(note.arrival));
@@ -81,6 +81,6 @@ export function followSpace(store: AppStore, services: Services): Stop[] {
     watch(store, selectAccount, (account) => {
       if (account) services.storage.of(ownerOf(account.me)).saveAccount(account).catch(reportError);
     }),
-    () => services.link.enter(null),
+    () => services.sync.enter(null),
   ];
 }

@@ -77,7 +77,7 @@ export function selectOldestQueuedActionAt(state: SpaceRoot): number | null {
 
 /** Marks all that `selectUnread` holds, unless the user can't be looking. */
 export function markRead(): AppThunk<void, SpaceRoot> {
-  return (_, getState, { link: { replica } }) => {
+  return (_, getState, { sync: { replica } }) => {
     const { summary } = getState().space;
     if (summary?.unread.count && replica?.inbox.isWatched()) void replica.markRead(summary.cursor);
   };

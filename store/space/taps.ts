@@ -96,16 +96,16 @@ export const selectLastTap = createSelector(
 
 /** Tells whether the press became a tap. One past the limit rests the button instead. */
 export function sendTap(kind: TapKind): AppThunk<boolean, TapsRoot> {
-  return (dispatch, getState, { link }) => {
+  return (dispatch, getState, { sync }) => {
     const { recentPresses, restUntil } = getState().taps;
-    if (restUntil !== null || !link.replica) return false;
+    if (restUntil !== null || !sync.replica) return false;
     const allowance = allowTap(recentPresses, Date.now());
     if (!allowance.allowed) {
       dispatch(restChanged(Date.now() + TAP_LIMIT.restMs));
       return false;
     }
     pulse();
-    void link.replica.outbox.add(randomUUID(), { type: 'tap', kind });
+    void sync.replica.outbox.add(randomUUID(), { type: 'tap', kind });
     dispatch(pressCounted(allowance.recent));
     return true;
   };

@@ -21,9 +21,9 @@ export type MemoryDraft = Pick<Memory, 'title' | 'date'> & { note?: string | nul
 /** Resolves once the write is on the device, and never waits for the network. */
 type Queue<Result = void> = AppThunk<Promise<Result>>;
 
-function outboxOf({ link }: Services): Outbox {
-  if (!link.replica) throw STALE;
-  return link.replica.outbox;
+function outboxOf({ sync }: Services): Outbox {
+  if (!sync.replica) throw STALE;
+  return sync.replica.outbox;
 }
 
 function queue(content: Content, photo?: Row<'photos'>, clientId: string = randomUUID()): Queue {

@@ -30,7 +30,7 @@ export function drive({ store, stop }: App) {
     /** The timeline as the screens get it. */
     async entries() {
       const viewer = read(selectViewer);
-      const { events } = await services.link.replica!.reader.page({}, 10_000, viewer.timeZone);
+      const { events } = await services.sync.replica!.reader.page({}, 10_000, viewer.timeZone);
       return layOver(events.map(toEntry), read(selectWrites), viewer);
     },
     async signIn(server: TestServer, email: string, password?: string) {

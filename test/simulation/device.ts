@@ -10,7 +10,7 @@ import { Clock } from '../../services/sync/clock';
 import { layOver, toEntry } from '../../services/sync/entry';
 import type { Audience, News } from '../../services/sync/inbox';
 import type { Summary } from '../../services/sync/summary';
-import { Link, type LinkHost } from '../../services/sync/sync';
+import { Sync, type SyncHost } from '../../services/sync/sync';
 import type { Content, Write } from '../../services/sync/write';
 import { connectSqlite } from '../native/fakes/sqlite-connection';
 import { photoForm } from '../native/fakes/upload';
@@ -37,7 +37,7 @@ export class Device {
   /** The ids of the entries in every statement that has stored any. */
   private readonly stored = new Set<string>();
   private watching = true;
-  private app?: { link: Link; clock: Clock; kill(): void };
+  private app?: { sync: Sync; clock: Clock; kill(): void };
 
   constructor(
     readonly proxy: FaultyProxy,
@@ -63,22 +63,22 @@ export class Device {
     const access = () => (alive ? target : null);
     const onTokenRefused = () => complain('A good token was refused');
     const http = new Http({ access, owner: () => this.me.user.id, onTokenRefused });
-    const refreshMe = async () => link.hear(await http.call('GET /me'));
+    const refreshMe = async () => sync.hear(await http.call('GET /me'));
     const host = { ...this.listeners(), refreshMe, onTokenRefused, onError: complain };
-    const link: Link = new Link({ storage, clock, http, access, photoForm, audience: this.audience(), host });
+    const sync: Sync = new Sync({ storage, clock, http, access, photoForm, audience: this.audience(), host });
 
     await storage.handTo({ me: this.me, clockOffset: offset });
-    link.enter(this.me);
-    link.socket.setBackground(!this.watching);
-    link.socket.connectTo(target);
+    sync.enter(this.me);
+    sync.socket.setBackground(!this.watching);
+    sync.socket.connectTo(target);
     const kill = () => {
       alive = false;
       void connection.closeAsync();
       this.proxy.cut();
-      link.enter(null);
-      link.socket.connectTo(null);
+      sync.enter(null);
+      sync.socket.connectTo(null);
     };
-    this.app = { link, clock, kill };
+    this.app = { sync, clock, kill };
   }
 
   kill() {
@@ -96,20 +96,20 @@ export class Device {
   /** False if the app is starting. */
   write(clientId: string, content: Content, photo?: Row<'photos'>) {
     const { app } = this;
-    if (!app?.link.replica) return false;
+    if (!app?.sync.replica) return false;
     const act = { ...content, clientId, at: Date.now(), saved: false };
     this.acts.push(act);
-    app.link.replica.outbox.add(clientId, content, photo).then(() => (act.saved = this.app === app), ignore);
+    app.sync.replica.outbox.add(clientId, content, photo).then(() => (act.saved = this.app === app), ignore);
     return true;
   }
 
   markRead() {
-    if (this.watching && this.summary) void this.app?.link.replica?.markRead(this.summary.cursor);
+    if (this.watching && this.summary) void this.app?.sync.replica?.markRead(this.summary.cursor);
   }
 
   /** All that is stored, newest first. */
   async events(): Promise<TimelineEvent[]> {
-    const page = await this.app?.link.replica?.reader.page({}, 1_000_000, this.me.user.timeZone).catch(ignore);
+    const page = await this.app?.sync.replica?.reader.page({}, 1_000_000, this.me.user.timeZone).catch(ignore);
     return page && !page.more ? page.events : [];
   }
 
@@ -122,14 +122,14 @@ export class Device {
 
   setWatching(watching: boolean) {
     this.watching = watching;
-    this.app?.link.socket.setBackground(!watching);
+    this.app?.sync.socket.setBackground(!watching);
     if (!watching) return;
     this.wake();
-    void this.app?.link.replica?.inbox.announce();
+    void this.app?.sync.replica?.inbox.announce();
   }
 
   wake() {
-    this.app?.link.socket.wake();
+    this.app?.sync.socket.wake();
   }
 
   private audience(): Audience {
@@ -148,7 +148,7 @@ export class Device {
     };
   }
 
-  private listeners(): Omit<LinkHost, 'refreshMe' | 'onTokenRefused' | 'onError'> {
+  private listeners(): Omit<SyncHost, 'refreshMe' | 'onTokenRefused' | 'onError'> {
     return {
       isLocked: () => false,
       onWrites: (writes) => void (this.writes = writes),
