@@ -65,12 +65,14 @@ test('two tabs play a tap once between them, and the one in view plays it', asyn
   await Promise.all([first, second].map((tab) => expect(alert(tab, 'Hug')).toBeVisible()));
   expect(await soundsIn(first, second)).toHaveLength(1);
 
+  await Promise.all([first, second].map((tab) => expect(alert(tab, 'Hug')).toBeHidden()));
   await setVisibility(first, 'hidden');
   const playedBefore = (await soundsOf(second)).length;
   await people.ana.tap({ kind: 'goodnight' });
   await expect(alert(second, 'Goodnight')).toBeVisible();
   expect(await soundsOf(second)).toHaveLength(playedBefore + 1);
 
+  await expect(alert(second, 'Goodnight')).toBeHidden();
   await setVisibility(first, 'visible');
   await people.ana.tap({ kind: 'miss' });
   await expect(alert(first, 'Miss you')).toBeVisible();
