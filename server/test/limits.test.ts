@@ -6,12 +6,13 @@ import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { MAX_SAVED_STATUSES } from '../../contract/limits';
-import { DAY, eventsOf, newCouple, pair, picture, sharedServer, until, uploadPicture } from './fixtures';
+import { ON_SQLITE } from './commands';
+import { DAY, eventsOf, newCouple, ownServer, pair, picture, sharedServer, until, uploadPicture } from './fixtures';
 
 const server = await sharedServer();
 
 /** Requests whose bodies never come. Gives the statuses of those that have been answered so far. */
-function stall({ token }, route, type, count) {
+function stall({ token, server }, route, type, count) {
   const statuses = [];
   const headers = { authorization: `Bearer ${token}`, 'content-type': type, 'content-length': 50_000 };
   const requests = Array.from({ length: count }, () => {
@@ -43,6 +44,8 @@ describe('one account', () => {
   });
 
   test('stores at most 4 MB of text a day', async () => {
+    // Redis's counts don't follow the server's clock.
+    const server = await ownServer({ env: ON_SQLITE });
     const { a, coupleId } = await newCouple(server);
     const note = `a${'\u20D7'.repeat(15)}`.repeat(500);
     const write = () =>
@@ -68,6 +71,7 @@ describe('one account', () => {
 
 describe('photos', () => {
   test('of 100 stalled uploads two are held, and their places are free once they end', async () => {
+    const server = await ownServer({ env: ON_SQLITE });
     const { a, b } = await newCouple(server);
     const { statuses, hangUp } = stall(a, '/photos', 'multipart/form-data; boundary=cut', 100);
     await until(() => statuses.length === 98);
