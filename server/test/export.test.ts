@@ -6,13 +6,15 @@ import { buffer } from 'node:stream/consumers';
 
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { seed } from '../../bench/seed';
 import {
   DAY,
   MINUTE,
   eventsOf,
   newCouple,
+  ownServer,
   sharedServer,
   signIn,
   signUp,
@@ -24,10 +26,10 @@ import {
 const server = await sharedServer();
 
 /** The reply's head. Its body waits until it is read. */
-function open(route, token = undefined) {
+function open(route, token = undefined, { url } = server) {
   const headers = token ? { authorization: `Bearer ${token}` } : {};
   return new Promise<http.IncomingMessage>((resolve, reject) =>
-    http.get(server.url + route, { headers, agent: false }, resolve).on('error', reject),
+    http.get(url + route, { headers, agent: false }, resolve).on('error', reject),
   );
 }
 
@@ -78,6 +80,19 @@ test('the page tells the story oldest first, each entry once, and folds five tap
   expect(page.match(/Thinking of you/g)).toHaveLength(9);
   expect(page.match(/<summary>.*/g)).toEqual([expect.stringContaining('5 taps')]);
 });
+
+test('a long story goes on over further pages, which its months lead to', async () => {
+  const { env, members, remove } = await seed({ couples: 1, events: 11_000 });
+  onTestFinished(remove);
+  const seeded = await ownServer({ env: { ...env, DATABASE_URL: '' } });
+
+  const { files, page, data } = await unzip(await open('/export', members[0].token, seeded));
+
+  const nextPage = strFromU8(files['page-2.html']);
+  expect((page + nextPage).match(/^<(p class|article)/gm)).toHaveLength(data.events.length);
+  const [, month] = /href="page-2\.html#([\d-]+)"/.exec(page);
+  expect(nextPage).toContain(`id="${month}"`);
+}, 120_000);
 
 test('what people typed stays text in the page', async () => {
   const typed = '"></title><script>x</script>';
@@ -150,8 +165,9 @@ describe('a story too large for the network to hold', () => {
       await b.post('/memories', { title: 'Snow', date: '2020-02-02', photoId: (await b.upload(noise)).body.id });
   }, 120_000);
 
-  test('is about the size that its link says', async () => {
+  test('is about the size that its link says, also after a look at its head', async () => {
     const { path: link, bytes } = await a.ok('POST', '/export/link');
+    await fetch(server.url + link, { method: 'HEAD' });
     expect((await buffer(await open(link))).length / bytes).toBeCloseTo(1, 0.5);
   });
 

@@ -22,7 +22,7 @@ const CHECK_EVERY_MS = 1000;
 const STALL_MS = 120_000;
 /** For the estimate: a photo's stored size includes its thumbnail, which stays behind. */
 const FULL_SIZE_SHARE = 0.85;
-const ZIPPED_ENTRY_BYTES = 60;
+const ZIPPED_ENTRY_BYTES = 75;
 const EMPTY_STORY_BYTES = 2000;
 
 /** The accounts with a download under way on this server. */
@@ -79,6 +79,7 @@ export async function sendStory(
   const space = await admit(resources, download);
   requireNoDownload(download.userId);
   const output = begin(storyFileName(dayOf(Date.now(), space.viewer.profile.timeZone)));
+  if (output.writableEnded || output.destroyed) return;
   const zip = new ZipWriter();
   const watching = watch(resources, { ...download, coupleId: space.coupleId }, zip);
   downloading.add(download.userId);

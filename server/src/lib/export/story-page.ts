@@ -30,7 +30,7 @@ const STYLE = `
   .tap, .status, .message, summary { width: fit-content; padding: 10px 14px }
   .message { border-radius: 18px 18px 18px 4px; background: var(--partner) }
   .message.you { border-radius: 18px 18px 4px; background: var(--you) }
-  .status { border-style: dashed; background: none } .you { margin-left: auto }
+  .status { border: 1px dashed var(--aside); background: none } .you { margin-left: auto }
   summary { margin-inline: auto; cursor: pointer }
   .milestone { max-width: none; padding: 12px; border-radius: 18px; background: var(--gold); font-weight: 700;
     text-align: center }
@@ -84,7 +84,7 @@ export async function* renderPage(
 <style>${STYLE}</style>
 <header>
   <h1>${typed(you.name)} &amp; ${typed(partner.name)}</h1>
-  <p>Our story, since ${dateOf(pairedAt)}${pageCount > 1 ? ` · page ${page + 1} of ${pageCount}` : ''}</p>
+  <p>Our story, since ${dateOf(pairedAt)}${pageCount > 1 ? `<br>Page ${page + 1} of ${pageCount}` : ''}</p>
   ${renderTotals(story)}${renderContents(paging)}
 </header>
 <main>

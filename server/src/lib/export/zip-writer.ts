@@ -18,13 +18,13 @@ export class ZipWriter {
     addFiles()
       .then(() => this.archive.finalize())
       .catch((error: Error) => this.fail(error));
+    const { signal } = this.ended;
     // Iterating joins the two- and four-byte pieces in which headers are written.
-    await pipeline(this.archive[Symbol.asyncIterator](), output, { signal: this.ended.signal }).catch(
-      (error: Error) => {
-        this.fail(error);
-        throw this.ended.signal.reason;
-      },
-    );
+    const pieces = this.archive[Symbol.asyncIterator]();
+    const sent = pipeline(pieces, output, { signal }).catch((error: Error) => this.fail(error));
+    // A pipeline can wait for ever on an output that was closed before it began.
+    await Promise.race([sent, once(signal, 'abort')]);
+    signal.throwIfAborted();
   }
 
   fail(reason: Error): void {
