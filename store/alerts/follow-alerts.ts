@@ -30,10 +30,10 @@ async function tapBack(store: AppStore, kind: TapKind): Promise<void> {
 }
 
 /** Keeps alerts outside the open app in step with the user's wish, the lock and the system's permission. */
-export function followAlerts(store: AppStore, { link, push }: Services): Stop[] {
+export function followAlerts(store: AppStore, { push, sync }: Services): Stop[] {
   const applyWish = (wanted: boolean | null): void => void (wanted !== null && push.setEnabled(wanted));
   const stopListening = listener?.subscribe({
-    onWake: () => link.socket.wake(),
+    onWake: () => sync.socket.wake(),
     onTapBack: (kind) => tapBack(store, kind),
   });
 
