@@ -34,6 +34,9 @@
       #root {
         display: flex;
       }
+      #root:empty {
+        background: url('/icons/192.png') center / 96px no-repeat;
+      }
     </style>
   </head>
   <body>
