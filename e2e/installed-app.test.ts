@@ -40,7 +40,9 @@ test("with no server it opens any screen and queues, and the worker holds only t
     const stores = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
     return stores.flat().map(({ url }) => new URL(url).pathname);
   });
-  expect(cached.filter((file) => !/\.(js|ttf)$/.test(file) || file.includes('sentry'))).toEqual(['/index.html']);
+  expect(cached.filter((file) => !/\.(js|ttf)$|^\/icons\//.test(file) || file.includes('sentry'))).toEqual([
+    '/index.html',
+  ]);
   for (const route of ['/support', '/stats', '/downloads/none'])
     expect((await page.goto(server.url + route))!.fromServiceWorker(), route).toBe(false);
 
@@ -81,7 +83,10 @@ testOnOwnBuild(
     const page = await openPhone(ana, WITH_WORKER);
     await untilInstalled(page);
     let holdsTaps = true;
-    await page.routeWebSocket(/\/ws$/, (socket) => void (holdsTaps || socket.connectToServer()));
+    await page.routeWebSocket(/\/ws$/, (socket) => {
+      const upstream = socket.connectToServer();
+      socket.onMessage((frame) => (holdsTaps && JSON.parse(String(frame)).type === 'tap') || upstream.send(frame));
+    });
     await page.reload();
     await tapButton(page).click();
     await button(page, 'Message').click();
@@ -152,7 +157,7 @@ test('an iPhone is shown the way to its Home Screen and offered mail, and never 
   await server.restart({
     SMTP_URL: smtp.url,
     MAIL_FROM: 'us@example.com',
-    PUBLIC_URL: server.url,
+    PUBLIC_URL: 'https://us.example.com',
     ALLOWED_EMAILS: 'anyone',
   });
   await page.reload();

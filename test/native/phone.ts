@@ -39,10 +39,6 @@ function freshPhone() {
     biometricPrompts: 0,
     /** Hidden in the app switcher. */
     screenHidden: false,
-    locale: 'en-US',
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    /** 1 is Sunday. */
-    firstWeekday: 1,
     imageCacheWipes: 0,
     removedFiles: [] as string[],
   };
