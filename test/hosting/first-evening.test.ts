@@ -1,4 +1,5 @@
 import { button, enterPairingCode, field, streakOf, tapButton, tapState } from '../../e2e/support/steps';
+import { untilInstalled } from '../../e2e/support/worker';
 import { Person } from '../support/person';
 import { until } from '../support/wait';
 import { ANA, BEN, expect, test } from './fixtures';
@@ -42,7 +43,7 @@ test('from setup, through Caddy, two browsers tap, one reopens offline, and an a
   await ben.person.ok('PUT', '/me', { mailAlerts: true });
   await ben.context.close();
 
-  await ana.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await untilInstalled(ana.page);
   await ana.page.close();
   // Chromium's offline switch alone would leave the service worker its network.
   await caddy.kill();
