@@ -18,8 +18,16 @@ export function photosDir(dataDir: string): string {
   return path.join(dataDir, 'photos');
 }
 
+function fileName(id: string, size: PhotoSize): string {
+  return `${id}.${size}`;
+}
+
+export function fileNamesOf(id: string): string[] {
+  return SIZES.map((size) => fileName(id, size));
+}
+
 function fileOf({ settings }: Resources, id: string, size: PhotoSize): string {
-  return path.join(photosDir(settings.dataDir), `${id}.${size}`);
+  return path.join(photosDir(settings.dataDir), fileName(id, size));
 }
 
 export async function writePhotoFiles(
