@@ -69,15 +69,6 @@ export const home = {
     use: 'Use {{status}}',
     remove: 'Remove {{status}}',
   },
-  notifications: {
-    reason: 'Feel their taps while the app is in the background.',
-    allow: 'Turn on',
-    denied: 'Taps arrive only while the app is open',
-    settings: 'Settings',
-    browserTitle: 'Allow notifications',
-    browserSteps:
-      "Your browser blocks them for this site. Open the site's settings from the icon beside the address, and set Notifications to Allow.",
-  },
   arrival: {
     from: 'from {{name}}',
     taps: '{{count}} taps',
