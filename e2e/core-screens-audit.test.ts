@@ -134,13 +134,14 @@ test('Settings and what it opens hold together', async ({ people, openPhone }) =
     await audit(page, `settings-${label.toLowerCase().replaceAll(' ', '-')}`);
     await button(page, 'Back').click();
   }
-  for (const label of ['Sign out', 'Unpair']) {
-    await row(page, label).click();
-    await audit(page, `dialog-${label.toLowerCase().replaceAll(' ', '-')}`);
-    await button(page, 'Cancel').click();
-  }
+  await row(page, 'Sign out').click();
+  await audit(page, 'dialog-sign-out');
+  await button(page, 'Cancel').click();
 
   await people.ben.ok('POST', '/unpair');
+  await expect(button(page, 'Continue')).toBeVisible();
+  await audit(page, 'space-ended');
+  await button(page, 'Continue').click();
   await expect(row(page, LONG_NAME)).toBeVisible();
   await audit(page, 'pairing-past-space');
 });
