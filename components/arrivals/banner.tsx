@@ -35,9 +35,14 @@ function titleOf(arrival: Arrival, name: string, t: TFunction): string {
   return count > 1 ? t('home.arrival.messages', { count, name }) : t('home.arrival.message', { name });
 }
 
-function detailOf(arrival: Arrival, name: string, t: TFunction): string {
-  if (arrival.type === 'message') return arrival.text;
-  return arrival.type === 'tap' ? t('home.arrival.from', { name }) : t('home.arrival.milestone');
+function describe([lead, ...others]: Arrival[], name: string, t: TFunction): { title: string; detail: string } {
+  if (!lead) return { title: '', detail: '' };
+  const title = titleOf(lead, name, t);
+  const besides = others.map((arrival) => titleOf(arrival, name, t));
+  if (lead.type === 'message') return { title: [title, ...besides].join(' · '), detail: lead.text };
+  if (lead.type === 'tap') return { title, detail: t('home.arrival.from', { name }) };
+  const [taps] = besides;
+  return { title, detail: taps ? t('home.arrival.also', { taps, name }) : t('home.arrival.milestone') };
 }
 
 /** One banner for all that has just come. Its time runs only while it is mounted, and starts again with each arrival. */
@@ -51,8 +56,7 @@ export function Banner({ onOpen }: { onOpen?: () => void }): ReactElement | null
   const arrivals = useAppSelector(selectArrivals);
   const ranked = [...arrivals].sort((first, second) => SHOWN_MS[second.type] - SHOWN_MS[first.type]);
   const [lead] = ranked;
-  const title = ranked.map((arrival) => titleOf(arrival, name, t)).join(' · ');
-  const detail = lead ? detailOf(ranked.find(({ type }) => type !== 'milestone') ?? lead, name, t) : '';
+  const { title, detail } = describe(ranked, name, t);
 
   useAnnouncement(lead && t('home.arrival.spoken', { title, detail }), arrivals);
   useEffect(() => {

@@ -75,6 +75,7 @@ export const home = {
     message: 'Message from {{name}}',
     messages: '{{count}} messages from {{name}}',
     milestone: 'You reached a milestone',
+    also: 'Also: {{taps}} from {{name}}',
     spoken: '{{title}}, {{detail}}',
     open: 'Opens what came',
   },
