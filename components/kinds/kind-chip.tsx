@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +10,6 @@ import { useColors } from '@/hooks/ui/use-theme';
 import { Text } from '../ui/text';
 import { KindGlyph } from './kind-glyph';
 
-/** "Hug", or "Hug ×2". */
-export function countedKind(kind: TapKind, count: number, t: TFunction): string {
-  const name = t(`common.tapKinds.${kind}`);
-  return count > 1 ? `${name} ${t('common.times', { count })}` : name;
-}
-
 export function KindChip({ kind, count = 1 }: { kind: TapKind; count?: number }): ReactElement {
   const { t } = useTranslation();
   const { tone } = TAP_KIND_LOOK[kind];
@@ -25,7 +18,8 @@ export function KindChip({ kind, count = 1 }: { kind: TapKind; count?: number })
     <View style={[styles.chip, { backgroundColor: faintTint(color), borderColor: tint(color) }]}>
       <KindGlyph kind={kind} size={18} />
       <Text variant="hint" tone={tone} maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.label}>
-        {countedKind(kind, count, t)}
+        {t(`common.tapKinds.${kind}`)}
+        {count > 1 && ` ${t('common.times', { count })}`}
       </Text>
     </View>
   );
