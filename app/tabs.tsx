@@ -21,6 +21,8 @@ const SettingsScreen = later('SettingsScreen');
 
 const ICONS = { Home: 'heart', Timeline: 'calendar', Stats: 'stats-chart', Settings: 'settings' } as const;
 const MAX_BADGE = 99;
+/** React Navigation's theme otherwise brings a font of its own. */
+const APP_FONT = { fontFamily: 'System' };
 
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: colors.quiet,
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: TYPE.caption,
+        tabBarLabelStyle: [TYPE.caption, APP_FONT],
         tabBarStyle: { height: SIZE.bar + bottom },
       })}
     >
@@ -59,6 +61,7 @@ export function Tabs(): ReactElement {
                 tabBarBadgeStyle: {
                   backgroundColor: colors.rose,
                   color: colors.onFill,
+                  ...APP_FONT,
                   fontSize: 12,
                   fontWeight: '700',
                 },

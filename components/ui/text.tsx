@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 
 import { TYPE, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
+
+/** A browser otherwise draws ☕ as a thin symbol wherever the text font has one. */
+const COLOUR_EMOJI = Platform.select<object>({ web: { fontVariantEmoji: 'unicode' } });
 
 type Props = TextProps & { variant?: keyof typeof TYPE; tone?: Tone | 'onFill'; centered?: boolean };
 
@@ -19,6 +22,6 @@ export function Text({ variant = 'body', tone = 'ink', centered, style, ...props
 
 const styles = StyleSheet.create({
   ...TYPE,
-  text: { minWidth: 0, maxWidth: '100%' },
+  text: { minWidth: 0, maxWidth: '100%', ...COLOUR_EMOJI },
   centered: { textAlign: 'center' },
 });
