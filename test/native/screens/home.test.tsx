@@ -7,7 +7,7 @@ import { selectUnread } from '@/store/space/space';
 import { newCouple } from '@/test/support/person';
 import { startServer, type TestServer } from '@/test/support/server';
 
-import { launchSignedIn, until } from '../app';
+import { launchApp, launchSignedIn, until } from '../app';
 import { cleanUp } from '../clean-up';
 import { phone } from '../phone';
 import { findButton, openTab, press, showApp } from './show-app';
@@ -19,10 +19,9 @@ afterAll(() => server.remove());
 async function openHome() {
   const { a: ana, b: ben } = await newCouple(server);
   jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
-  const app = await launchSignedIn(server, ana);
-  await showApp(app);
+  await showApp(await launchSignedIn(server, ana));
   await findButton('Send a tap');
-  return { app, ana, ben };
+  return { ana, ben };
 }
 
 const expectSpoken = (words: string) =>
@@ -55,10 +54,12 @@ test('an arriving tap plays the pack, and its banner is shown and spoken on anot
 });
 
 test('what comes behind the lock is neither spoken nor cleared, and waits on Home', async () => {
-  const { app, ben } = await openHome();
-  await app.store.dispatch(setPin('1234'));
-  act(() => phone.setAppState('background'));
-  act(() => phone.setAppState('active'));
+  const { a: ana, b: ben } = await newCouple(server);
+  const earlier = await launchSignedIn(server, ana);
+  await earlier.store.dispatch(setPin('1234'));
+  earlier.stop();
+  const app = await launchApp();
+  await showApp(app);
   await ben.post('/messages', { text: 'For your eyes only' });
   await until(() => selectUnread(app.store.getState()).messageCount === 1);
   expect(screen.queryByText('For your eyes only')).toBeNull();
