@@ -98,10 +98,10 @@ test("the partner's status, and a streak that both started, appear live", async 
   expect(await screen.findByLabelText('1 day streak')).toBeVisible();
 });
 
-test('notifications are asked for with a reason; a refusal leaves the banner, until Settings allows them', async () => {
+test('notifications are asked for only on request; a refusal leaves the banner, until Settings allows them', async () => {
   phone.answer = 'denied';
   await openHome();
-  await screen.findByText(/Feel their taps/);
+  await findButton('Turn on');
   expect(phone.permission).toBe('undetermined');
   await press('Turn on');
   await screen.findByText('Taps arrive only while the app is open');
