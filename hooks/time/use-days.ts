@@ -5,7 +5,6 @@ import { useNow } from './use-now';
 import { useProfileZone, useTimeZone } from './use-zone';
 
 export { firstWeekday } from '@/services/device/first-weekday';
-export { useTimeZone };
 
 const WITH_YEAR: Partial<Record<DateStyle, DateStyle>> = { shortDate: 'mediumDate', weekdayDate: 'fullDate' };
 
