@@ -1,5 +1,5 @@
 import type { AppFrame } from '@/contract/frames';
-import type { Couple, Marks, Milestone } from '@/contract/records';
+import type { Couple, Marks, Milestone, Tap } from '@/contract/records';
 
 import type { Clock } from './clock';
 import { clientIdOf } from './entry';
@@ -25,6 +25,7 @@ export type ReplicaHost = {
   onSummary(summary: Summary): void;
   onCaughtUp(caughtUp: boolean): void;
   onTapsHeld(until: number | null): void;
+  onOwnTap(tap: Tap): void;
   onMilestone(milestone: Milestone): void;
   /** The outbox or the marks have changed, which other tabs should know. */
   onStored(): void;
@@ -158,6 +159,9 @@ export class Replica {
       if (event?.actorId === this.ports.userId) echoes.push(clientIdOf(event) ?? '');
       else if (event?.type === 'tap' && !event.tap.seenAt) this.inbox.tapStored(event.id);
     }
+    // Its answer on the socket may have been lost, and an older tap's tick must not stand for it.
+    const ownTap = entries.findLast(({ event }) => event?.type === 'tap' && event.actorId === this.ports.userId)?.event;
+    if (ownTap?.type === 'tap') this.ports.onOwnTap(ownTap.tap);
     if (!more) void this.inbox.announce();
     for (const listener of this.listeners) listener(entries);
     // A write leaves the screen only once its entry is there.

@@ -1,5 +1,5 @@
 import type { ServerFrame } from '@/contract/frames';
-import type { Me, Status, Streak, Tap } from '@/contract/records';
+import type { Me, Status, Streak } from '@/contract/records';
 import { serverConfigSchema } from '@/contract/replies';
 
 import { Gateway, type GatewayPorts } from './gateway';
@@ -17,7 +17,6 @@ export type SyncHost = ReplicaHost &
     /** If it names another couple, the host calls `enter` before it returns. */
     onMe(me: Me): void;
     onStreak(streak: Streak): void;
-    onOwnTap(tap: Tap): void;
     onDelivered(receipt: { id: string; clientId: string; deliveredAt: string }): void;
     onStatus(change: { userId: string; status: Status }): void;
   };
@@ -82,6 +81,7 @@ export class Sync {
       audience,
       send: whileCurrent((frame) => this.socket.send(frame)),
       onWrites: whileCurrent(host.onWrites),
+      onOwnTap: whileCurrent(host.onOwnTap),
       onSummary: whileCurrent(host.onSummary),
       onCaughtUp: whileCurrent(host.onCaughtUp),
       // A Problem is the network's doing or a change of owner, and no fault of the app.

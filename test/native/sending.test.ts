@@ -102,6 +102,16 @@ test('Lost replies', async () => {
   expect(bensSocket.all('tap')).toHaveLength(3);
 });
 
+test("a tap whose answer is lost is settled by the next call for changes, and shows its own tick", async () => {
+  const { app, ben, proxy } = await anaOnHerPhone();
+  proxy.loses = ({ type }) => type === 'tap.accepted';
+  app.tap('miss');
+  await until(async () => (await storedTaps(ben)).length === 1);
+  await ben.post('/messages', { text: 'And I you' });
+  await app.untilSent();
+  expect(app.read(selectLastTap)).toMatchObject({ kind: 'miss', state: 'sent' });
+});
+
 test('Long queue', async () => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
