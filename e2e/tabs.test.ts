@@ -44,7 +44,7 @@ test('a tab that comes back into view plays only what no other device has shown'
   await expect.poll(async () => (await tapsOf(ana)).filter((each: any) => each.deliveredAt)).toHaveLength(2);
   const otherDevice = await ben.connect();
   otherDevice.send({ type: 'marks', coupleId: (await ben.me()).couple.id, announced: seq });
-  await otherDevice.next('marks');
+  await expect.poll(async () => (await ben.me()).couple.marks.announced).toBe(seq);
   // This reaches the tab after the mark.
   await ana.ok('PUT', '/status', { emoji: '🚆', message: 'On the train' });
   await expect(tab.getByText('On the train')).toBeVisible();

@@ -66,7 +66,7 @@ test('a new device shows what it lacks from the server, and fills itself across 
   }
   const otherDevice = await ana.connect();
   otherDevice.send({ type: 'marks', coupleId, read: 211 });
-  await otherDevice.next('marks');
+  await until(async () => (await ana.me()).couple.marks.read);
 
   let monthFails = 1;
   proxy.answers = ({ url = '' }) =>

@@ -123,7 +123,7 @@ describe('announcing', () => {
     for (const text of ['Read there', 'Still new']) await ben.post('/messages', { text });
     const otherDevice = await ana.connect();
     otherDevice.send({ type: 'marks', coupleId, read: 1 });
-    await otherDevice.next('marks');
+    await until(async () => (await ana.me()).couple.marks.read);
     proxy.setReachable(true);
     await app.until((state) => selectUnread(state).count === 1 && selectArrivals(state).length > 0);
     expect(app.read(selectArrivals)).toMatchObject([{ count: 1, text: 'Still new' }]);

@@ -102,7 +102,7 @@ test('Lost replies', async () => {
   expect(bensSocket.all('tap')).toHaveLength(3);
 });
 
-test("a tap whose answer is lost is settled by the next call for changes, and shows its own tick", async () => {
+test('a tap whose answer is lost is settled by the next call for changes, and shows its own tick', async () => {
   const { app, ben, proxy } = await anaOnHerPhone();
   proxy.loses = ({ type }) => type === 'tap.accepted';
   app.tap('miss');
