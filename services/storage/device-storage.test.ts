@@ -7,7 +7,7 @@ import { DeviceStorage, type OwnerStorage, SERVER_URL, ownerOf } from './device-
 import { addUnnumbered } from './entries';
 import { ownerValue } from './kept';
 import { openDatabase as openSqlite } from './open-database';
-import { changeOutbox } from './outbox-table';
+import { changeOutbox, readOutbox } from './outbox-table';
 import { keepThumbnail, readPhoto } from './photos';
 import released from './released/format-1.json';
 import type { Write } from '../sync/write';
@@ -27,7 +27,7 @@ function account(userId: string, coupleId: string) {
 }
 
 const writeOf = (clientId: string, photoId?: string) => ({ type: 'memory', clientId, changes: { photoId } }) as Write;
-const outboxOf = (storage: OwnerStorage) => storage.transaction((tables) => changeOutbox(tables, (writes) => writes));
+const outboxOf = (storage: OwnerStorage) => storage.transaction(readOutbox);
 
 async function fillEveryTable(storage: OwnerStorage) {
   await storage.transaction(async (tables) => {

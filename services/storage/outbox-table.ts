@@ -8,6 +8,10 @@ function photosOf(writes: Write[]): string[] {
   return writes.map((write) => (write.type === 'memory' ? write.changes.photoId : null)).filter(isQueuedPhoto);
 }
 
+export async function readOutbox({ outbox }: Tables): Promise<Write[]> {
+  return (await outbox.list('position', EVERYTHING)).map(({ write }) => write);
+}
+
 /** Stores what `change` makes of the writes, oldest first, and gives it back. A photo goes with its last write. */
 export async function changeOutbox({ outbox, photos }: Tables, change: OutboxChange): Promise<Write[]> {
   const rows = await outbox.list('position', EVERYTHING);

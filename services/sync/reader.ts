@@ -2,6 +2,7 @@ import { type Day, addDays, startOfDay } from '@/contract/days';
 import type { TimelineEvent } from '@/contract/records';
 import type { PhotoSize } from '@/contract/requests';
 
+import { type EntryOf, type Viewer, layOver, toEntry } from './entry';
 import type { EntryScope, Gateway, MonthScope, Page } from './gateway';
 import { PROGRESS, type Progress } from './progress';
 import { UNREACHABLE } from '../api/problem';
@@ -10,9 +11,10 @@ import { type DayMark, aroundMonth } from '../storage/days';
 import type { OwnerStorage } from '../storage/device-storage';
 import { type Members, findMemory, isPhotoHeld, placeOf, readDayMarks, readEvents } from '../storage/entries';
 import { readValue } from '../storage/kept';
+import { readOutbox } from '../storage/outbox-table';
 import { isQueuedPhoto, keepThumbnail, readPhoto } from '../storage/photos';
 
-export type ReaderPorts = Members & { storage: OwnerStorage; gateway: Gateway; onError(error: unknown): void };
+export type ReaderPorts = Members & Viewer & { storage: OwnerStorage; gateway: Gateway; onError(error: unknown): void };
 
 /** The place below which a scope's entries lie. */
 export function topOf({ to, before }: EntryScope, timeZone: string): string {
@@ -51,8 +53,22 @@ export class Reader {
     return marks ?? ports.gateway.fetchDayMarks(scope);
   }
 
-  memory(id: string): Promise<TimelineEvent | undefined> {
-    return this.ports.storage.transaction((tables) => findMemory(tables, id));
+  /** The outbox is read in the same transaction, so that a memory is never missed on its way from there to the entries. */
+  async memory(id: string): Promise<EntryOf<'memory'> | undefined> {
+    const { storage, gateway } = this.ports;
+    const [stored, writes = [], progress] =
+      (await storage.transaction((tables) =>
+        Promise.all([findMemory(tables, id), readOutbox(tables), readValue(tables, PROGRESS)]),
+      )) ?? [];
+    const findAmong = (events: TimelineEvent[]): EntryOf<'memory'> | undefined =>
+      layOver(events.map(toEntry), writes, this.ports).find(
+        (entry): entry is EntryOf<'memory'> =>
+          entry.type === 'memory' && [entry.id, entry.memory.clientId].includes(id),
+      );
+    let page: Page = { events: stored ? [stored] : [], more: !stored && !progress?.filled };
+    while (page.more && !findAmong(page.events))
+      page = await gateway.fetchPage({ type: 'memory', before: page.events.at(-1) });
+    return findAmong(page.events);
   }
 
   async photo(id: string, size: PhotoSize, signal: AbortSignal): Promise<string> {

@@ -8,7 +8,7 @@ import { EVERYTHING, type Tables } from '../storage/database';
 import { type DeviceStorage, ownerOf } from '../storage/device-storage';
 import { type Members, readEvents, readLane } from '../storage/entries';
 import { readValue } from '../storage/kept';
-import { changeOutbox } from '../storage/outbox-table';
+import { readOutbox } from '../storage/outbox-table';
 import { type Unread, readUnread } from '../storage/unread';
 
 /** What Home shows. Marking it read sets the mark to `cursor`. */
@@ -37,6 +37,6 @@ export async function readAtLaunch(
   if (!couple) return undefined;
   return storage.of(ownerOf(me)).transaction(async (tables) => ({
     summary: await readSummary(tables, { userId: user.id, partnerId: couple.partner.id }),
-    writes: await changeOutbox(tables, (writes) => writes),
+    writes: await readOutbox(tables),
   }));
 }
