@@ -14,7 +14,6 @@ export type Services = {
   clock: Clock;
   http: Http;
   sync: Sync;
-  link: Sync;
   push: LocalPushService;
   storage: DeviceStorage;
   copies: AppCopies;
@@ -39,5 +38,5 @@ export function createServices(host: Host): Services {
     audience: push,
     host: { ...host, onStored: () => copies.tell({ about: 'space' }) },
   });
-  return { clock, http, sync, link: sync, push, storage, copies };
+  return { clock, http, sync, push, storage, copies };
 }
