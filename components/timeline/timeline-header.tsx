@@ -28,6 +28,10 @@ export function TimelineHeader(props: Props): ReactElement {
   const { t } = useTranslation();
   const filter = useCallback((type?: EventType) => setScope(({ to }) => ({ type, to })), [setScope]);
   const goTo = useCallback((to?: Day) => setScope(({ type }) => ({ type, to })), [setScope]);
+  const toggleDay = useCallback(
+    (day: Day) => setScope(({ type, to }) => ({ type, to: day === to ? undefined : day })),
+    [setScope],
+  );
   const jump = useCallback(
     (picked: Month) => {
       turnTo(picked);
@@ -48,7 +52,7 @@ export function TimelineHeader(props: Props): ReactElement {
           partnerName={partnerName}
           onTurn={turnTo}
           onJump={jump}
-          onChoose={goTo}
+          onChoose={toggleDay}
         />
       </View>
       <FilterChips value={scope.type} onChange={filter} />
