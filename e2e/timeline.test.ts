@@ -164,6 +164,24 @@ test('what changed while Home was open shows offline: the message, and not the d
   await expect.poll(unreadChanges).toBe(0);
 });
 
+test('a memory that a filter hides stays unread, and Home opens the timeline at it', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  for (let count = 0; count < 30; count += 1) await ana.post('/messages', { text: 'Are you there?' });
+  const page = await openPhone(ana);
+  await openTab(page, 'Timeline');
+  await chip(page, 'Messages').click();
+
+  await ben.post('/memories', { title: 'Porto', date: '2027-03-02' });
+  await expect(page.getByRole('tab', { name: 'Timeline' })).toContainText('1');
+  await openTab(page, 'Home');
+  await page.getByRole('link', { name: 'New memory: Porto' }).click();
+
+  await expect(entry(page, 'Porto')).toBeInViewport();
+  await expect(page.getByRole('tab', { name: 'Timeline' })).not.toContainText('1');
+});
+
 test('in a past space, a page or a month that gets a 503 offers Retry, and recovers', async ({
   people: { ana, ben },
   openPhone,

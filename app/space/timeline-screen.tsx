@@ -1,5 +1,5 @@
 import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadStory } from '@/components/story/download-story';
@@ -11,23 +11,11 @@ import { Screen } from '@/components/ui/screen';
 import { EmptyState } from '@/components/ui/states';
 import { useDates } from '@/hooks/time/use-dates';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
-import { useIsLooking } from '@/hooks/ui/use-is-looking';
 import { selectPastCouples } from '@/store/account/session';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { selectOffline } from '@/store/space/connection';
-import { markRead, selectUnread } from '@/store/space/space';
 
 import type { StackParams, TabParams } from '../routes';
-
-function MarkRead(): null {
-  const dispatch = useAppDispatch();
-  const looking = useIsLooking();
-  const unread = useAppSelector(selectUnread);
-  useEffect(() => {
-    if (looking && unread.count > 0) void dispatch(markRead());
-  }, [dispatch, looking, unread]);
-  return null;
-}
 
 function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +41,6 @@ function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): Reac
         />
       }
     >
-      <MarkRead />
       <TimelineList
         partnerName={partnerName}
         wanted={wanted}

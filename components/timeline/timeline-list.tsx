@@ -25,6 +25,7 @@ import { EmptyState, ErrorState } from '../ui/states';
 import { AwaitedRows } from './awaited-rows';
 import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
+import { MarkRead } from './mark-read';
 import { OlderRow } from './older-row';
 import { rowsOf, type Row, type TapRun } from './rows';
 import { RunRow } from './run-row';
@@ -153,6 +154,7 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
           turnTo={turnTo}
           onCalendarLayout={(end) => (calendarEnd.current = end)}
         >
+          {loaded && (!narrowed || !!revealed.rowKey) && !pastCoupleId && <MarkRead />}
           {notices}
           {stateFirst && emptyState()}
         </TimelineHeader>
