@@ -18,5 +18,6 @@ const useStyles = themedStyles((colors) => ({
     left: -SPACE.lg,
     right: -SPACE.lg,
     backgroundColor: colors.blueWash,
+    opacity: 0.7,
   },
 }));
