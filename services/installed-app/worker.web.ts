@@ -24,9 +24,10 @@ export async function keepAppOnDevice(onUpdateReady: () => void): Promise<void> 
   });
 }
 
-/** Into the newest version that the device holds. */
+/** Into the newest version that the device holds, and on its first screen, since the present one may be broken. */
 export function restartApp(): void {
-  if (!waiting) return location.reload();
-  waiting.addEventListener('controlling', () => location.reload());
+  const reopen = (): void => location.replace('/');
+  if (!waiting) return reopen();
+  waiting.addEventListener('controlling', reopen);
   waiting.messageSkipWaiting();
 }
