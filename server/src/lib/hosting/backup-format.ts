@@ -8,6 +8,7 @@ import Sqlite from 'better-sqlite3';
 import * as z from 'zod';
 
 import { sqliteFile } from '../database/sqlite';
+import { fileNamesOf } from '../photos/photo-files';
 
 /** Lies in a folder for as long as a backup or a restore has not filled it. */
 export const UNFINISHED = 'UNFINISHED';
@@ -50,7 +51,7 @@ export function requireIntact(database: Sqlite.Database): void {
 export function photoFileNames(database: Sqlite.Database): string[] {
   // eslint-disable-next-line no-restricted-syntax -- a backup is of every couple
   const ids = database.prepare<[], string>('SELECT id FROM Photo').pluck().all();
-  return ids.flatMap((id) => [`${id}.full`, `${id}.thumbnail`]);
+  return ids.flatMap(fileNamesOf);
 }
 
 /** Any of these may be revoked after the backup is taken, and must not come back with it. */
