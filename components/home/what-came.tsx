@@ -17,8 +17,8 @@ import { useOpenMessages } from '@/hooks/home/use-open-messages';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { useNow } from '@/hooks/time/use-now';
 import { useRelativeDates } from '@/hooks/time/use-relative-dates';
+import { useProfileZone } from '@/hooks/time/use-zone';
 import { themedStyles } from '@/hooks/ui/use-theme';
-import { selectCouple } from '@/store/account/session';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { markRead, selectUnread } from '@/store/space/space';
 
@@ -62,10 +62,10 @@ function NewMemory(): ReactElement | null {
   const { navigate } = useNavigation();
   const { memories, memoryCount } = useAppSelector(selectUnread);
   const memory = memories.at(-1);
-  const couple = useAppSelector(selectCouple);
-  if (!memory || !couple) return null;
+  const timeZone = useProfileZone();
+  if (!memory) return null;
 
-  const params = { entryId: memory.id, at: memoryEvent(memory, couple.timeZone).at };
+  const params = { entryId: memory.id, at: memoryEvent(memory, timeZone).at };
   return (
     <Touchable
       role="link"
