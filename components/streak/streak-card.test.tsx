@@ -1,5 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { StreakCard } from '@/components/home/streak-card';
@@ -17,7 +17,7 @@ jest.mock('@/services/device/time-zones', () => ({
 afterEach(() => jest.useRealTimers());
 
 /** A Berlin couple's Wednesday, on a device in Los Angeles whose profile still says Seoul. */
-function show(localTime, state, element = <StreakCard short={false} />) {
+async function show(localTime, state, element = <StreakCard short={false} />) {
   const now = Date.parse(`2027-01-${localTime}-08:00`);
   jest.useFakeTimers({ now });
   const open = { current: 15, best: 15, lapsed: false, youToday: false, partnerToday: false, week: 'bbbypb-' };
@@ -34,6 +34,8 @@ function show(localTime, state, element = <StreakCard short={false} />) {
   });
   store.dispatch(ownerChanged({ account: { me: { user: { timeZone: 'Asia/Seoul' }, couple }, clockOffset: 0 } }));
   render(<Provider store={store}>{element}</Provider>);
+  // Icons load their font.
+  await act(async () => undefined);
 }
 
 test.each([
@@ -50,20 +52,20 @@ test.each([
     { lapsed: true, silentDay: '2027-01-12' },
   ],
   ['Not up to date yet. The day ends at 3:00 PM today.', '15T09:00', { youToday: true }],
-])('the card says "%s"', (words, localTime, state) => {
-  show(localTime, state);
+])('the card says "%s"', async (words, localTime, state) => {
+  await show(localTime, state);
   expect(screen.getByText(words)).toBeOnTheScreen();
 });
 
-test('the week is told in words too, and a day that the device has not heard about is unknown', () => {
-  show('14T09:00', {});
+test('the week is told in words too, and a day that the device has not heard about is unknown', async () => {
+  await show('14T09:00', {});
   const days =
     'Sunday: only you. Monday: only Ana. Tuesday: both of you. Wednesday: not known yet. Thursday: not known yet';
   expect(screen.getByLabelText(days, { exact: false })).toBeOnTheScreen();
   expect(screen.getByLabelText('Ana: not known yet')).toBeOnTheScreen();
 });
 
-test('a new couple is told when the day ends for each of them', () => {
-  show('13T09:00', {}, <DayEnds />);
+test('a new couple is told when the day ends for each of them', async () => {
+  await show('13T09:00', {}, <DayEnds />);
   expect(screen.getByText('Your day together ends at 3:00 PM for you and 12:00 AM for Ana.')).toBeOnTheScreen();
 });
