@@ -40,6 +40,8 @@ export const appFrameSchema = z.discriminatedUnion('type', [
     coupleId: recordIdSchema,
     kind: z.enum(TAP_KINDS),
     ageMs: z.number().default(0),
+    // The device's previous tap, if that was unanswered when this one was made. This one is never dated before it.
+    follows: clientIdSchema.optional(),
   }),
   z.object({ type: z.literal('tap.received'), ids: z.array(recordIdSchema).max(MAX_RECEIPT_IDS), seen: z.boolean() }),
   marksSchema.partial().extend({ type: z.literal('marks'), coupleId: recordIdSchema }),

@@ -213,3 +213,11 @@ test('a socket can tap while a long backlog is still coming, and full receipts l
   await until(() => sender.all('tap.delivered').length === ids.length);
   await partner.roundTrip();
 });
+
+test('a tap is not dated before the one that it follows, from whichever socket', async () => {
+  const { a } = await newCouple(server);
+  await server.advanceClock(MINUTE);
+  const { clientId } = (await a.tap({ kind: 'hug' })).tap;
+  await a.tap({ kind: 'miss', ageMs: 8000, follows: clientId });
+  expect((await eventsOf(a)).map(({ tap }) => tap.kind)).toEqual(['miss', 'hug']);
+});

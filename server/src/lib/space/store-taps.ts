@@ -9,7 +9,6 @@ import { findTaps, type TapRow } from './tap-rows';
 /** `madeAt` is by the tap's age. */
 export type SentTap = Omit<AppFrameOf<'tap'>, 'type' | 'ageMs'> & { madeAt: number };
 export type TapRefusal = Pick<ServerFrameOf<'tap.refused'>, 'code' | 'retryAfterMs'>;
-export type TapTimes = { madeAt: number; sentAt: number };
 
 /** One socket's next taps, oldest first. */
 export type TapJob = {
@@ -17,20 +16,11 @@ export type TapJob = {
   userId: string;
   origin: string;
   taps: SentTap[];
-  /** The last tap that was accepted from the socket. */
-  previous?: TapTimes;
   /** Set while an earlier tap has been told to come again: new ones are told the same. */
   heldBy?: TapRefusal;
 };
 
 export type TapOutcome = { row: TapRow; ledger: Ledger } | (TapRefusal & { clientId: string });
-
-/** Taps that a stalled link hands over together can come out dated this much in the wrong order. */
-const JITTER_MS = 1000;
-
-function keepOrder(madeAt: number, previous: TapTimes | undefined): number {
-  return previous && madeAt > previous.madeAt - JITTER_MS ? Math.max(madeAt, previous.sentAt) : madeAt;
-}
 
 /** In lower case, as MySQL compares it. */
 function duplicateKey(senderId: string, clientId: string): string {
@@ -43,12 +33,14 @@ export async function storeTaps(
   jobs: TapJob[],
   now: number,
 ): Promise<Map<TapJob, TapOutcome[]>> {
-  const clientIds = jobs.flatMap(({ taps }) => taps.map(({ clientId }) => clientId));
+  const clientIds = jobs.flatMap(({ taps }) =>
+    taps.flatMap(({ clientId, follows }) => (follows ? [clientId, follows] : clientId)),
+  );
   const earlier = await findTaps(sql, 'clientId', clientIds);
   const known = new Map(earlier.map((row) => [duplicateKey(row.senderId, row.clientId), row]));
   const fresh: TapRow[] = [];
 
-  const decide = ({ userId, heldBy }: TapJob, { coupleId, clientId, kind }: SentTap, madeAt: number): TapOutcome => {
+  const decide = ({ userId, heldBy }: TapJob, { coupleId, clientId, kind, follows, madeAt }: SentTap): TapOutcome => {
     const ledger = ledgers.get(coupleId);
     const sender = ledger?.member(userId);
     if (!ledger || !sender) return { clientId, code: 'forbidden' };
@@ -61,7 +53,8 @@ export async function storeTaps(
     if (!allowance.allowed) return { clientId, code: 'rate_limited', retryAfterMs: allowance.retryAfterMs };
     if (heldBy) return { clientId, ...heldBy };
 
-    const sentAt = clamp(madeAt, ledger.pairedAt, now);
+    const followed = follows ? known.get(duplicateKey(userId, follows)) : undefined;
+    const sentAt = clamp(Math.max(madeAt, followed?.sentAt ?? 0), ledger.pairedAt, now);
     ledger.tapCount += 1;
     sender.arrivals = allowance.recent;
     const id = (sender.lastTapId = orderedId());
@@ -73,16 +66,7 @@ export async function storeTaps(
     return { row, ledger };
   };
 
-  const decideInOrder = (job: TapJob): TapOutcome[] => {
-    let { previous } = job;
-    return job.taps.map((tap) => {
-      const outcome = decide(job, tap, keepOrder(tap.madeAt, previous));
-      if ('row' in outcome) previous = { madeAt: tap.madeAt, sentAt: outcome.row.sentAt };
-      return outcome;
-    });
-  };
-
-  const outcomes = new Map(jobs.map((job) => [job, decideInOrder(job)]));
+  const outcomes = new Map(jobs.map((job) => [job, job.taps.map((tap) => decide(job, tap))]));
   await sql.insert('Tap', fresh);
   return outcomes;
 }
