@@ -29,7 +29,7 @@ export type MonthScope = Pick<EntryScope, 'coupleId' | 'type'> & { month: Month 
 export type Page = { events: TimelineEvent[]; more: boolean };
 export type ChangeFrame = Extract<ServerFrame, { seq: number }>;
 
-type Envelope = { clientId: string; coupleId: string; ageMs: number };
+type Envelope = { clientId: string; coupleId: string; ageMs: number; follows?: string };
 
 const CALL_MS = 15_000;
 /** Half a megabyte takes this long on a very slow mobile network. */
@@ -114,7 +114,7 @@ export class Gateway {
 
   /** The reply is not used: it has no number, and may describe a memory that has since been changed. */
   async send(write: RouteWrite, signal: AbortSignal): Promise<void> {
-    const envelope = { ...this.envelopeOf(write), follows: write.follows };
+    const envelope = this.envelopeOf(write);
     await this.patiently((http, timeout): Promise<unknown> => {
       const transfer = { timeout, signal };
       if (write.type === 'message')
@@ -125,8 +125,8 @@ export class Gateway {
     });
   }
 
-  private envelopeOf({ clientId, coupleId, madeAt }: Write): Envelope {
-    return { clientId, coupleId, ageMs: Math.floor(this.ports.clock.ageOf(madeAt)) };
+  private envelopeOf({ clientId, coupleId, madeAt, follows }: Write): Envelope {
+    return { clientId, coupleId, follows, ageMs: Math.floor(this.ports.clock.ageOf(madeAt)) };
   }
 
   private async patiently<Reply>(call: (http: Http, timeout: number) => Promise<Reply>): Promise<Reply> {

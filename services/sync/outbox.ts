@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import { type Content, type Write, subjectOf, withWrite, withoutRefused } from './write';
+import { type Content, type Write, isQueuedTap, subjectOf, withWrite, withoutRefused } from './write';
 import { STALE } from '../api/problem';
 import type { Row } from '../storage/database';
 import type { OwnerStorage } from '../storage/device-storage';
@@ -40,7 +40,7 @@ export class Outbox {
   async add(clientId: string, content: Content, photo?: Row<'photos'>): Promise<void> {
     const { coupleId, clock } = this.ports;
     const write: Write = { ...content, clientId, coupleId, madeAt: clock.stamp() };
-    if (write.type === 'tap') return this.addTap(write);
+    if (write.type === 'tap') return this.addTap({ ...write, follows: this.writes().findLast(isQueuedTap)?.clientId });
     const subject = subjectOf(write);
     await this.change((writes) => {
       const follows =

@@ -112,6 +112,22 @@ test('a tap whose answer is lost is settled by the next call for changes, and sh
   expect(app.read(selectLastTap)).toMatchObject({ kind: 'miss', state: 'sent' });
 });
 
+test('a tap that travelled slowly stays before the next, which left on a new connection', async () => {
+  const { app, ben, proxy, goOffline } = await anaOnHerPhone();
+  await goOffline();
+  app.tap('hug');
+  app.tap('miss');
+  // The server can't see the time in transit, so the first seems to be made as it arrives.
+  proxy.onFrame = (frame) => void (frame.kind === 'hug' && (frame.ageMs = 0));
+  proxy.loses = ({ kind }) => kind === 'miss';
+  proxy.setReachable(true);
+  await app.until((state) => selectQueuedCount(state) === 1);
+  proxy.loses = () => false;
+  proxy.cut();
+  await app.untilSent();
+  expect(kindsOf(await storedTaps(ben))).toEqual(['hug', 'miss']);
+});
+
 test('Long queue', async () => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
