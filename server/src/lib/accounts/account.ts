@@ -5,7 +5,7 @@ import type { UserModel } from '../../generated/sqlite/models';
 import type { Keyring } from '../crypto/keyring';
 import type { SealingKey } from '../crypto/sealing-key';
 import type { Queries } from '../database/database';
-import { marks, unindexed } from '../database/sql';
+import { placeholders, unindexed } from '../database/sql';
 import { signedOut } from '../refusal';
 import { randomId } from '../values';
 import { hashMailbox } from './mailbox';
@@ -58,7 +58,7 @@ export function newUser(keys: Keyring, email: string): UserModel {
 
 async function selectAccounts({ sql }: Queries, keys: Keyring, ids: string[], lock: string): Promise<Account[]> {
   const rows = await sql.rows<UserRow>(
-    `SELECT id, wrappedKey, sealedProfile, coupleId, premiumUntil FROM User WHERE id IN ${marks(ids)}
+    `SELECT id, wrappedKey, sealedProfile, coupleId, premiumUntil FROM User WHERE id IN ${placeholders(ids)}
      AND ${unindexed('deletedAt')} IS NULL ORDER BY id ${lock}`,
     ids,
   );

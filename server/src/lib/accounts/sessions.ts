@@ -6,7 +6,7 @@ import type { Device } from '@couples/contract/replies';
 import type { SessionModel, SessionWhereInput } from '../../generated/sqlite/models';
 import type { Keyring } from '../crypto/keyring';
 import type { Database, Queries } from '../database/database';
-import { marks } from '../database/sql';
+import { placeholders } from '../database/sql';
 import { log } from '../log';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
@@ -37,7 +37,7 @@ export function newSession(
 /** No one waits for this: reading must work while the database takes no writes. */
 async function recordUse(db: Database, ids: string[], now: number): Promise<void> {
   await db
-    .write(({ sql }) => sql.run(`UPDATE Session SET lastUsedAt = ? WHERE id IN ${marks(ids)}`, [now, ...ids]))
+    .write(({ sql }) => sql.run(`UPDATE Session SET lastUsedAt = ? WHERE id IN ${placeholders(ids)}`, [now, ...ids]))
     .catch((error: unknown) => log.warn({ error }, "Couldn't record that sessions were used"));
 }
 
@@ -46,7 +46,7 @@ export async function identify({ db, keys }: Resources, tokens: string[]): Promi
   const now = Date.now();
   const hashes = tokens.map((token) => keys.hash('token', token));
   const rows = await db.read.sql.rows<Caller & { tokenHash: string; lastUsedAt: number }>(
-    `SELECT id AS sessionId, userId, tokenHash, lastUsedAt FROM Session WHERE tokenHash IN ${marks(hashes)}`,
+    `SELECT id AS sessionId, userId, tokenHash, lastUsedAt FROM Session WHERE tokenHash IN ${placeholders(hashes)}`,
     hashes,
   );
   const live = rows.filter(({ lastUsedAt }) => lastUsedAt > now - UNUSED_LIFETIME_MS);

@@ -23,7 +23,7 @@ export type Driver = (sql: string, args: SqlValue[]) => unknown[] | Promise<unkn
 /** Keeps a statement below the number of values that SQLite binds. */
 const ROWS_PER_INSERT = 500;
 
-export function marks(values: readonly unknown[]): string {
+export function placeholders(values: readonly unknown[]): string {
   return `(${'?,'.repeat(values.length - 1)}?)`;
 }
 
@@ -66,7 +66,7 @@ export class Sql {
     const columns = Object.keys(rows[0]);
     for (let done = 0; done < rows.length; done += ROWS_PER_INSERT) {
       const some = rows.slice(done, done + ROWS_PER_INSERT);
-      const values = Array<string>(some.length).fill(marks(columns)).join();
+      const values = Array<string>(some.length).fill(placeholders(columns)).join();
       const args: SqlValue[] = [];
       for (const row of some) for (const column of columns) args.push(row[column] ?? null);
       await this.run(`INSERT INTO ${table} (${columns.join()}) VALUES ${values} ${suffix}`, args);

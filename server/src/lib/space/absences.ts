@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@couples/contract/days';
 
 import type { UserModel } from '../../generated/sqlite/models';
-import { marks, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { LEDGER_COLUMNS, Ledger, type LedgerRow } from './ledger';
 
@@ -43,7 +43,7 @@ function hasWaited(id: string | null, now: number): boolean {
 
 /** Those of the users who are paired. */
 export async function findSubscribers(sql: Sql, userIds: string[], now: number): Promise<Subscriber[]> {
-  const rows = await sql.rows<Row>(`${SELECT_SUBSCRIBERS} WHERE User.id IN ${marks(userIds)} ORDER BY User.id`, [
+  const rows = await sql.rows<Row>(`${SELECT_SUBSCRIBERS} WHERE User.id IN ${placeholders(userIds)} ORDER BY User.id`, [
     now - WAIT_MS,
     now - WAIT_MS,
     ...userIds,

@@ -8,7 +8,7 @@ import {
   type StreakHistory,
 } from '@couples/contract/streak';
 
-import { marks, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import { streakMilestonesPassed, type DatedMilestone, type Pairing } from '../streak/milestones';
 import { countDays, historyOf, recordOf, unbrokenDays, type StreakRecord } from '../streak/streak';
 
@@ -134,7 +134,7 @@ async function findDayRows(sql: Sql, coupleIds: string[]): Promise<Map<string, D
   if (coupleIds.length === 0) return byCouple;
   const rows = await sql.rows<DayRow>(
     `SELECT coupleId, day, COUNT(*) AS partners, MIN(userId) AS userId FROM DayActivity
-     WHERE coupleId IN ${marks(coupleIds)} GROUP BY coupleId, day ORDER BY coupleId, day`,
+     WHERE coupleId IN ${placeholders(coupleIds)} GROUP BY coupleId, day ORDER BY coupleId, day`,
     coupleIds,
   );
   for (const row of rows) byCouple.get(row.coupleId)?.push(row);

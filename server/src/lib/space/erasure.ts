@@ -1,6 +1,6 @@
 import type { PhotoWhereInput } from '../../generated/sqlite/models';
 import type { Queries } from '../database/database';
-import { marks } from '../database/sql';
+import { placeholders } from '../database/sql';
 import { queueFileRemoval } from '../photos/photo-files';
 
 type Member = { coupleId: string; userId: string };
@@ -65,9 +65,9 @@ async function deleteSomeRows({ sql }: Queries, { coupleId, userId }: Member): P
     if (rows.length === 0) continue;
     const names = rows.map((row) => row.name);
     // Given the member too, the planner would walk all their rows in place of looking ids up.
-    if (name === 'id') await sql.run(`DELETE FROM ${table} WHERE id IN ${marks(names)}`, names);
+    if (name === 'id') await sql.run(`DELETE FROM ${table} WHERE id IN ${placeholders(names)}`, names);
     else
-      await sql.run(`DELETE FROM ${table} WHERE ${ofMember} AND ${name} IN ${marks(names)}`, [
+      await sql.run(`DELETE FROM ${table} WHERE ${ofMember} AND ${name} IN ${placeholders(names)}`, [
         coupleId,
         userId,
         ...names,

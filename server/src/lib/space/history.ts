@@ -1,7 +1,7 @@
 import type { Day, DaySpan } from '@couples/contract/days';
 
 import type { MemoryModel, MilestoneModel, PostModel, RemovedMemoryModel } from '../../generated/sqlite/models';
-import { marks, unindexed, type SqlValue } from '../database/sql';
+import { placeholders, unindexed, type SqlValue } from '../database/sql';
 import type { Space } from './access';
 import { readLedger } from './ledger';
 import { SELECT_TAPS, type TapRow } from './tap-rows';
@@ -30,7 +30,7 @@ export async function findTapsIn({ sql, coupleId, memberIds }: Space, window: Wi
 export function findPostsIn({ sql, coupleId, memberIds }: Space, type: PostType, window: Window): Promise<PostModel[]> {
   const { clause, args } = within('at', window);
   return sql.rows<PostModel>(
-    `SELECT * FROM Post WHERE coupleId = ? AND type = ? AND ${unindexed('authorId')} IN ${marks(memberIds)} AND ${clause}`,
+    `SELECT * FROM Post WHERE coupleId = ? AND type = ? AND ${unindexed('authorId')} IN ${placeholders(memberIds)} AND ${clause}`,
     [coupleId, type, ...memberIds, ...args],
   );
 }

@@ -1,4 +1,4 @@
-import { marks, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { NO_STREAK, type StreakRecord } from '../streak/streak';
 import {
@@ -80,7 +80,7 @@ async function selectLedgers(sql: Sql, coupleIds: string[], lock: string): Promi
   if (coupleIds.length === 0) return new Map();
   const rows = await sql.rows<LedgerRow & Pairing>(
     `SELECT ${LEDGER_COLUMNS} FROM Ledger JOIN Couple ON Couple.id = Ledger.coupleId
-     WHERE Ledger.coupleId IN ${marks(coupleIds)} ORDER BY Ledger.coupleId ${lock}`,
+     WHERE Ledger.coupleId IN ${placeholders(coupleIds)} ORDER BY Ledger.coupleId ${lock}`,
     coupleIds,
   );
   return new Map(rows.map((row) => [row.coupleId, new Ledger(row)]));

@@ -1,7 +1,7 @@
 import type { AppFrameOf } from '@couples/contract/frames';
 import type { Marks } from '@couples/contract/records';
 
-import { marks as placeholders, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import { clamp } from '../values';
 import type { Ledger } from './ledger';
 

@@ -6,7 +6,7 @@ import { openAccount } from '../accounts/account';
 import { isPremium } from '../accounts/premium';
 import type { Keyring } from '../crypto/keyring';
 import { unlessDamaged } from '../damage';
-import { marks, unindexed, type Sql } from '../database/sql';
+import { placeholders, unindexed, type Sql } from '../database/sql';
 import type { Pairing } from '../streak/milestones';
 import { signedOut } from '../refusal';
 import type { Resources } from '../resources';
@@ -107,7 +107,7 @@ function findPastCouples(sql: Sql, userIds: string[], now: number): Promise<Past
     `SELECT mine.userId, id, wrappedKey, deleteAt, mine.endedIt, theirs.userId AS partnerId, theirs.sealedName
      FROM Membership mine JOIN Couple ON id = mine.coupleId
      LEFT JOIN Membership theirs ON theirs.coupleId = id AND theirs.userId <> mine.userId AND ${unindexed('theirs.leftAt')} IS NULL
-     WHERE mine.userId IN ${marks(userIds)} AND ${unindexed('mine.leftAt')} IS NULL AND deleteAt > ? ORDER BY deleteAt DESC`,
+     WHERE mine.userId IN ${placeholders(userIds)} AND ${unindexed('mine.leftAt')} IS NULL AND deleteAt > ? ORDER BY deleteAt DESC`,
     [...userIds, now],
   );
 }
@@ -128,7 +128,7 @@ export async function loadOverviews({ db, keys }: Resources, userIds: string[]):
   const overviews = new Map<string, Overview>();
   const awaitingLastTap = new Map<string, Couple>();
 
-  const query = `${SELECT_OVERVIEWS} WHERE me.id IN ${marks(userIds)} AND ${unindexed('me.deletedAt')} IS NULL`;
+  const query = `${SELECT_OVERVIEWS} WHERE me.id IN ${placeholders(userIds)} AND ${unindexed('me.deletedAt')} IS NULL`;
   for (const row of await sql.rows<Row>(query, userIds)) {
     const paired = row.coupleId === null ? undefined : { ...toCouple(keys, row, now), row };
     if (paired?.lastTapId) awaitingLastTap.set(paired.lastTapId, paired.couple);
@@ -176,7 +176,7 @@ export async function loadSessionStates(
 ): Promise<(SessionState | undefined)[]> {
   const rows = await db.read.sql.rows<SessionState>(
     `SELECT Session.id AS sessionId, User.coupleId, seq FROM Session JOIN User ON User.id = userId
-     LEFT JOIN Ledger ON Ledger.coupleId = User.coupleId WHERE Session.id IN ${marks(sessionIds)}`,
+     LEFT JOIN Ledger ON Ledger.coupleId = User.coupleId WHERE Session.id IN ${placeholders(sessionIds)}`,
     sessionIds,
   );
   const states = new Map(rows.map((row) => [row.sessionId, row]));

@@ -1,4 +1,4 @@
-import { marks, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import type { TapRow } from './tap-rows';
 
 export type Receipt = { id: string; seen: boolean };
@@ -12,7 +12,7 @@ async function findNamedTaps(sql: Sql, ids: string[]): Promise<NamedTap[]> {
     `SELECT id, Tap.coupleId, senderId, clientId, deliveredAt, seenAt, receiver.userId AS receiverId
      FROM Tap JOIN Ledger ON Ledger.coupleId = Tap.coupleId
      JOIN Membership receiver ON receiver.coupleId = Tap.coupleId AND receiver.userId <> senderId
-     WHERE id IN ${marks(ids)}`,
+     WHERE id IN ${placeholders(ids)}`,
     ids,
   );
 }
@@ -44,7 +44,7 @@ export async function storeReceipts(sql: Sql, jobs: ReceiptJob[], now: number): 
     // Another server may have heard from another of the receiver's devices: the first time stays.
     await sql.run(
       `UPDATE Tap SET deliveredAt = COALESCE(deliveredAt, ?), seenAt = COALESCE(seenAt, ?)
-       WHERE id IN ${marks(changedIds)}`,
+       WHERE id IN ${placeholders(changedIds)}`,
       [now, seenAt, ...changedIds],
     );
   }

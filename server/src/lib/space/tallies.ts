@@ -1,6 +1,6 @@
 import type { Day, Month } from '@couples/contract/days';
 
-import { marks } from '../database/sql';
+import { placeholders } from '../database/sql';
 import type { Space } from './access';
 import type { DayCounts } from './activity';
 
@@ -8,7 +8,7 @@ const QUARTER_HOUR_MS = 900_000;
 
 export function findDayCounts({ sql, coupleId, memberIds }: Space, first: Day, after: Day): Promise<DayCounts[]> {
   return sql.rows(
-    `SELECT * FROM DayActivity WHERE coupleId = ? AND userId IN ${marks(memberIds)} AND day >= ? AND day < ? ORDER BY day`,
+    `SELECT * FROM DayActivity WHERE coupleId = ? AND userId IN ${placeholders(memberIds)} AND day >= ? AND day < ? ORDER BY day`,
     [coupleId, ...memberIds, first, after],
   );
 }
@@ -29,7 +29,7 @@ export async function countTapsByQuarterHour(
 ): Promise<{ at: number; taps: number }[]> {
   const rows = await sql.rows<{ slot: number; taps: number }>(
     `SELECT ${sql.dialect.floor(`sentAt / ${QUARTER_HOUR_MS}`)} AS slot, COUNT(*) AS taps FROM Tap
-     WHERE coupleId = ? AND senderId IN ${marks(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot ORDER BY slot`,
+     WHERE coupleId = ? AND senderId IN ${placeholders(memberIds)} AND sentAt >= ? AND sentAt < ? GROUP BY slot ORDER BY slot`,
     [coupleId, ...memberIds, since, until],
   );
   return rows.map(({ slot, taps }) => ({ at: slot * QUARTER_HOUR_MS, taps }));

@@ -1,7 +1,7 @@
 import type { Tap, TapKind } from '@couples/contract/records';
 
 import type { TapModel } from '../../generated/sqlite/models';
-import { marks, type Sql } from '../database/sql';
+import { placeholders, type Sql } from '../database/sql';
 import { toIso, toIsoOrNull } from '../values';
 
 export type TapRow = TapModel;
@@ -22,5 +22,5 @@ export function toTap({ id, clientId, senderId, kind, sentAt, deliveredAt, seenA
 }
 
 export async function findTaps(sql: Sql, column: 'id' | 'clientId', values: string[]): Promise<TapRow[]> {
-  return values.length > 0 ? sql.rows<TapRow>(`${SELECT_TAPS} WHERE ${column} IN ${marks(values)}`, values) : [];
+  return values.length > 0 ? sql.rows<TapRow>(`${SELECT_TAPS} WHERE ${column} IN ${placeholders(values)}`, values) : [];
 }
