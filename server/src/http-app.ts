@@ -3,13 +3,13 @@ import { promisify } from 'node:util';
 import { ROUTES, splitRoute, type Method, type RouteName, type RouteSpec } from '@couples/contract/routes';
 import express, { type Express } from 'express';
 
-import { Lanes } from './lib/limits/lanes';
+import { Lanes } from './lib/limits/call-queues';
 import { Refusal } from './lib/refusal';
 import type { Resources } from './lib/resources';
 import { networkOf, requireCaller } from './middleware/caller';
 import { sendRefusal } from './middleware/refusals';
 import { securityHeaders } from './middleware/security-headers';
-import { oneAtATime, waitForTurn } from './middleware/turns';
+import { oneAtATime, waitForTurn } from './middleware/pacing';
 import { webApp } from './middleware/web-app';
 import { HANDLERS } from './routes';
 import type { Exchange } from './routes/route';

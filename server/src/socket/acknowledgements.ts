@@ -9,7 +9,7 @@ import { RETRY_UNAVAILABLE_MS, type Job } from '../lib/taps/group';
 import type { SocketContext } from './context';
 import type { Feed } from './feed';
 import type { GuardedSocket } from './guarded-socket';
-import { TAPS_PER_STEP } from './slow-lane';
+import { TAPS_PER_STEP } from './backlog-pacer';
 
 /** No more than live taps bring at once. */
 const FEW_RECEIPTS = 3;

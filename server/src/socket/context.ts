@@ -3,7 +3,7 @@ import { Batcher } from '../lib/batcher';
 import type { Resources } from '../lib/resources';
 import { loadOverviews, loadSessionStates, type Overview, type SessionState } from '../lib/space/overview';
 import type { TapCommitter } from '../lib/taps/committer';
-import { SlowLane } from './slow-lane';
+import { SlowLane } from './backlog-pacer';
 
 /** What all sockets share. Their reads are batched too, so that everyone can reconnect at once. */
 export type SocketContext = {

@@ -10,7 +10,7 @@ import { toTap, type TapRow } from '../lib/space/tap-rows';
 import { deliveryOf } from '../lib/taps/group';
 import type { SocketContext } from './context';
 import type { GuardedSocket } from './guarded-socket';
-import { TAPS_PER_STEP } from './slow-lane';
+import { TAPS_PER_STEP } from './backlog-pacer';
 
 const LONG_BACKLOG = 1000;
 const MAX_HELD_BROADCASTS = 2000;

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { RequestHandler, Response } from 'express';
 import pLimit from 'p-limit';
 
-import type { Lanes } from '../lib/limits/lanes';
+import type { Lanes } from '../lib/limits/call-queues';
 
 /** Frees the place of a call whose link has died. */
 const SILENCE_MS = 30_000;
