@@ -3,13 +3,13 @@ import { promisify } from 'node:util';
 import { ROUTES, splitRoute, type Method, type RouteName, type RouteSpec } from '@couples/contract/routes';
 import express, { type Express } from 'express';
 
-import { Lanes } from './lib/limits/call-queues';
+import { CallQueues } from './lib/limits/call-queues';
 import { Refusal } from './lib/refusal';
 import type { Resources } from './lib/resources';
 import { networkOf, requireCaller } from './middleware/caller';
 import { sendRefusal } from './middleware/refusals';
 import { securityHeaders } from './middleware/security-headers';
-import { oneAtATime, waitForTurn } from './middleware/pacing';
+import { oneAtATime, waitInQueue } from './middleware/pacing';
 import { webApp } from './middleware/web-app';
 import { HANDLERS } from './routes';
 import type { Exchange } from './routes/route';
@@ -28,8 +28,8 @@ export function createHttpApp(resources: Resources, webDir: string): Express {
   app.use(oneAtATime(), securityHeaders(resources.settings));
   app.use('/support', express.urlencoded({ limit: MAX_FORM }));
 
-  const accounts = new Lanes(CALLS_UNDER_WAY.account);
-  const networks = new Lanes(CALLS_UNDER_WAY.network);
+  const accounts = new CallQueues(CALLS_UNDER_WAY.account);
+  const networks = new CallQueues(CALLS_UNDER_WAY.network);
   for (const name of Object.keys(HANDLERS) as RouteName[]) {
     const { method, path } = splitRoute(name);
     const { open, body, query }: RouteSpec = ROUTES[name];
@@ -37,8 +37,8 @@ export function createHttpApp(resources: Resources, webDir: string): Express {
     app[method.toLowerCase() as Lowercase<Method>](path, async (request, response) => {
       // The caller and their limits come before the body is even read.
       const caller = open ? undefined : await requireCaller(resources, request);
-      if (caller) await waitForTurn(accounts, caller.userId, response);
-      else if (method !== 'GET') await waitForTurn(networks, networkOf(resources, request), response);
+      if (caller) await waitInQueue(accounts, caller.userId, response);
+      else if (method !== 'GET') await waitInQueue(networks, networkOf(resources, request), response);
       if (body) await readJson(request, response);
 
       const input = { ...request.params, body: body?.parse(request.body ?? {}), query: query?.parse(request.query) };

@@ -3,7 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { RequestHandler, Response } from 'express';
 import pLimit from 'p-limit';
 
-import type { Lanes } from '../lib/limits/call-queues';
+import type { CallQueues } from '../lib/limits/call-queues';
 
 /** Frees the place of a call whose link has died. */
 const SILENCE_MS = 30_000;
@@ -15,9 +15,9 @@ export function oneAtATime(): RequestHandler {
 }
 
 /** Resolves when the call may start, and never if its caller has left by then. */
-export function waitForTurn(lanes: Lanes, caller: string, response: Response): Promise<void> {
+export function waitInQueue(queues: CallQueues, caller: string, response: Response): Promise<void> {
   return new Promise((resolve) =>
-    lanes.join(caller, (over) => {
+    queues.join(caller, (over) => {
       if (response.closed || response.req.socket.destroyed) return over();
       // A reply that is queued behind another on its connection is never told that the connection has closed.
       const { socket } = response.req;

@@ -44,7 +44,7 @@ export class Acknowledgements {
     // A receipt and its marks come in one read, and so share a commit.
     await Promise.resolve();
     while (this.receipts.length > 0 || this.marks) {
-      if (this.receipts.length > FEW_RECEIPTS) await this.context.slowLane.wait();
+      if (this.receipts.length > FEW_RECEIPTS) await this.context.backlogPacer.wait();
       const { marks } = this;
       const receipts = this.receipts.splice(0, TAPS_PER_STEP);
       this.marks = undefined;

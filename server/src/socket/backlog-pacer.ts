@@ -5,7 +5,7 @@ export const TAPS_PER_STEP = 50;
 const GAP_MS = 4;
 
 /** Backlogs, their receipts and long frames go a step at a time, all sockets in turn, which leaves room for live taps. */
-export class SlowLane {
+export class BacklogPacer {
   private nextStep: Promise<unknown> = Promise.resolve();
 
   wait(): Promise<unknown> {

@@ -39,7 +39,7 @@ export class Connection {
   ) {}
 
   receive(text: string): void {
-    if (text.length > LONG_FRAME) void this.socket.pauseUntil(this.context.slowLane.wait());
+    if (text.length > LONG_FRAME) void this.socket.pauseUntil(this.context.backlogPacer.wait());
     if (!this.early) return this.read(text);
     this.early.texts.push(text);
     this.early.length += text.length;

@@ -133,7 +133,7 @@ export class Feed {
     let page: TapRow[];
     let sent = 0;
     do {
-      if (sent > 0) await this.context.slowLane.wait();
+      if (sent > 0) await this.context.backlogPacer.wait();
       if (sent === LONG_BACKLOG) onLong?.();
       const after = waiting?.seq ?? this.lastSeq;
       page = await loadUnseenTaps(this.context.resources, overview, { after, limit: TAPS_PER_STEP });

@@ -1,4 +1,4 @@
-type Lane = 'taps' | 'other';
+type Work = 'taps' | 'other';
 
 /** Long enough for the sockets to be read, so that a tap which came during one write goes before the next. */
 const REST_MS = 1;
@@ -8,27 +8,27 @@ const REST_MS = 1;
  * however many writes are queued, a group of taps waits for one at most.
  */
 export class Turns {
-  private readonly waiting: Record<Lane, (() => void)[]> = { taps: [], other: [] };
+  private readonly waiting: Record<Work, (() => void)[]> = { taps: [], other: [] };
   private taken = false;
   private resting = false;
 
-  async take<Result>(lane: Lane, task: () => Promise<Result>): Promise<Result> {
-    if (lane === 'taps' && !this.taken) this.taken = true;
-    else await this.queue(lane);
+  async take<Result>(work: Work, task: () => Promise<Result>): Promise<Result> {
+    if (work === 'taps' && !this.taken) this.taken = true;
+    else await this.queue(work);
     try {
       // What the previous turn committed is passed on first.
-      if (lane === 'other') await new Promise(setImmediate);
+      if (work === 'other') await new Promise(setImmediate);
       return await task();
     } finally {
       this.taken = false;
-      if (lane === 'other') this.rest();
+      if (work === 'other') this.rest();
       this.pass();
     }
   }
 
-  private queue(lane: Lane): Promise<void> {
+  private queue(work: Work): Promise<void> {
     return new Promise((begin) => {
-      this.waiting[lane].push(begin);
+      this.waiting[work].push(begin);
       this.pass();
     });
   }

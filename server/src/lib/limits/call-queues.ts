@@ -16,7 +16,7 @@ function busyMs(): number {
   return performance.eventLoopUtilization().active;
 }
 
-class Lane {
+class CallQueue {
   readonly waiting: Start[] = [];
   running = 0;
   /** When the work done so far will have been within the caller's share. */
@@ -53,26 +53,26 @@ class Lane {
 }
 
 /** Starts each caller's calls one after another, with pauses once they have used their share of the server's time. */
-export class Lanes {
-  private readonly lanes = new Map<string, Lane>();
+export class CallQueues {
+  private readonly queues = new Map<string, CallQueue>();
 
   constructor(private readonly most: number) {
     setInterval(() => this.forgetIdle(), 10_000).unref();
   }
 
   join(caller: string, start: Start): void {
-    const lane = this.lanes.get(caller) ?? new Lane();
-    if (lane.running + lane.waiting.length >= this.most)
+    const queue = this.queues.get(caller) ?? new CallQueue();
+    if (queue.running + queue.waiting.length >= this.most)
       throw new Refusal('rate_limited', `At most ${this.most} requests can be under way at once.`, {
         retryAfterMs: 1000,
       });
-    this.lanes.set(caller, lane);
-    lane.waiting.push(start);
-    lane.advance();
+    this.queues.set(caller, queue);
+    queue.waiting.push(start);
+    queue.advance();
   }
 
   private forgetIdle(): void {
-    for (const [caller, { running, waiting, paidAt }] of this.lanes)
-      if (running + waiting.length === 0 && paidAt < performance.now()) this.lanes.delete(caller);
+    for (const [caller, { running, waiting, paidAt }] of this.queues)
+      if (running + waiting.length === 0 && paidAt < performance.now()) this.queues.delete(caller);
   }
 }
