@@ -1,6 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { PlatformPressable } from '@react-navigation/elements';
+import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/icon';
@@ -24,11 +26,33 @@ const MAX_BADGE = 99;
 /** React Navigation's theme otherwise brings a font of its own. */
 const APP_FONT = { fontFamily: 'System' };
 
+/** The count is the tab's description, so that its name stays the same for voice control. */
+function useUnreadBadge(): BottomTabNavigationOptions {
+  const { t } = useTranslation();
+  const { rose, onFill } = useColors();
+  const id = useId();
+  const count = useAppSelector((state) => selectUnread(state).messageCount + selectUnread(state).memoryCount);
+  const words = count > 0 ? t('home.unread.tab', { count }) : undefined;
+  return {
+    tabBarBadge: count > MAX_BADGE ? `${MAX_BADGE}+` : count || undefined,
+    tabBarBadgeStyle: { backgroundColor: rose, color: onFill, ...APP_FONT, fontSize: 12, fontWeight: '700' },
+    tabBarAccessibilityLabel: words && t('common.tabs.Timeline'),
+    tabBarButton: ({ children, ...button }) => (
+      <PlatformPressable {...button} accessibilityHint={words} aria-describedby={id}>
+        {children}
+        <Text id={id} style={styles.description}>
+          {words}
+        </Text>
+      </PlatformPressable>
+    ),
+  };
+}
+
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const unread = useAppSelector((state) => selectUnread(state).messageCount + selectUnread(state).memoryCount);
+  const unreadBadge = useUnreadBadge();
   return (
     <Tab.Navigator
       screenListeners={({ route }) => ({
@@ -50,28 +74,13 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: SIZE.bar + bottom },
       })}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen
-        name="Timeline"
-        component={TimelineScreen}
-        options={
-          unread > 0
-            ? {
-                tabBarBadge: unread > MAX_BADGE ? `${MAX_BADGE}+` : unread,
-                tabBarBadgeStyle: {
-                  backgroundColor: colors.rose,
-                  color: colors.onFill,
-                  ...APP_FONT,
-                  fontSize: 12,
-                  fontWeight: '700',
-                },
-                tabBarAccessibilityLabel: t('home.unread.tab', { tab: t('common.tabs.Timeline'), count: unread }),
-              }
-            : {}
-        }
-      />
+      {/* Mounted even when the app opens on another tab, so that it notes a milestone before that is marked as read. */}
+      <Tab.Screen name="Home" component={HomeScreen} options={{ lazy: false }} />
+      <Tab.Screen name="Timeline" component={TimelineScreen} options={unreadBadge} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ description: { display: 'none' } });

@@ -44,6 +44,8 @@ test('what came overnight stays on Home through a restart until it is answered, 
   await page.reload();
   await expect(card(page)).toContainText(overnight);
   await expect(timelineTab(page)).toContainText('2');
+  await expect(timelineTab(page)).toHaveAccessibleName('Timeline');
+  await expect(timelineTab(page)).toHaveAccessibleDescription('2 unread');
   await expect(tapButton(page)).toContainText('Tap back');
 
   await tapButton(page).click();

@@ -17,7 +17,7 @@ export const home = {
     reply: 'Opens your messages',
     memories_one: 'New memory: {{title}}',
     memories_other: '{{count}} new memories, last {{title}}',
-    tab: '{{tab}}, {{count}} unread',
+    tab: '{{count}} unread',
   },
   welcome: { title: "You're paired!", dismiss: 'Dismiss the welcome' },
   tap: {

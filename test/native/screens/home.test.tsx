@@ -67,7 +67,7 @@ test('what comes behind the lock is neither spoken nor cleared, and waits on Hom
 
   await app.store.dispatch(guessPin('1234'));
   expect(await screen.findByRole('link', { name: /For your eyes only/ })).toBeVisible();
-  expect(screen.getByLabelText('Timeline, 1 unread')).toBeVisible();
+  expect(screen.getByHintText('1 unread')).toHaveAccessibleName('Timeline');
 });
 
 test('holding opens the four kinds without sending, and a screen reader has them as actions', async () => {
