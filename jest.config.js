@@ -47,4 +47,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: '100%', testTimeout: 60_000 };
