@@ -38,7 +38,7 @@ export class Batcher<Item, Result> {
         for (const { reject } of batch) reject(error);
       }
       // Otherwise the next batch starts before these results are acted on, so that the two overlap.
-      if (this.waiting.length === 0 || batch.length === this.maxSize) await setImmediate();
+      if (this.waiting.length === 0) await setImmediate();
     }
     this.draining = undefined;
   }

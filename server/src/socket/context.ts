@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { identify, type Caller } from '../lib/accounts/sessions';
 import { Batcher } from '../lib/batcher';
 import type { Resources } from '../lib/resources';
@@ -15,13 +17,18 @@ export type SocketContext = {
   sessionStates: Batcher<string, SessionState | undefined>;
 };
 
+/** SQLite answers without leaving the event loop, so sockets are let in between two batches. */
+function batchedRead<Result>(read: (keys: string[]) => Promise<Result[]>): Batcher<string, Result> {
+  return new Batcher(async (keys) => read(await setImmediate(keys)));
+}
+
 export function createSocketContext(resources: Resources, taps: TapCommitter): SocketContext {
   return {
     resources,
     taps,
     backlogPacer: new BacklogPacer(),
-    callers: new Batcher((tokens) => identify(resources, tokens)),
-    overviews: new Batcher((userIds) => loadOverviews(resources, userIds)),
-    sessionStates: new Batcher((sessionIds) => loadSessionStates(resources, sessionIds)),
+    callers: batchedRead((tokens) => identify(resources, tokens)),
+    overviews: batchedRead((userIds) => loadOverviews(resources, userIds)),
+    sessionStates: batchedRead((sessionIds) => loadSessionStates(resources, sessionIds)),
   };
 }
