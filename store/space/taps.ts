@@ -1,6 +1,7 @@
 import { type PayloadAction, createSelector, createSlice } from '@reduxjs/toolkit';
 import { randomUUID } from 'expo-crypto';
 
+import { orderedByTime } from '@/contract/client-id';
 import { TAP_LIMIT } from '@/contract/limits';
 import type { Tap, TapKind } from '@/contract/records';
 import { allowTap } from '@/contract/tap-limit';
@@ -105,7 +106,7 @@ export function sendTap(kind: TapKind): AppThunk<boolean, TapsRoot> {
       return false;
     }
     pulse();
-    void sync.replica.outbox.add(randomUUID(), { type: 'tap', kind });
+    void sync.replica.outbox.add(orderedByTime(randomUUID()), { type: 'tap', kind });
     dispatch(pressCounted(allowance.recent));
     return true;
   };
