@@ -45,7 +45,7 @@ describe('one account', () => {
 
   test('stores at most 4 MB of text a day', async () => {
     // Redis's counts don't follow the server's clock.
-    const server = await ownServer({ env: ON_SQLITE });
+    const server = await ownServer(ON_SQLITE);
     const { a, coupleId } = await newCouple(server);
     const note = `a${'\u20D7'.repeat(15)}`.repeat(500);
     const write = () =>
@@ -71,7 +71,7 @@ describe('one account', () => {
 
 describe('photos', () => {
   test('of 100 stalled uploads two are held, and their places are free once they end', async () => {
-    const server = await ownServer({ env: ON_SQLITE });
+    const server = await ownServer(ON_SQLITE);
     const { a, b } = await newCouple(server);
     const { statuses, hangUp } = stall(a, '/photos', 'multipart/form-data; boundary=cut', 100);
     await until(() => statuses.length === 98);
