@@ -1,5 +1,5 @@
 import type { Clock } from './clock';
-import { type Content, type Write, isQueuedTap, subjectOf, withWrite, withoutRefused } from './write';
+import { type Content, type Write, isQueuedTap, subjectOf, withRefusal, withWrite, withoutRefused } from './write';
 import { STALE } from '../api/problem';
 import type { Row } from '../storage/database';
 import type { OwnerStorage } from '../storage/device-storage';
@@ -76,7 +76,7 @@ export class Outbox {
   /** Without a refusal, the write is queued again. */
   setRefusal(clientId: string, refusal: string | undefined): Promise<void> {
     this.unstored.delete(clientId);
-    return this.change((writes) => writes.map((each) => (each.clientId === clientId ? { ...each, refusal } : each)));
+    return this.change((writes) => withRefusal(writes, clientId, refusal));
   }
 
   discardRefused(clientId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { type Write, withWrite, withoutRefused } from './write';
+import { type Write, withRefusal, withWrite, withoutRefused } from './write';
 
 const write = (clientId: string, action: string, changes = {}, state = {}) =>
   ({ type: 'memory', clientId, action, memory: { clientId: 'added' }, changes, ...state }) as Write;
@@ -26,4 +26,18 @@ test.each([
 test('discarding a refused add discards its edits, and only what is refused can be discarded', () => {
   expect(withoutRefused([tried(add, 'No'), edit], 'added')).toEqual([]);
   expect(withoutRefused([add, edit], 'added')).toEqual([add, edit]);
+});
+
+test.each([
+  ['with nothing behind it stays, marked', [tried(edit)], 'edit', [{ clientId: 'edit', refusal: 'No' }]],
+  ['gives way to the removal behind it', [tried(edit), remove], 'edit', [remove]],
+  [
+    'is tried again with the edit behind it',
+    [tried(add), edit],
+    'added',
+    [{ changes: { title: 'Porto', photoId: null }, refusal: undefined }],
+  ],
+  ['of a memory since deleted leaves nothing', [tried(add), remove], 'added', []],
+])('a refused write %s', (_title, before, clientId, after) => {
+  expect(withRefusal(before, clientId, 'No')).toMatchObject(after);
 });

@@ -66,6 +66,22 @@ export function withWrite(writes: Write[], write: Write): Write[] {
   return [...others, { ...kept, changes, follows: first.follows, refusal: undefined, tried: false }];
 }
 
+/**
+ * Marks a write as refused, or with no refusal queues it again. Writes to the same memory that waited behind it take it
+ * over, as if they were made now. Otherwise they would wait for ever, and a removal would hide it from the user.
+ */
+export function withRefusal(writes: Write[], clientId: string, refusal: string | undefined): Write[] {
+  const place = writes.findIndex((write) => write.clientId === clientId);
+  const refused = writes[place];
+  const behind = writes.filter(
+    (write, at) => refused?.type === 'memory' && at > place && subjectOf(write) === subjectOf(refused),
+  );
+  const marked = writes.flatMap((write) =>
+    behind.includes(write) ? [] : write === refused ? { ...write, refusal } : write,
+  );
+  return behind.reduce(withWrite, marked);
+}
+
 /** An add takes its memory's later writes with it. */
 export function withoutRefused(writes: Write[], clientId: string): Write[] {
   const refused = writes.find((write) => write.clientId === clientId && isRefused(write));
