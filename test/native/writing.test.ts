@@ -77,6 +77,25 @@ test('edits made while earlier ones are unanswered are all kept', async () => {
   expect(memoriesIn(await app.entries())).toEqual(memoriesIn(await wholeTimeline(ben)));
 });
 
+test('an edit and a removal of a memory that another device has removed leave nothing in the outbox', async () => {
+  const { app, ana, proxy } = await anaOnHerPhone();
+  await app.dispatch(addMemory(porto));
+  await app.untilSent();
+  const [memory] = memoriesIn(await app.entries());
+  await ana.ok('DELETE', `/memories/${memory.id}`);
+  const [editArrived, replies] = [gate(), gate()];
+  proxy.holds = ({ method }) => {
+    if (method === 'PATCH') editArrived.open();
+    return replies.opened;
+  };
+  await app.dispatch(editMemory(memory, { title: 'Oporto' }));
+  await editArrived.opened;
+  await app.dispatch(removeMemory(memory));
+  replies.open();
+  await app.untilSent();
+  expect(app.read(selectWaitingCount)).toBe(0);
+});
+
 test('two devices edit different fields of a memory, and both edits and the photo are kept', async () => {
   const { app, ana, proxy, goOffline } = await anaOnHerPhone();
   await app.dispatch(addMemory(porto));
