@@ -16,6 +16,12 @@ async function sendMessage(page: Page, text: string) {
   await expect(field(page, 'Message')).toBeHidden();
 }
 
+/** The address follows a closed editor a moment later, and a reload before that would open the editor again. */
+async function reloadHome(page: Page) {
+  await expect(page).not.toHaveURL(/\/app\//);
+  await page.reload();
+}
+
 test('a message notifies the partner, appears live on the timeline and counts for the streak', async ({
   couple: { ana, ben },
 }) => {
@@ -58,7 +64,7 @@ test('a message written offline is Queued, survives a restart, and is sent once,
   await sendMessage(page, 'In a tunnel');
   await expect(button(page, 'Message')).toContainText('Queued');
 
-  await page.reload();
+  await reloadHome(page);
   await button(page, 'Message').click();
   await expect(recent(page)).toHaveText([/In a tunnel.*Queued/]);
   const reconnectedAt = server.now();
@@ -113,7 +119,7 @@ test('the composer shows the last five messages, and keeps a draft until it is d
   await button(page, 'Finish later').click();
   await expect(field(page, 'Message')).toBeHidden();
 
-  await page.reload();
+  await reloadHome(page);
   await button(page, 'Message').click();
   await expect(field(page, 'Message')).toHaveValue('Half a thought');
   await button(page, 'Close').click();
