@@ -16,7 +16,7 @@ import { readAccount, type Account } from './account';
 /** Who is calling. It comes from the token and nothing else. */
 export type Caller = { userId: string; sessionId: string };
 
-const UNUSED_LIFETIME_MS = 180 * DAY_MS;
+export const UNUSED_SESSION_MS = 180 * DAY_MS;
 const MAX_DEVICES = 25;
 
 export function newSession(
@@ -49,7 +49,7 @@ export async function identify({ db, keys }: Resources, tokens: string[]): Promi
     `SELECT id AS sessionId, userId, tokenHash, lastUsedAt FROM Session WHERE tokenHash IN ${placeholders(hashes)}`,
     hashes,
   );
-  const live = rows.filter(({ lastUsedAt }) => lastUsedAt > now - UNUSED_LIFETIME_MS);
+  const live = rows.filter(({ lastUsedAt }) => lastUsedAt > now - UNUSED_SESSION_MS);
 
   const stale = live.filter(({ lastUsedAt }) => lastUsedAt < now - DAY_MS).map(({ sessionId }) => sessionId);
   if (stale.length > 0) void recordUse(db, stale, now);
@@ -97,7 +97,7 @@ export async function signOutOtherDevices(resources: Resources, { userId, sessio
 }
 
 export async function expireSessions(resources: Resources): Promise<void> {
-  await revoke(resources, { lastUsedAt: { lte: Date.now() - UNUSED_LIFETIME_MS } });
+  await revoke(resources, { lastUsedAt: { lte: Date.now() - UNUSED_SESSION_MS } });
 }
 
 export async function listDevices({ db, keys }: Resources, { userId, sessionId }: Caller): Promise<Device[]> {

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 
+import { MINUTE_MS } from '@couples/contract/days';
 import { EMAILED_CODE_DIGITS } from '@couples/contract/limits';
 
 import type { Keyring } from '../crypto/keyring';
@@ -45,7 +46,7 @@ export async function sendCode(
     emailHash,
     codeHash: allowed ? hashCode(keys, drawn) : randomId(),
     triesLeft: long ? UNCOUNTED : TRIES,
-    expiresAt: Date.now() + CODE_MINUTES * 60_000,
+    expiresAt: Date.now() + CODE_MINUTES * MINUTE_MS,
   };
   await db.write(({ orm }) => orm.signInCode.create({ data: row }));
   await deliverCode(resources, drawn, !allowed);

@@ -1,12 +1,9 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { DAY_MS } from '@couples/contract/days';
+import { UNUSED_SESSION_MS } from '../accounts/sessions';
 
 type RestoreNotice = { takenAt: string; restoredAt: string };
-
-/** By then a device that has not been back would have had to sign in anyway. */
-const SHOWN_FOR_MS = 180 * DAY_MS;
 
 export function restoreNoticeFile(dataDir: string): string {
   return path.join(dataDir, 'restored.json');
@@ -22,5 +19,6 @@ export async function restoredFrom(dataDir: string): Promise<string | null> {
   const text = await readFile(restoreNoticeFile(dataDir), 'utf8').catch(() => '');
   if (!text) return null;
   const { takenAt, restoredAt } = JSON.parse(text) as RestoreNotice;
-  return Date.now() < Date.parse(restoredAt) + SHOWN_FOR_MS ? takenAt : null;
+  // After that, a device that has not been back would have had to sign in anyway.
+  return Date.now() < Date.parse(restoredAt) + UNUSED_SESSION_MS ? takenAt : null;
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@couples/contract/days';
 import type { PhotoSize } from '@couples/contract/requests';
 
 import { log } from '../log';
@@ -10,7 +11,7 @@ import { cancelFileRemoval, queueFileRemoval, readPhotoFile, writePhotoFiles } f
 import { renderPhoto } from './renditions';
 
 const QUOTA_GIB = 2;
-const UNFINISHED_UPLOAD_MS = 3_600_000;
+const UNFINISHED_UPLOAD_MS = HOUR_MS;
 
 async function requireRoom(space: Space, bytes: number): Promise<void> {
   if ((await photoBytesOf(space)) + bytes > QUOTA_GIB * 2 ** 30)
