@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 export const ENGINES = ['sqlite', 'mysql'] as const;
-export type EngineName = (typeof ENGINES)[number];
+type EngineName = (typeof ENGINES)[number];
 
 export function schemaFile(engine: EngineName): string {
   return `server/prisma/${engine}/schema.prisma`;

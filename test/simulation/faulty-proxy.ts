@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { WebSocket, WebSocketServer } from 'ws';
 
-export type Direction = 'up' | 'down';
+type Direction = 'up' | 'down';
 type Frame = { type: string; [field: string]: unknown };
 type Tunnel = { app: WebSocket; server: WebSocket; dead: Set<Direction> };
 

@@ -17,9 +17,9 @@ import { type Person, pair, signIn, signUp } from '../support/person';
 import type { TestServer } from '../support/server';
 
 /** Something done to the servers. `fire` resolves once they are back. */
-export type Fault = { name: string; fire(): Promise<unknown> };
+type Fault = { name: string; fire(): Promise<unknown> };
 
-export type Simulation = {
+type Simulation = {
   /** With several, a person's two devices are on different ones. */
   servers: TestServer[];
   /** About as many other writes are mixed in. */

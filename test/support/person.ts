@@ -7,7 +7,7 @@ import type { TestServer } from './server';
 import { TestSocket } from './socket';
 
 type CallOptions = { token?: string; headers?: Record<string, string>; ca?: string };
-export type Reply = { status: number; body: any; headers: http.IncomingHttpHeaders };
+type Reply = { status: number; body: any; headers: http.IncomingHttpHeaders };
 
 /** On Node's own client, which the native test presets don't replace. An object is sent as JSON. */
 export async function call(

@@ -6,7 +6,7 @@ import { SetupError } from '../refusal';
 
 export const ENV_FILE = '.env';
 
-export type EnvValues = Record<string, string>;
+type EnvValues = Record<string, string>;
 
 /** One line, or the several that a quoted value spans. */
 const STATEMENT = /^(?:[^\n#=]*=[ \t]*(?:"[^"=]*"|'[^'=]*'))?.*/gm;
