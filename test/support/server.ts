@@ -16,8 +16,6 @@ export type ServerOptions = {
   env?: Record<string, string>;
   /** Where the server's clock starts; it runs on from there. */
   now?: string;
-  /** A command to run the server under, such as prlimit. */
-  under?: string[];
   cli?: string;
 };
 
@@ -31,12 +29,14 @@ export class TestServer {
   /** All that it has printed, over every restart. */
   output = '';
   process!: ChildProcess;
+  private readonly cli: string;
   private offsetMs = 0;
   private readonly codesRead = new Map<string, number>();
 
-  constructor(private readonly options: ServerOptions = {}) {
-    this.env = { PORT: '0', DATA_DIR: this.dataDir, ...options.env };
-    if (options.now) this.offsetMs = Date.parse(options.now) - Date.now();
+  constructor({ env, now, cli = CLI }: ServerOptions = {}) {
+    this.cli = cli;
+    this.env = { PORT: '0', DATA_DIR: this.dataDir, ...env };
+    if (now) this.offsetMs = Date.parse(now) - Date.now();
   }
 
   get isRunning() {
@@ -48,10 +48,8 @@ export class TestServer {
   }
 
   async start() {
-    const { under = [], cli = CLI } = this.options;
-    const [command, ...args] = [...under, process.execPath, '--require', CLOCK, cli];
     const printedBefore = this.output.length;
-    this.process = spawn(command!, args, {
+    this.process = spawn(process.execPath, ['--require', CLOCK, this.cli], {
       cwd: this.folder,
       env: { PATH: process.env.PATH, CLOCK_OFFSET_MS: String(this.offsetMs), ...this.env },
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
@@ -77,7 +75,7 @@ export class TestServer {
   /** Starts one of the host's commands, in this server's folder and with its settings. */
   spawnCommand(args: string[], env: Record<string, string> = {}) {
     const options = { cwd: this.folder, env: { ...this.env, ...env }, timeout: 50_000 };
-    return spawn(process.execPath, [this.options.cli ?? CLI, ...args], options);
+    return spawn(process.execPath, [this.cli, ...args], options);
   }
 
   /** The same, to its end. */
