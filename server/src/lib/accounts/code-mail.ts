@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { mailboxOf } from './mailbox';
 
-export type CodePurpose = 'sign-in' | 'deletion';
+type CodePurpose = 'sign-in' | 'deletion';
 export type EmailedCode = { email: string; code: string; purpose: CodePurpose };
 
 export const CODE_MINUTES = 10;
