@@ -2,7 +2,7 @@ import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { Daemon } from '../support/cluster';
+import { Daemon } from '../support/daemon';
 import { until } from '../support/wait';
 
 const ON_THIS_MACHINE_ALONE = `{
