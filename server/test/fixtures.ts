@@ -5,15 +5,14 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
+import { call } from '../../test/support/person';
 import { prepareServer } from '../../test/support/server';
 
+export { DAY_MS as DAY, HOUR_MS as HOUR, MINUTE_MS as MINUTE } from '../../contract/days';
 export * from '../../test/support/person';
 export * from '../../test/support/socket';
 export * from '../../test/support/wait';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
 export const onMysql = Boolean(process.env.TEST_MYSQL_URL);
 
 /** One server for a whole file. Its tests may move the clock, so none may assume the date. */
@@ -32,6 +31,11 @@ export async function unstartedServer(options = {}) {
 
 export async function ownServer(options = {}) {
   return (await unstartedServer(options)).start();
+}
+
+export function submitForm(server, route, fields) {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  return call(server, 'POST', route, String(new URLSearchParams(fields)), { headers });
 }
 
 export function picture(width = 64, height = 48) {

@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { startSmtp } from '../../test/support/smtp';
-import { HOUR, MINUTE, TestSocket, bothTap, call, newCouple, onMysql, ownServer, until } from './fixtures';
+import { HOUR, MINUTE, TestSocket, bothTap, call, newCouple, onMysql, ownServer, submitForm, until } from './fixtures';
 
 const APP = 'https://us.example';
 const refusing = new Set();
@@ -120,10 +120,7 @@ test('a refused mail is tried again, and its link turns mail off by a POST alone
   const mail = await mailNumber(1, b);
   expect(mail).toContain('List-Unsubscribe-Post: List-Unsubscribe=One-Click');
   const link = new URL(/List-Unsubscribe:\s+<(.+)>/.exec(mail)[1]).pathname;
-  const post = (route) =>
-    call(server, 'POST', route, 'List-Unsubscribe=One-Click', {
-      headers: { 'content-type': 'application/x-www-form-urlencoded' },
-    });
+  const post = (route) => submitForm(server, route, { 'List-Unsubscribe': 'One-Click' });
   expect((await call(server, 'GET', link)).body).toContain('<form method="post">');
   for (const broken of [link.slice(0, -1), link.replace(b.id, a.id)])
     expect(await post(broken)).toMatchObject({ status: 404, body: expect.stringContaining("doesn't work") });

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 
 import { startSmtp } from '../../test/support/smtp';
-import { call, ownServer, until } from './fixtures';
+import { call, ownServer, submitForm, until } from './fixtures';
 
 const ANA = 'ana@example.com';
 
@@ -72,9 +72,7 @@ test('a listed and an unlisted address are answered alike, whatever the mail ser
 
 test("the support page's mail says that its code deletes, and that code opens nothing", async () => {
   const { inbox, server, enter } = await serverWithMail();
-  await call(server, 'POST', '/support/code', `email=${ANA}`, {
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-  });
+  await submitForm(server, '/support/code', { email: ANA });
   expect(inbox[0].raw).toMatch(/Subject: Your code to delete[^]*It deletes your account/);
   expect((await enter(ANA, inbox[0])).status).toBe(401);
 });

@@ -15,6 +15,7 @@ import {
   photoFiles,
   signIn,
   signUp,
+  submitForm,
   until,
   writeEverything,
 } from './fixtures';
@@ -179,8 +180,7 @@ test("a file that can't be removed is tried again until it is gone", async () =>
 test('the support page deletes by an e-mailed code, tells the truth when there is no account, and shows typed text as text', async () => {
   const server = await ownServer();
   const { a, b } = await newCouple(server);
-  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
-  const submit = (route, fields) => call(server, 'POST', route, String(new URLSearchParams(fields)), { headers });
+  const submit = (route, fields) => submitForm(server, route, fields);
 
   const markup = await submit('/support/code', { email: '"><img src=x onerror=alert(1)>' });
   expect(markup).toMatchObject({ status: 400, body: expect.stringContaining('&quot;&gt;&lt;img src=x') });

@@ -1,10 +1,9 @@
+import { MINUTE_MS } from '../../contract/days';
 import { button, enterPairingCode, field, streakOf, tapButton, tapState } from '../../e2e/support/steps';
 import { untilInstalled } from '../../e2e/support/worker';
 import { Person } from '../support/person';
 import { until } from '../support/wait';
 import { ANA, BEN, expect, test } from './fixtures';
-
-const MINUTE = 60_000;
 
 async function signUpInBrowser(browser, { url, server, inbox }, email, name) {
   const context = await browser.newContext({ permissions: ['notifications'] });
@@ -57,7 +56,7 @@ test('from setup, through Caddy, two browsers tap, one reopens offline, and an a
   await expect(tapState(reopened)).toContainText('Sent');
 
   expect(inbox).toEqual([]);
-  await server.advanceClock(3 * MINUTE);
+  await server.advanceClock(3 * MINUTE_MS);
   await until(() => inbox.length > 0, 'the alert');
   await server.stop();
   expect(inbox).toEqual([{ to: [BEN], raw: expect.stringContaining(url) }]);
