@@ -14,7 +14,7 @@ async function requestCode(email, on = server) {
 }
 
 describe('e-mailed codes', () => {
-  test('E-mail: case and spaces make no second account', async () => {
+  test('open one account, whatever the case and spaces of its address', async () => {
     const code = await requestCode(' Ana@Example.COM ');
     const { body } = await post('/auth/verify-code', { email: 'ana@example.com', code: ` ${code}\n` });
     const me = meSchema.parse((await call(server, 'GET', '/me', undefined, { token: body.token })).body);

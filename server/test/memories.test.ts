@@ -16,14 +16,14 @@ async function stored(upload, query = '') {
 }
 
 describe('photos', () => {
-  test('Rotated photo', async () => {
+  test('a large, rotated one is stored upright and smaller', async () => {
     const upload = await picture(4032, 3024).withMetadata({ orientation: 6 }).toBuffer();
     const full = await stored(upload);
     expect([full.width, full.height, full.orientation]).toEqual([1200, 1600, undefined]);
     expect(await stored(upload, '?size=thumbnail')).toMatchObject({ width: 480, height: 640 });
   });
 
-  test('Small photo', async () => {
+  test('a small one keeps its size and loses its metadata', async () => {
     const upload = await picture(800, 600)
       .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
       .toBuffer();
