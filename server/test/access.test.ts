@@ -251,7 +251,7 @@ describe.each([
 test('a link to a download, or to turn mail off, cannot be made up', async () => {
   const before = await protectedRows();
   for (const route of ['GET /downloads/:id', 'GET /mail/off/:id', 'POST /mail/off/:id'])
-    for (const guess of [owner.id, target.coupleId, owner.token, `${owner.id}.${'0'.repeat(64)}`])
+    for (const guess of [owner.id, target.coupleId, owner.token, `${owner.id}-${'0'.repeat(24)}`])
       expect((await attempt(earlierPartner, route, [guess])).status, route).toBe(404);
   expect(await protectedRows()).toEqual(before);
 });
