@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { DAY, eventsOf, newCouple, pair, sharedServer, signUp } from './fixtures';
+import { DAY, eventsOf, newCouple, ownServer, pair, sharedServer, signUp } from './fixtures';
 
 const server = await sharedServer();
 const people = (count) => Promise.all(Array.from({ length: count }, (_, n) => signUp(server, { name: `Person ${n}` })));
@@ -86,6 +86,17 @@ test('someone with a partner can neither make a code nor use one', async () => {
   const { a } = await newCouple(server);
   const code = await newCode(await signUp(server));
   expect([(await a.call('POST', '/pairing/code')).status, (await join(a, code)).status]).toEqual([409, 409]);
+});
+
+test("a code that a corrected clock brings back can't take its owner from their partner", async () => {
+  const on = await ownServer();
+  const [a, b, c] = [await signUp(on), await signUp(on), await signUp(on)];
+  const code = await newCode(a);
+  await on.advanceClock(2 * DAY);
+  const coupleId = await pair(a, b);
+  await on.advanceClock(-2 * DAY);
+  expect(await refusal(c, code)).toEqual([409, 'Code already used']);
+  expect((await a.me()).couple.id).toBe(coupleId);
 });
 
 test('ten wrong codes stop an account, even when the next is right', async () => {

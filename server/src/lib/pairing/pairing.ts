@@ -17,17 +17,20 @@ async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash:
   if (!code) throw new Refusal('code_not_found', 'Code not found', field);
 
   const joiner = requireAccount(accounts, userId);
+  const owner = requireAccount(accounts, code.ownerId);
   if (code.ownerId === userId) throw new Refusal('own_code', 'That is your own code', field);
   if (code.redeemed && code.coupleId === joiner.coupleId) return [];
-  if (code.coupleId) throw new Refusal('code_used', 'Code already used', field);
+  const used = new Refusal('code_used', 'Code already used', field);
+  if (code.coupleId) throw used;
   if (code.expiresAt <= Date.now()) throw new Refusal('code_expired', 'Code expired', field);
+  // A clock that is set back revives a code that had expired when its owner paired.
+  if (owner.coupleId) throw used;
   requireUnpaired(joiner);
 
-  const owner = requireAccount(accounts, code.ownerId);
   const memberIds = [owner.id, joiner.id];
   const coupleId = await createCouple(queries, keys, memberIds, owner.profile.timeZone);
   await pairingCode.updateMany({ where: liveCodesOf(memberIds), data: { coupleId } });
-  await pairingCode.update({ where: { codeHash }, data: { redeemed: true } });
+  await pairingCode.update({ where: { codeHash }, data: { coupleId, redeemed: true } });
   return memberIds;
 }
 
