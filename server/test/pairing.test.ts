@@ -99,6 +99,19 @@ test("a code that a corrected clock brings back can't take its owner from their 
   expect((await a.me()).couple.id).toBe(coupleId);
 });
 
+test('with 20 past spaces, an account can neither make a code nor use one until they go', async () => {
+  const [a, b, c] = await people(3);
+  for (let n = 0; n < 20; n += 1) {
+    await pair(a, b);
+    await a.ok('POST', '/unpair');
+  }
+  const refused = { status: 413, body: { code: 'quota_exceeded', message: expect.stringContaining('20 past spaces') } };
+  expect(await a.call('POST', '/pairing/code')).toMatchObject(refused);
+  expect(await join(b, await newCode(c))).toMatchObject(refused);
+  await server.advanceClock(30 * DAY);
+  expect((await join(b, await newCode(a))).status).toBe(200);
+});
+
 test('ten wrong codes stop an account, even when the next is right', async () => {
   const [owner, guesser] = await people(2);
   const code = await newCode(owner);

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 
 import { DAY_MS } from '@couples/contract/days';
 import { INVITATION_SYMBOLS } from '@couples/contract/invitation';
-import { SYMBOLS_PER_INVITATION } from '@couples/contract/limits';
+import { PAST_SPACE_DAYS, SYMBOLS_PER_INVITATION } from '@couples/contract/limits';
 import type { PairingCodeReply } from '@couples/contract/replies';
 
 import type { PairingCode, Prisma } from '../../generated/sqlite/client';
@@ -10,14 +10,25 @@ import { lockAccount, readAccount, type Account } from '../accounts/account';
 import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
+import { loadMe } from '../space/overview';
 import { toIso } from '../values';
 
 const VALID_MS = DAY_MS;
 /** So that a late guest reads "Code expired" or "Code already used", not "Code not found". */
 const REMEMBERED_MS = 30 * DAY_MS;
+const MAX_PAST_SPACES = 20;
 
 export function requireUnpaired({ coupleId }: Account): void {
   if (coupleId) throw new Refusal('already_paired', 'You already have a partner');
+}
+
+/** Every `Me` unseals each past space, so pairing and unpairing must have an end. */
+export async function requireRoomForSpace(resources: Resources, userId: string): Promise<void> {
+  if ((await loadMe(resources, userId)).pastCouples.length >= MAX_PAST_SPACES)
+    throw new Refusal(
+      'quota_exceeded',
+      `You can't pair while you have ${MAX_PAST_SPACES} past spaces. Each goes ${PAST_SPACE_DAYS} days after it ended.`,
+    );
 }
 
 /** An expired code is not among them, so it is neither replaced nor marked as used, and stays "Code expired". */
@@ -44,10 +55,9 @@ async function liveCodeOf({ orm }: Queries, { id, key }: Account): Promise<Pairi
   return { code: open(live), expiresAt: toIso(live.expiresAt), expiredCode };
 }
 
-export async function createPairingCode(
-  { db, keys, broadcasts }: Resources,
-  ownerId: string,
-): Promise<PairingCodeReply> {
+export async function createPairingCode(resources: Resources, ownerId: string): Promise<PairingCodeReply> {
+  const { db, keys, broadcasts } = resources;
+  await requireRoomForSpace(resources, ownerId);
   const made = await db.write(async (queries) => {
     const account = await lockAccount(queries, keys, ownerId);
     requireUnpaired(account);

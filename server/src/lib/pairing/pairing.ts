@@ -4,7 +4,7 @@ import type { Queries } from '../database/database';
 import { Refusal } from '../refusal';
 import type { Resources } from '../resources';
 import { createCouple, dissolveCouple } from '../space/lifecycle';
-import { liveCodesOf, requireUnpaired } from './codes';
+import { liveCodesOf, requireRoomForSpace, requireUnpaired } from './codes';
 
 /** Returns the new couple's members, or none when this repeats a join that has already happened. */
 async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash: string): Promise<string[]> {
@@ -36,6 +36,7 @@ async function redeem(queries: Queries, keys: Keyring, userId: string, codeHash:
 
 export async function joinWithCode(resources: Resources, userId: string, code: string, network: string): Promise<void> {
   const { db, keys, attempts, broadcasts } = resources;
+  await requireRoomForSpace(resources, userId);
   const memberIds = await attempts.guess({ wrongJoinsByUser: userId, wrongJoinsByNetwork: network }, () =>
     db.write((queries) => redeem(queries, keys, userId, keys.hash('pairing-code', code))),
   );
