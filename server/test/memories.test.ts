@@ -62,6 +62,15 @@ describe('photos', () => {
     expect(await b.upload(await picture().toBuffer())).toMatchObject({ status: 413, body: { code: 'quota_exceeded' } });
   });
 
+  test('one for a past space is refused unread, and leaves no file', async () => {
+    const { a, coupleId } = await newCouple(server);
+    await a.ok('POST', '/unpair');
+    const before = photoFiles(server);
+    for (const file of [await picture().toBuffer(), Buffer.from('not a photo')])
+      expect((await a.upload(file, 'photo', `coupleId=${coupleId}`)).status).toBe(403);
+    expect(photoFiles(server)).toEqual(before);
+  });
+
   test('one that no memory uses is swept after a day', async () => {
     const { a } = await newCouple(server);
     const [used, unused] = [await uploadPicture(a), await uploadPicture(a)];
