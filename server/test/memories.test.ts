@@ -62,6 +62,13 @@ describe('photos', () => {
     expect(await b.upload(await picture().toBuffer())).toMatchObject({ status: 413, body: { code: 'quota_exceeded' } });
   });
 
+  test('the smallest takes 128 KiB of the quota, so that their number has an end', async () => {
+    const { a } = await newCouple(server);
+    await server.query('UPDATE Photo SET bytes = ? WHERE id = ?', [2 ** 31 - 128 * 1024, await uploadPicture(a)]);
+    const tiny = await picture(8, 8).toBuffer();
+    expect([(await a.upload(tiny)).status, (await a.upload(tiny)).status]).toEqual([200, 413]);
+  });
+
   test('one for a past space is refused unread, and leaves no file', async () => {
     const { a, coupleId } = await newCouple(server);
     await a.ok('POST', '/unpair');

@@ -11,6 +11,8 @@ import { cancelFileRemoval, queueFileRemoval, readPhotoFile, writePhotoFiles } f
 import { renderPhoto } from './renditions';
 
 const QUOTA_GIB = 2;
+/** What a smaller photo counts as, or the quota would have room for millions of rows and files. */
+const LEAST_BYTES = 128 * 1024;
 const UNFINISHED_UPLOAD_MS = HOUR_MS;
 
 async function requireRoom(space: Space, bytes: number): Promise<void> {
@@ -36,9 +38,9 @@ export async function addPhoto(
   const earlier = await findRepeated(space, clientId);
   if (earlier) return earlier;
   // A full space is refused before the costly part.
-  await requireRoom(space, 1);
+  await requireRoom(space, LEAST_BYTES);
   const renditions = await renderPhoto(upload);
-  const bytes = renditions.full.length + renditions.thumbnail.length;
+  const bytes = Math.max(LEAST_BYTES, renditions.full.length + renditions.thumbnail.length);
   await requireRoom(space, bytes);
 
   const id = randomId();
