@@ -121,6 +121,17 @@ describe('memories', () => {
     expect(socket.all('memory').map(({ change }) => change)).toEqual(['added', 'edited', 'edited', 'deleted']);
   });
 
+  test('store nothing more when they are removed again', async () => {
+    const { a, coupleId } = await newCouple(server);
+    const { id } = await a.post('/memories', { title: 'Porto', date: '2020-01-01' });
+    const rowsAfterRemoval = async () => {
+      await a.ok('DELETE', `/memories/${id}?clientId=${randomUUID()}`);
+      return (await server.query('SELECT clientId FROM AppliedWrite WHERE coupleId = ?', [coupleId])).length;
+    };
+    const atFirst = await rowsAfterRemoval();
+    expect(await rowsAfterRemoval()).toBe(atFirst);
+  });
+
   test("can't take the partner's photo, or one that another memory shows", async () => {
     const { a, b, coupleId } = await newCouple(server);
     const photoId = await uploadPicture(a);

@@ -125,7 +125,8 @@ export async function deleteMemory(
   id: string,
   given: RepeatableWrite,
 ): Promise<void> {
-  await commitWrite<unknown>(resources, userId, given, async (space) => {
+  // A removal has no date, and the row that it leaves tells a repeat, so its client id isn't stored.
+  await commitWrite<unknown>(resources, userId, { coupleId: given.coupleId }, async (space) => {
     const { records, coupleId, ledger } = space;
     if (await records.removedMemory.findFirst({ where: { id, authorId: userId } })) return { reply: null };
 
