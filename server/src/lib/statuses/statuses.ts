@@ -58,6 +58,8 @@ export function setStatus(resources: Resources, userId: string, given: SetStatus
 
 /** The timeline doesn't change, so both partners are only sent their `Me`. */
 export async function clearStatus(resources: Resources, userId: string, given: RepeatableWrite): Promise<void> {
+  // It has no words, but its client id is stored.
+  if (given.clientId) await resources.attempts.count({ textBytesByUser: userId }, JSON.stringify(given).length);
   const toTell = await commitWrite<string[]>(resources, userId, given, async (space, write) => {
     if (write.isRepeat || !supersedes(write, (await readStanding(space)).since)) return { reply: [] };
     const data = { sealedStatus: null, statusClearedAt: write.madeAt };
