@@ -1,4 +1,5 @@
 import {
+  addDays,
   addMonths,
   dayNumbered,
   dayOf,
@@ -13,6 +14,7 @@ import type { AdvancedStats, Stats } from '@couples/contract/replies';
 import { BOTH_SEATS } from '@couples/contract/streak';
 
 import { requirePremium } from '../accounts/premium';
+import { Refusal } from '../refusal';
 import { noAccess, type Space } from '../space/access';
 import { countTapsByMonth, findDayCounts, countTapsByQuarterHour } from '../space/tallies';
 import { readActiveDays, type DayCounts } from '../space/activity';
@@ -23,6 +25,11 @@ import { toIso } from '../values';
 
 type MonthTaps = AdvancedStats['months'][number];
 type LookBack = AdvancedStats['lookBack'];
+
+/** Telling their hours reads every tap, while everyone else's wait. */
+const MAX_TAPS_CHARTED = 100_000;
+/** The most that the viewer's calendar can be ahead of the couple's, or behind it. */
+const DAYS_APART = 2;
 
 async function requireLedger({ sql, coupleId }: Space): Promise<Ledger> {
   const ledger = await readLedger(sql, coupleId);
@@ -84,8 +91,13 @@ async function tapTimes(
 
 async function lookBack(space: Space, taps: MonthTaps, counted: Day[], uncounted: DayCounts[]): Promise<LookBack> {
   const inMonth = { gte: `${taps.month}-01`, lt: `${addMonths(taps.month, 1)}-01` };
-  const stored = await findDayCounts(space, inMonth.gte, inMonth.lt);
-  const activity = [...stored, ...uncounted.filter(({ day }) => monthOf(day) === taps.month)];
+  const [first, after] = [addDays(inMonth.gte, -DAYS_APART), addDays(inMonth.lt, DAYS_APART)];
+  const stored = await findDayCounts(space, first, after);
+  const around = [...stored, ...uncounted.filter(({ day }) => first <= day && day < after)];
+  if (around.reduce((sum, counts) => sum + counts.taps, 0) > MAX_TAPS_CHARTED)
+    throw new Refusal('too_large', `A month of over ${MAX_TAPS_CHARTED.toLocaleString('en')} taps can't be charted.`);
+
+  const activity = around.filter(({ day }) => monthOf(day) === taps.month);
   return {
     ...taps,
     messages: activity.reduce((sum, { messages }) => sum + messages, 0),
