@@ -1,6 +1,9 @@
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startSmtp } from '../../test/support/smtp';
+import { Database } from '../src/lib/database/database';
+import { readSettings } from '../src/lib/hosting/settings';
+import { noteAppOpened } from '../src/lib/mail/alerts';
 import { HOUR, MINUTE, TestSocket, bothTap, call, newCouple, onMysql, ownServer, submitForm, until } from './fixtures';
 
 const APP = 'https://us.example';
@@ -85,6 +88,20 @@ test('no other mail follows until the app has been opened in view, and never two
 
   await later(HOUR);
   expect(counts()).toEqual([1, 1, 2]);
+});
+
+test('an app that comes into view 200 times at once costs one read and one write', async () => {
+  const server = await ownServer();
+  const { a } = await newCouple(server);
+  await server.stop();
+  await server.query('INSERT INTO MailAlert (userId, mailedAt, opened) VALUES (?, 0, 0)', [a.id]);
+  const db = await Database.open(readSettings(server.env));
+  onTestFinished(() => db.close());
+  const queries = [vi.spyOn(db.read.sql, 'rows'), vi.spyOn(db, 'write')];
+
+  await Promise.all(Array.from({ length: 200 }, () => noteAppOpened({ db }, a.id)));
+  expect(queries.map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
+  expect(await server.query('SELECT userId FROM MailAlert WHERE opened')).toHaveLength(1);
 });
 
 test("the streak's reminder comes once, in the person's evening, and only if they haven't acted", async () => {

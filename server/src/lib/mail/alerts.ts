@@ -17,11 +17,19 @@ const PAGE_SIZE = 100;
 const BETWEEN_MAILS_MS = HOUR_MS;
 const RETRY_MS = 2 * MINUTE_MS;
 
+/** A user's sockets can come into view thousands of times in one burst. */
+const beingNoted = new Set<string>();
+
 /** Lets the next mail follow. */
 export async function noteAppOpened({ db }: Resources, userId: string): Promise<void> {
-  const where = { userId, opened: false };
-  if ((await db.read.orm.mailAlert.count({ where })) > 0)
-    await db.write(({ orm }) => orm.mailAlert.updateMany({ where, data: { opened: true } }));
+  if (beingNoted.has(userId)) return;
+  beingNoted.add(userId);
+  try {
+    const [unopened] = await db.read.sql.rows('SELECT 1 FROM MailAlert WHERE userId = ? AND NOT opened', [userId]);
+    if (unopened) await db.write(({ orm }) => orm.mailAlert.updateMany({ where: { userId }, data: { opened: true } }));
+  } finally {
+    beingNoted.delete(userId);
+  }
 }
 
 function mayBeMailed({ user, ledger, lastMail }: Subscriber, now: number): boolean {
