@@ -33,8 +33,8 @@ export async function ownServer(options = {}) {
   return (await unstartedServer(options)).start();
 }
 
-export function submitForm(server, route, fields) {
-  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+export function submitForm(server, route, fields, otherHeaders = {}) {
+  const headers = { 'content-type': 'application/x-www-form-urlencoded', ...otherHeaders };
   return call(server, 'POST', route, String(new URLSearchParams(fields)), { headers });
 }
 

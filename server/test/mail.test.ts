@@ -78,7 +78,9 @@ test("the support page's mail says that its code deletes, and that code opens no
 });
 
 test('a server that was never opened to others mails no code to a visitor who comes through a proxy', async () => {
-  const { inbox, ask } = await serverWithMail({ PUBLIC_URL: '', ALLOWED_EMAILS: '' });
-  expect((await ask(ANA, { 'x-forwarded-for': '203.0.113.7' })).body.message).toContain('ALLOWED_EMAILS');
+  const { inbox, server, ask } = await serverWithMail({ PUBLIC_URL: '', ALLOWED_EMAILS: '' });
+  const visitor = { 'x-forwarded-for': '203.0.113.7' };
+  expect((await ask(ANA, visitor)).body.message).toContain('ALLOWED_EMAILS');
+  expect((await submitForm(server, '/support/code', { email: ANA }, visitor)).body).toContain('ALLOWED_EMAILS');
   expect(inbox).toEqual([]);
 });

@@ -1,16 +1,22 @@
+import type { Request } from 'express';
+
 import { listDevices, signOutDevice, signOutOtherDevices } from '../lib/accounts/sessions';
 import { signInWithCode, signInWithPassword } from '../lib/accounts/sign-in';
 import { sendCode } from '../lib/accounts/sign-in-codes';
 import { Refusal } from '../lib/refusal';
+import type { Resources } from '../lib/resources';
 import { networkOf } from '../middleware/caller';
 import type { Handlers } from './route';
 
+/** A proxy may have opened a server that believes itself private, and that would mail a code to any address. */
+export function requireOpenToCaller({ settings }: Resources, request: Request): void {
+  if (settings.localOnly && settings.mail && request.get('x-forwarded-for'))
+    throw new Refusal('unavailable', 'This server is not open to others yet: its host must set ALLOWED_EMAILS.');
+}
+
 export const authRoutes = {
   'POST /auth/request-code': ({ resources, request, body }) => {
-    // A proxy has opened a server that believes itself private, and its mail would let anyone register.
-    const { localOnly, mail } = resources.settings;
-    if (localOnly && mail && request.get('x-forwarded-for'))
-      throw new Refusal('unavailable', 'This server is not open to others yet: its host must set ALLOWED_EMAILS.');
+    requireOpenToCaller(resources, request);
     return sendCode(resources, { ...body, purpose: 'sign-in' }, networkOf(resources, request));
   },
   'POST /auth/verify-code': ({ resources, request, body }) =>

@@ -5,6 +5,7 @@ import { deleteAccountByCode } from '../lib/accounts/deletion';
 import { sendCode } from '../lib/accounts/sign-in-codes';
 import { networkOf } from '../middleware/caller';
 import { applyStatus, toRefusal } from '../middleware/refusals';
+import { requireOpenToCaller } from './auth';
 import type { Exchange, Handlers } from './route';
 import { renderSupportPage, type SupportStep } from './support-page';
 
@@ -32,6 +33,7 @@ function step(current: SupportStep, act: (call: Exchange) => Promise<SupportStep
 export const supportRoutes = {
   'GET /support': step('email', async () => 'email'),
   'POST /support/code': step('email', async ({ resources, request }) => {
+    requireOpenToCaller(resources, request);
     await sendCode(
       resources,
       { ...requestCodeSchema.parse(request.body), purpose: 'deletion' },
