@@ -53,6 +53,7 @@ const config: ExpoConfig = {
   name: 'Couples',
   slug: 'couples-private-connection',
   version,
+  platforms: ['ios', 'android'],
   scheme: 'couples',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -74,7 +75,6 @@ const config: ExpoConfig = {
     permissions: ['android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: UNUSED_PERMISSIONS,
   },
-  web: { output: 'single', favicon: './assets/images/favicon.png' },
   experiments: { reactCompiler: true },
   extra: builtInServer(),
   plugins: [

@@ -7,6 +7,6 @@ export function laterScreens(): LaterScreens | undefined {
 }
 
 export async function fetchLaterScreens(): Promise<LaterScreens> {
-  fetched = await import('./later-screens');
+  fetched = await import(/* webpackChunkName: 'later-screens' */ './later-screens');
   return fetched;
 }

@@ -1,4 +1,4 @@
-// One list, and so one file on the web: Metro would load whatever two such files share before the first screen.
+// One list, and so one request on the web.
 export { DeleteAccountScreen } from './settings/delete-account-screen';
 export { DevicesScreen } from './settings/devices-screen';
 export { LockScreen } from './settings/lock-screen';

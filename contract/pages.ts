@@ -5,4 +5,4 @@ export const SCREENS_PATH = '/app';
 export const APP_PAGE = new RegExp(`^(/|/join/?|${SCREENS_PATH}(/[^?]*)?)(\\?|$)`);
 
 /** A file of the web build whose name holds its hash, and which therefore never changes. */
-export const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
+export const NAMED_BY_CONTENT = /\.[0-9a-f]{10}\.\w+(\.br|\.gz)?$/;

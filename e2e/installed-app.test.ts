@@ -40,7 +40,7 @@ test("with no server it opens any screen and queues, and the worker holds only t
     const stores = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
     return stores.flat().map(({ url }) => new URL(url).pathname);
   });
-  expect(cached.filter((file) => !/\.(js|ttf)$|^\/icons\//.test(file) || file.includes('sentry'))).toEqual([
+  expect(cached.filter((file) => !/\.(js|woff2)$|^\/icons\//.test(file) || file.includes('sentry'))).toEqual([
     '/index.html',
   ]);
   for (const route of ['/support', '/stats', '/downloads/none'])
@@ -182,13 +182,13 @@ test('a screen whose code could not be fetched offers Retry, and Home works mean
   openPhone,
 }) => {
   const page = await openPhone(people.ana);
-  await page.route('**/later-screens-*', (route) => route.abort());
+  await page.route('**/later-screens.*', (route) => route.abort());
   await page.reload();
   await tapButton(page).click();
   await expect(tapState(page)).toContainText('Sent');
   await openTab(page, 'Settings');
   await expect(button(page, 'Retry')).toBeVisible();
-  await page.unroute('**/later-screens-*');
+  await page.unroute('**/later-screens.*');
   await button(page, 'Retry').click();
   await expect(heading(page, 'Settings')).toBeVisible();
 });

@@ -9,8 +9,9 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FFF5F9" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#17151D" />
-    <title>%WEB_TITLE%</title>
+    <title>Couples</title>
     <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/favicon.png" />
     <link rel="apple-touch-icon" href="/icons/apple.png" />
     <style>
       /* The page colours of constants/theme.ts, for the moment before the app draws. */

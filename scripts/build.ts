@@ -1,11 +1,11 @@
 /** Builds the parts named, or else whichever of `server` and `web` is missing or out of date. */
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { ENGINES, migrationsDir, schemaFile } from './database-schema';
 import { buildServer } from './server-bundle';
+import { webBundler } from './web/bundler';
 import { compressFiles } from './web/compress';
 import { iconNamesIn, writeIconFont } from './web/icon-font';
 
@@ -25,11 +25,8 @@ function filesUnder(entry: string): string[] {
 async function buildWeb(): Promise<void> {
   const webDir = path.join(distDir, 'web');
   await writeIconFont(APP_FOLDERS.flatMap(filesUnder).flatMap((file) => iconNamesIn(readFileSync(file, 'utf8'))));
-  const expo = require.resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', webDir], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    stdio: ['ignore', process.stderr, process.stderr],
-  });
+  const bundler = await webBundler({ mode: 'production', output: { distPath: { root: webDir }, cleanDistPath: true } });
+  await bundler.build();
   // Workbox takes seconds to load, which a build of the server alone is spared.
   const { writeServiceWorker } = await import('./web/service-worker');
   await writeServiceWorker(webDir);
@@ -43,16 +40,7 @@ const PARTS = {
   },
   web: {
     build: buildWeb,
-    inputs: [
-      'index.ts',
-      'app.config.ts',
-      'babel.config.js',
-      'metro.config.js',
-      ...APP_FOLDERS,
-      'assets',
-      'public',
-      'scripts/web',
-    ],
+    inputs: ['index.ts', ...APP_FOLDERS, 'assets', 'public', 'scripts/web'],
   },
 };
 

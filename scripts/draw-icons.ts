@@ -11,7 +11,7 @@ type Icon = { name: string; pixels: number; markScale: number; markColor?: strin
 const ICONS: Icon[] = [
   { name: 'assets/images/icon', pixels: 1024, markScale: 0.9, cornerRadius: 0 },
   { name: 'assets/images/adaptive-icon', pixels: 1024, markScale: 0.62, markColor: HEART.gradient[1] },
-  { name: 'assets/images/favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
+  { name: 'public/icons/favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
   { name: 'assets/images/notification-icon', pixels: 96, markScale: 1.08 },
   { name: 'public/icons/192', pixels: 192, markScale: 0.9, cornerRadius: 24 },
   { name: 'public/icons/512', pixels: 512, markScale: 0.9, cornerRadius: 24 },

@@ -35,7 +35,8 @@ function scrub(event: ErrorEvent): ErrorEvent {
 }
 
 async function loadSentry(dsn: string, release: string): Promise<Sentry> {
-  const sentry = await import('./sentry');
+  // By this name the service worker leaves it out.
+  const sentry = await import(/* webpackChunkName: 'sentry' */ './sentry');
   sentry.init({
     dsn,
     release,
@@ -67,7 +68,7 @@ function withSentry(use: (sentry: Sentry) => void): void {
 
 /** For a failure that the app carries on after. */
 export function reportError(error: unknown): void {
-  if (__DEV__) console.warn(error);
+  if (process.env.NODE_ENV !== 'production') console.warn(error);
   withSentry((sentry) => sentry.captureException(error));
 }
 

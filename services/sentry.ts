@@ -1,2 +1,2 @@
-// A file of its own gives Sentry's part of the web build a name, by which the service worker leaves it out.
+// Naming what is used lets the web build drop the rest.
 export { captureException, captureMessage, close, init } from '@sentry/react-native';

@@ -42,7 +42,7 @@ export function createStore(): AppStore {
   const store: AppStore = configureStore({
     reducer,
     // The state holds the token and what the couple wrote.
-    devTools: __DEV__,
+    devTools: process.env.NODE_ENV !== 'production',
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false }).concat(
         api.middleware,

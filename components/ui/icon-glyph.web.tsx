@@ -1,14 +1,14 @@
-import { Asset } from 'expo-asset';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+// The build writes both files, with only the icons that the app names.
+import named from '@/assets/generated/icons.json';
+import fontUrl from '@/assets/generated/icons.woff2';
 import type { IconName } from '@/constants/icons';
 
-// The build writes both files, with only the icons that the app names.
-const CODE_POINTS: Record<IconName, number> = require('../../assets/generated/icons.json');
-const FONT = Asset.fromModule(require('../../assets/generated/icons.ttf'));
+const CODE_POINTS = named as Record<IconName, number>;
 
-document.fonts.add(new FontFace('icons', `url("${FONT.uri}")`, { display: 'block' }));
+document.fonts.add(new FontFace('icons', `url("${fontUrl}")`, { display: 'block' }));
 
 export function IconGlyph({ name, size, color }: { name: IconName; size: number; color: string }): ReactElement {
   return <Text style={[styles.glyph, { fontSize: size, color }]}>{String.fromCodePoint(CODE_POINTS[name])}</Text>;

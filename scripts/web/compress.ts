@@ -10,8 +10,6 @@ export async function compressFile(file: string): Promise<void> {
 }
 
 export async function compressFiles(webDir: string): Promise<void> {
-  const names = (await readdir(webDir, { recursive: true })).filter((name) =>
-    /\.(js|css|html|ttf|wav|ico)$/.test(name),
-  );
+  const names = (await readdir(webDir, { recursive: true })).filter((name) => /\.(js|html|wav)$/.test(name));
   await Promise.all(names.map((name) => compressFile(path.join(webDir, name))));
 }

@@ -17,8 +17,8 @@ export function iconNamesIn(source: string): string[] {
 export async function writeIconFont(names: string[] = Object.keys(glyphs)): Promise<void> {
   const kept = Object.entries(glyphs).filter(([name]) => names.includes(name));
   const characters = String.fromCodePoint(...kept.map(([, codePoint]) => codePoint));
-  const font = await subsetFont(readFileSync(WHOLE_FONT), characters, { targetFormat: 'sfnt' });
+  const font = await subsetFont(readFileSync(WHOLE_FONT), characters, { targetFormat: 'woff2' });
   mkdirSync(FOLDER, { recursive: true });
-  writeFileSync(`${FOLDER}/icons.ttf`, font);
+  writeFileSync(`${FOLDER}/icons.woff2`, font);
   writeFileSync(`${FOLDER}/icons.json`, JSON.stringify(Object.fromEntries(kept)));
 }

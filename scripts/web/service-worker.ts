@@ -9,8 +9,8 @@ export async function writeServiceWorker(webDir: string): Promise<void> {
     swDest: path.join(webDir, 'service-worker.js'),
     globDirectory: webDir,
     // No sounds: Safari asks for them in ranges, and none arrives without a network. Nor does a crash report leave.
-    globPatterns: ['index.html', 'icons/192.png', '_expo/**/*.js', 'assets/**/*.ttf'],
-    globIgnores: ['**/sentry-*.js'],
+    globPatterns: ['index.html', 'icons/192.png', 'assets/*.{js,woff2}'],
+    globIgnores: ['**/sentry.*.js'],
     dontCacheBustURLsMatching: NAMED_BY_CONTENT,
     navigateFallback: '/index.html',
     navigateFallbackAllowlist: [APP_PAGE],

@@ -10,7 +10,7 @@ let waiting: Workbox | null = null;
  */
 export async function keepAppOnDevice(onUpdateReady: () => void): Promise<void> {
   // Firefox's private windows and some in-app browsers have no workers.
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  if (process.env.NODE_ENV !== 'production' || !('serviceWorker' in navigator)) return;
   const workbox = new Workbox('/service-worker.js');
   workbox.addEventListener('waiting', () => {
     waiting = workbox;
