@@ -1,7 +1,7 @@
 import { type AxiosResponse, isAxiosError } from 'axios';
 
 import { account } from '@/constants/text/account';
-import { REFUSAL_STATUS, refusalSchema } from '@/contract/replies';
+import { REFUSAL_STATUS, type RefusalCode, refusalSchema } from '@/contract/replies';
 
 export type Problem =
   /**
@@ -11,7 +11,7 @@ export type Problem =
   | { kind: 'unreachable'; message?: string; retryAfterMs?: number }
   | { kind: 'refused'; status: number; code: string; message: string; field?: string; retryAfterMs?: number }
   /** The account or the couple changed while the call was under way. There is nothing to show. */
-  | { kind: 'stale' };
+  | { kind: 'stale'; retryAfterMs?: never };
 
 export const UNREACHABLE: Problem = { kind: 'unreachable' };
 export const STALE: Problem = { kind: 'stale' };
@@ -44,9 +44,13 @@ export function isRefusedForGood(problem: Problem): boolean {
   return problem.kind === 'refused' && problem.status !== REFUSAL_STATUS.rate_limited;
 }
 
-export function isTokenRefused(error: unknown): boolean {
+export function isRefusedAs(code: RefusalCode, error: unknown): boolean {
   const problem = toProblem(error);
-  return problem.kind === 'refused' && problem.code === 'unauthenticated';
+  return problem.kind === 'refused' && problem.code === code;
+}
+
+export function isTokenRefused(error: unknown): boolean {
+  return isRefusedAs('unauthenticated', error);
 }
 
 /** The call may or may not have taken effect. */

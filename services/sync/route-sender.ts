@@ -118,9 +118,7 @@ export class RouteSender {
   private async failed(write: RouteWrite, error: unknown): Promise<void> {
     const { outbox, onForbidden, onError } = this.ports;
     const problem = toProblem(error);
-    if (problem.kind !== 'refused' || !isRefusedForGood(problem)) {
-      return this.retryLater(write, problem.kind === 'stale' ? undefined : problem.retryAfterMs);
-    }
+    if (problem.kind !== 'refused' || !isRefusedForGood(problem)) return this.retryLater(write, problem.retryAfterMs);
     if (problem.code === 'forbidden') onForbidden();
     if (problem.code === 'not_found' && write.type === 'memory' && write.action === 'remove') {
       return outbox.finish([write.clientId]);

@@ -122,8 +122,7 @@ export class Stream {
 
   private retryLater(error: unknown): void {
     this.ports.onError(error);
-    const problem = toProblem(error);
-    if (this.reachable) this.backoff.failed(problem.kind === 'stale' ? undefined : problem.retryAfterMs);
+    if (this.reachable) this.backoff.failed(toProblem(error).retryAfterMs);
   }
 
   private async fetchPages(): Promise<void> {

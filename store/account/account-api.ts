@@ -4,7 +4,7 @@ import type { Me } from '@/contract/records';
 import type { Device, PairingCodeReply, ServerConfig } from '@/contract/replies';
 import type { PasswordSignIn, UpdateMe, VerifyCode } from '@/contract/requests';
 import type { Http } from '@/services/api/http';
-import { toProblem } from '@/services/api/problem';
+import { isRefusedAs } from '@/services/api/problem';
 import { probeServer } from '@/services/api/server-address';
 import { SERVER_URL } from '@/services/storage/device-storage';
 
@@ -21,15 +21,11 @@ async function changeMe(call: (http: Http) => Promise<Me>, queryApi: BaseQueryAp
   if (owner() === before) queryApi.dispatch(applyMe(me));
 }
 
-async function currentOrNewCode(queryApi: BaseQueryApi): Promise<PairingCodeReply> {
-  const { http } = servicesOf(queryApi);
-  try {
-    return await http.call('GET /pairing/code');
-  } catch (error) {
-    const problem = toProblem(error);
-    if (problem.kind === 'refused' && problem.code === 'code_not_found') return http.call('POST /pairing/code');
-    throw problem;
-  }
+function currentOrNewCode(http: Http): Promise<PairingCodeReply> {
+  return http.call('GET /pairing/code').catch((error: unknown) => {
+    if (isRefusedAs('code_not_found', error)) return http.call('POST /pairing/code');
+    throw error;
+  });
 }
 
 export const accountApi = api.injectEndpoints({
@@ -63,7 +59,7 @@ export const accountApi = api.injectEndpoints({
         attempt(() => changeMe((http) => http.callRegardless('PUT /me', { body }), queryApi)),
     }),
     pairingCode: build.query<PairingCodeReply, void>({
-      queryFn: (_, queryApi) => attempt(() => currentOrNewCode(queryApi)),
+      queryFn: calling(currentOrNewCode),
       providesTags: ['PairingCode'],
     }),
     regenerateCode: build.mutation<PairingCodeReply, void>({

@@ -1,13 +1,13 @@
 import type { SavedStatus } from '@/contract/records';
 import type { SaveStatus } from '@/contract/requests';
-import { toProblem } from '@/services/api/problem';
+import type { Http } from '@/services/api/http';
+import { isRefusedAs, toProblem } from '@/services/api/problem';
 import { ownerValue } from '@/services/storage/kept';
 
 import type { AppDispatch, RootState } from '..';
 import { selectReachable } from './connection';
 import { api, attempt, calling } from '../api';
 import { keep, readKept } from '../kept';
-import { removeRecord } from '../remove-record';
 import type { AppThunk } from '../thunk';
 
 const SHORTCUTS = ownerValue<SavedStatus[]>('shortcuts');
@@ -28,6 +28,13 @@ function readShortcuts(): AppThunk<Promise<SavedStatus[]>, RootState> {
   };
 }
 
+/** One that is already gone counts as removed: that is what a retry finds after a lost reply. */
+function removeShortcut(http: Http, id: string): Promise<void> {
+  return http.call('DELETE /saved-statuses/:id', { id }).catch((error: unknown) => {
+    if (!isRefusedAs('not_found', error)) throw error;
+  });
+}
+
 export const { useSavedStatusesQuery, useSaveStatusMutation, useRemoveSavedStatusMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     savedStatuses: build.query<SavedStatus[], void>({
@@ -39,7 +46,7 @@ export const { useSavedStatusesQuery, useSaveStatusMutation, useRemoveSavedStatu
       invalidatesTags: ['SavedStatuses'],
     }),
     removeSavedStatus: build.mutation<void, string>({
-      queryFn: calling((http, id) => removeRecord(http.call('DELETE /saved-statuses/:id', { id }))),
+      queryFn: calling(removeShortcut),
       invalidatesTags: ['SavedStatuses'],
     }),
   }),
