@@ -10,8 +10,6 @@ import { type Write, isRefused, timeOf } from '@/services/sync/write';
 import { type SessionRoot, ownerChanged, selectUser } from '../account/session';
 import type { AppThunk } from '../thunk';
 
-export type { Unread };
-
 type SpaceState = { summary: Summary | null; writes: readonly Write[]; caughtUp: boolean };
 export type SpaceRoot = SessionRoot & { space: SpaceState };
 
