@@ -27,7 +27,7 @@ test.each(['America/Havana', 'America/Santiago', 'Asia/Beirut', 'Atlantic/Azores
   },
 );
 
-test('Long day: October shows 31 dates, and the last has 25 hours in Berlin', () => {
+test('October has 31 dates, and the last has 25 hours in Berlin', () => {
   expect(new Set(daysOfMonth('2027-10')).size).toBe(31);
   expect(startOfDay('2027-11-01', 'Europe/Berlin') - startOfDay('2027-10-31', 'Europe/Berlin')).toBe(25 * 3_600_000);
 });

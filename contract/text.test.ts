@@ -6,7 +6,7 @@ import { emailSchema, emojiSchema, newPasswordSchema, signInCodeSchema } from '.
 
 const message = (result) => result.error?.issues[0].message;
 
-describe('Pasted codes', () => {
+describe('pasted codes', () => {
   test.each([' 012 345\n', '012-345', '０１２３４５', '٠١٢٣٤٥', '०१२३४५', '\u200e012\u00a0345.', '𝟘𝟙𝟚𝟛𝟜𝟝'])(
     'sign-in code %j',
     (typed) => expect(signInCodeSchema.parse(typed)).toBe('012345'),
@@ -44,7 +44,7 @@ describe('e-mail', () => {
 describe('free text', () => {
   const status = (text) => statusInputSchema.safeParse({ emoji: '🙂', message: text });
 
-  test('Emoji length', () => {
+  test('a joined emoji counts as one character', () => {
     const full = `${'a'.repeat(79)}👩‍❤️‍👨`;
     expect(status(full).data.message).toBe(full);
     expect(message(status(`a${full}`))).toBe('A status can have at most 80 characters');

@@ -69,7 +69,7 @@ describe('signing in', () => {
   });
 });
 
-test('Late open', async () => {
+test('a socket that opens only after signing out is closed with nothing sent', async () => {
   const { app, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
   app.tap();
@@ -93,7 +93,7 @@ test('Late open', async () => {
   expect(sent).toEqual([]);
 });
 
-test('Next account', async () => {
+test('the next account on a phone gets nothing of the last: no text, tap, file or late reply', async () => {
   const { app, ben, server, proxy } = await anaOnHerPhone();
   const { a: cleo, b: dan } = await newCouple(server, { name: 'Cleo' }, { name: 'Dan' });
   await app.dispatch(keep(WORDS, 'What Ana and Ben wrote'));
@@ -127,7 +127,7 @@ test('Next account', async () => {
   expect([await storedTaps(ben), await storedTaps(dan)]).toMatchObject([[], [{ kind: 'hug' }]]);
 });
 
-test('Next partner', async () => {
+test('a tap queued for the last partner never reaches the next', async () => {
   const { app, ana, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await app.dispatch(keep(WORDS, 'What Ana and Ben wrote'));
   await goOffline();
@@ -161,7 +161,7 @@ test('unpairing and joining succeed whether the reply or the frame comes first',
   expect(await storedTaps(cleo)).toHaveLength(1);
 });
 
-test('Expired token', async () => {
+test('a dead token erases the space, and keeps queued taps for the next sign-in', async () => {
   const { app, ana, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
   app.tap('hug');
@@ -183,7 +183,7 @@ test('Expired token', async () => {
 test.each([
   ['the token', ['session-token'], 'paired'],
   ['the whole keychain', ['session-token', 'storage-key'], 'blocked'],
-])('Locked phone: reading %s throws', async (_what, secrets, phaseWhileLocked) => {
+])('a locked phone that withholds %s signs nobody out', async (_what, secrets, phaseWhileLocked) => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   (await anaOnHerPhone()).app.stop();
   phone.setAppState('background');
@@ -198,7 +198,7 @@ test.each([
   warn.mockRestore();
 });
 
-test('Reinstall', async () => {
+test('a token left in the keychain by an earlier install is dropped', async () => {
   (await anaOnHerPhone()).app.stop();
   phone.reinstall();
   const app = drive(await launchApp());

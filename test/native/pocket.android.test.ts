@@ -89,7 +89,7 @@ test('the lock screen shows no message text', async () => {
   expect(JSON.stringify(phone.notifications)).not.toContain('Lisbon');
 });
 
-test('Pack change', async () => {
+test('a notification has the chosen pack, and Default once premium ends', async () => {
   const { app, ana, ben, server } = await listening();
   async function channelOfNextTap() {
     phone.notifications.length = 0;

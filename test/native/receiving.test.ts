@@ -44,7 +44,7 @@ test("a tap from the user's other device moves the tick and plays nothing", asyn
   expect([app.read(selectArrivals), phone.sounds]).toEqual([[], []]);
 });
 
-test('Backlog', async () => {
+test('a backlog, and a tap that comes during it, are announced together and all marked seen', async () => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
   await tapMany(server, ben, 150);

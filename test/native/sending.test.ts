@@ -71,7 +71,7 @@ test('a tap still goes out when the phone has no room to save it', async () => {
   warn.mockRestore();
 });
 
-test('Silent socket', async () => {
+test('a tap sent into a silent socket shows the app as offline, and then arrives once', async () => {
   const { app, ben, proxy } = await anaOnHerPhone();
   const bensSocket = await ben.connect();
   proxy.silence();
@@ -83,7 +83,7 @@ test('Silent socket', async () => {
   expect(bensSocket.all('tap')).toHaveLength(1);
 });
 
-test('Lost replies', async () => {
+test('taps whose answers are lost are stored and delivered once, in order', async () => {
   const { app, ben, proxy } = await anaOnHerPhone();
   const bensSocket = await ben.connect();
   const answers = new Map<string, number>();
@@ -128,7 +128,7 @@ test('a tap that travelled slowly stays before the next, which left on a new con
   expect(kindsOf(await storedTaps(ben))).toEqual(['hug', 'miss']);
 });
 
-test('Long queue', async () => {
+test('a queue longer than the limit drains in order', async () => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone();
   await goOffline();
   const kinds = Array.from({ length: 70 }, (_, index) => TAP_KINDS[index % 4]!);
@@ -183,7 +183,7 @@ test('after 30 taps the button rests once, and a press after the rest queues and
 test.each([
   ['stays wrong', 0],
   ['is corrected while the tap waits', -365 * DAY_MS],
-])('Wrong clock: a year ahead, and it %s', async (_case, correction) => {
+])('a tap is dated right by a clock that is a year ahead and %s', async (_case, correction) => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone({ now: '2027-01-10T12:00:00Z' });
   await server.advanceClock(3 * DAY_MS);
   const madeAt = server.now();
@@ -202,7 +202,7 @@ test.each([
   expect(app.read(selectStreak)?.youToday).toBe(true);
 });
 
-test('Late tap: one made offline at 23:50 counts for that day', async () => {
+test('a tap made offline at 23:50 counts for that day', async () => {
   const { app, ben, server, proxy, goOffline } = await anaOnHerPhone({ now: '2027-01-10T23:50:00Z' });
   await ben.tap();
   await goOffline();
