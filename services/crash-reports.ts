@@ -1,5 +1,7 @@
 import type { ErrorEvent, StackFrame } from '@sentry/react-native';
 
+import type { RouteName } from '@/contract/routes';
+
 type Sentry = typeof import('./sentry');
 
 /** What catches unhandled errors and makes their stacks readable. The others collect context, which we don't send. */
@@ -73,9 +75,8 @@ export function reportError(error: unknown): void {
 }
 
 /** Once a run for each route and outcome: a train ride fails the same call many times. */
-export function reportFailedCall(method: string, path: string, status: number | undefined): void {
-  const route = path.replace(/\?.*/, '').replace(/\/(?![a-z-]+(\/|$))[^/]+/g, '/:id');
-  const summary = `${method.toUpperCase()} ${route} failed: ${status ?? 'no answer'}`;
+export function reportFailedCall(route: RouteName, status: number | undefined): void {
+  const summary = `${route} failed: ${status ?? 'no answer'}`;
   if (!current || reportedCalls.has(summary)) return;
   reportedCalls.add(summary);
   withSentry((sentry) => sentry.captureMessage(summary, { level: 'warning', tags: { [FAILED_CALL]: summary } }));

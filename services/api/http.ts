@@ -62,7 +62,7 @@ export async function callServer<Name extends RouteName>(
     return reply?.parse(data) as RouteReply<Name>;
   } catch (error) {
     const problem = toProblem(error);
-    if (problem.kind === 'unreachable') reportFailedCall(method, path, isAxiosError(error) ? error.status : undefined);
+    if (problem.kind === 'unreachable') reportFailedCall(name, isAxiosError(error) ? error.status : undefined);
     throw problem;
   }
 }
