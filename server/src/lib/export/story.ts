@@ -1,13 +1,13 @@
 import { dayOf, monthOf, type Month } from '@couples/contract/days';
 import type { TimelineEvent } from '@couples/contract/records';
 
+import { inStep } from '../limits/pace';
 import { log } from '../log';
 import { readPhotoFile } from '../photos/photo-files';
 import type { Resources } from '../resources';
 import type { Space } from '../space/access';
 import { loadMe } from '../space/overview';
 import { toIso } from '../values';
-import { inStep } from './pace';
 import type { Story } from './story-entries';
 import { pageName, renderPage } from './story-page';
 import { STRETCH_ENTRIES, readStretches, rereadStretch, type Stretch } from './stretches';

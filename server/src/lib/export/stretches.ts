@@ -1,8 +1,8 @@
 import type { TimelineEvent } from '@couples/contract/records';
 
+import { inStep } from '../limits/pace';
 import type { Space } from '../space/access';
 import { readTimeline } from '../timeline/page';
-import { inStep } from './pace';
 
 type Place = Pick<TimelineEvent, 'at' | 'id'>;
 
