@@ -1,8 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
 import { DAY_MS } from '@couples/contract/days';
 
 import { milestoneBroadcasts } from '../broadcasts/broadcasts';
+import { inStep } from '../limits/pace';
 import { removeDueFiles } from '../photos/photo-files';
 import type { Resources } from '../resources';
 import { deleteSomePhotos, destroySpace, eraseStep } from './erasure';
@@ -10,9 +9,6 @@ import { catchUpMilestones } from './lifecycle';
 
 /** Long enough for someone to finish writing the memory that an upload was for. */
 const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;
-
-/** Erasing rests this many times as long as it works, so that most taps meet none of it. */
-const REST_FACTOR = 3;
 
 async function couplesDue({ db }: Resources, column: 'nextMilestoneAt' | 'deleteAt'): Promise<string[]> {
   const rows = await db.read.sql.rows<{ id: string }>(`SELECT id FROM Couple WHERE ${column} <= ?`, [Date.now()]);
@@ -35,14 +31,13 @@ export async function destroyExpiredSpaces(resources: Resources): Promise<void> 
 /** Clears what deleted accounts and destroyed spaces left. What these steps don't reach waits for the next round. */
 export async function eraseLeftovers(resources: Resources, steps = 200): Promise<void> {
   const { db } = resources;
+  const step = async (): Promise<boolean> => {
+    const erased = await db.write(eraseStep);
+    if (erased) await removeDueFiles(resources);
+    return erased;
+  };
   let taken = 0;
-  for (; taken < steps; taken += 1) {
-    const startedAt = performance.now();
-    if (!(await db.write(eraseStep))) break;
-    const workedMs = performance.now() - startedAt;
-    await removeDueFiles(resources);
-    await sleep(workedMs * REST_FACTOR);
-  }
+  while (taken < steps && (await inStep(step))) taken += 1;
   if (taken > 0) await db.eraseJournal();
 }
 
