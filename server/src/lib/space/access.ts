@@ -17,7 +17,6 @@ const MODELS = {
   removedMemory: 'authorId',
   appliedWrite: 'userId',
   photo: 'ownerId',
-  milestone: null,
 } as const;
 const FILTERED = ['findFirst', 'findMany', 'count', 'aggregate', 'updateMany', 'deleteMany'] as const;
 
@@ -41,8 +40,8 @@ type Call = (args?: { where?: object; data?: object }) => unknown;
 type MemberRow = Pairing & { id: string; wrappedKey: string; userId: string; leftAt: number | null };
 
 function heldToCouple(orm: Orm, coupleId: string, leaverIds: string[]): Records {
-  const hold = (model: Record<string, Call>, owner: string | null): Record<string, Call> => {
-    const scope = { coupleId, ...(owner && leaverIds.length > 0 && { [owner]: { notIn: leaverIds } }) };
+  const hold = (model: Record<string, Call>, owner: string): Record<string, Call> => {
+    const scope = { coupleId, ...(leaverIds.length > 0 && { [owner]: { notIn: leaverIds } }) };
     return {
       ...Object.fromEntries(
         FILTERED.map((name): [string, Call] => [

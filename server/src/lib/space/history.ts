@@ -35,6 +35,34 @@ export function findPostsIn({ sql, coupleId, memberIds }: Space, type: PostType,
   );
 }
 
+/**
+ * `lastDay` is the viewer's day on which the window ends. At its two ends stand the memories that were written before
+ * and after it.
+ */
+export function findMemoriesIn(
+  { sql, coupleId, memberIds }: Space,
+  { before, limit }: Window,
+  firstDay: Day,
+  lastDay: DaySpan,
+): Promise<MemoryModel[]> {
+  const earlierThan = before.at > lastDay.start ? before.at : Number.MIN_SAFE_INTEGER;
+  const tiedUpTo = before.at < lastDay.end - 1 ? before.at : Number.MAX_SAFE_INTEGER;
+  return sql.rows<MemoryModel>(
+    `SELECT * FROM Memory WHERE coupleId = ? AND ${unindexed('authorId')} IN ${placeholders(memberIds)}
+       AND date >= ? AND date <= ? AND (date < ? OR createdAt < ? OR (createdAt <= ? AND id < ?))
+     ORDER BY date DESC, id DESC LIMIT ${limit}`,
+    [coupleId, ...memberIds, firstDay, lastDay.day, lastDay.day, earlierThan, tiedUpTo, before.id],
+  );
+}
+
+export function findMilestonesIn({ sql, coupleId }: Space, first: number, last: number): Promise<MilestoneModel[]> {
+  return sql.rows<MilestoneModel>('SELECT * FROM Milestone WHERE coupleId = ? AND reachedAt >= ? AND reachedAt <= ?', [
+    coupleId,
+    first,
+    last,
+  ]);
+}
+
 export type NumberedRows = {
   taps: TapRow[];
   posts: PostModel[];
@@ -72,7 +100,7 @@ const DID_THAT_DAY = {
 };
 
 /** Who did any of these things on each day: an index probe a day, however busy it was. */
-export async function findActiveDays(
+export async function findActorsByDay(
   { sql, coupleId }: Space,
   days: DaySpan[],
   types: (keyof typeof DID_THAT_DAY)[],

@@ -4,7 +4,7 @@ import type { Calendar } from '@couples/contract/replies';
 import type { CalendarQuery } from '@couples/contract/requests';
 
 import type { Space } from '../space/access';
-import { findActiveDays } from '../space/history';
+import { findActorsByDay, findMilestonesIn } from '../space/history';
 
 function spansOfMonth(month: Month, timeZone: string): DaySpan[] {
   let start = startOfDay(`${month}-01`, timeZone);
@@ -16,17 +16,16 @@ function spansOfMonth(month: Month, timeZone: string): DaySpan[] {
 }
 
 export async function readCalendar(space: Space, { month, type }: CalendarQuery): Promise<Calendar> {
-  const { viewer, records } = space;
+  const { viewer } = space;
   const spans = spansOfMonth(month, viewer.profile.timeZone);
   const types: readonly EventType[] = type ? [type] : EVENT_TYPES;
-  const active = await findActiveDays(
+  const active = await findActorsByDay(
     space,
     spans,
     types.filter((name) => name !== 'milestone'),
   );
-  const milestones = types.includes('milestone')
-    ? await records.milestone.findMany({ where: { reachedAt: { gte: spans[0]?.start, lt: spans.at(-1)?.end } } })
-    : [];
+  const [{ start: first }, { end: after }] = [spans[0], spans.at(-1)] as [DaySpan, DaySpan];
+  const milestones = types.includes('milestone') ? await findMilestonesIn(space, first, after - 1) : [];
 
   return {
     days: spans.flatMap(({ day, start, end }) => {

@@ -4,7 +4,14 @@ import type { TimelinePage } from '@couples/contract/replies';
 import type { TimelineQuery } from '@couples/contract/requests';
 
 import type { Space } from '../space/access';
-import { findPostsIn, findTapsIn, type Position, type Window } from '../space/history';
+import {
+  findMemoriesIn,
+  findMilestonesIn,
+  findPostsIn,
+  findTapsIn,
+  type Position,
+  type Window,
+} from '../space/history';
 import { clamp } from '../values';
 import { memoryEntry, milestoneEntry, openEntry, postEntry, tapEntry, type Entry } from './entries';
 
@@ -23,26 +30,13 @@ const SOURCES: Record<EventType, Source> = {
   tap: async (space, window) => (await findTapsIn(space, window)).map(tapEntry),
   message: async (space, window) => (await findPostsIn(space, 'message', window)).map((row) => postEntry(space, row)),
   status: async (space, window) => (await findPostsIn(space, 'status', window)).map((row) => postEntry(space, row)),
-
-  async memory(space, { since, before, limit }) {
+  async memory(space, window) {
     const spanAt = (instant: number): DaySpan =>
       daySpanAt(clamp(instant, EARLIEST, LATEST), space.viewer.profile.timeZone);
-    const { day, start, end } = spanAt(before.at);
-    // The window may end within its last day, at whose two ends stand the memories written before and after it.
-    const tiedWithEnd = { id: { lt: before.id }, createdAt: before.at < end - 1 ? { lte: before.at } : undefined };
-    const onLastDay = [tiedWithEnd, ...(before.at > start ? [{ createdAt: { lt: before.at } }] : [])];
-    const rows = await space.records.memory.findMany({
-      where: { date: { gte: spanAt(since).day, lte: day }, OR: [{ date: { lt: day } }, ...onLastDay] },
-      orderBy: [{ date: 'desc' }, { id: 'desc' }],
-      take: limit,
-    });
+    const rows = await findMemoriesIn(space, window, spanAt(window.since).day, spanAt(window.before.at));
     return rows.map((row) => memoryEntry(space, row));
   },
-
-  async milestone({ records }, { since, before }) {
-    const rows = await records.milestone.findMany({ where: { reachedAt: { gte: since, lte: before.at } } });
-    return rows.map(milestoneEntry);
-  },
+  milestone: async (space, { since, before }) => (await findMilestonesIn(space, since, before.at)).map(milestoneEntry),
 };
 
 function windowOf({ from, to, cursor }: TimelineQuery, timeZone: string, limit: number): Window {
