@@ -9,7 +9,7 @@ import type { Resources } from './lib/resources';
 import { networkOf, requireCaller } from './middleware/caller';
 import { sendRefusal } from './middleware/refusals';
 import { securityHeaders } from './middleware/security-headers';
-import { oneAtATime, waitInQueue } from './middleware/pacing';
+import { waitInQueue } from './middleware/pacing';
 import { webApp } from './middleware/web-app';
 import { HANDLERS } from './routes';
 import type { Exchange } from './routes/route';
@@ -25,7 +25,7 @@ export function createHttpApp(resources: Resources, webDir: string): Express {
   app.set('etag', false);
   // Strict, so that `DELETE /devices/` with an empty id can't sign every device out.
   app.set('strict routing', true);
-  app.use(oneAtATime(), securityHeaders(resources.settings));
+  app.use(securityHeaders(resources.settings));
   app.use('/support', express.urlencoded({ limit: MAX_FORM }));
 
   const accounts = new CallQueues(CALLS_UNDER_WAY.account);

@@ -11,6 +11,7 @@ import { SetupError } from './lib/refusal';
 import { startScheduler } from './lib/scheduler';
 import { listeningUrl, type Settings } from './lib/hosting/settings';
 import { TapCommitter } from './lib/taps/committer';
+import { serveInTurn } from './middleware/pacing';
 import { openResources } from './open-resources';
 import { SocketServer } from './socket/socket-server';
 
@@ -49,7 +50,7 @@ export async function startServer(settings: Settings, buildDir: string): Promise
   const listener = createListener(settings);
   const { resources, redisRelay, close } = await openResources(settings, path.join(buildDir, 'migrations'));
   await resources.db.keepJournal(path.join(buildDir, 'server/journal-thread.mjs'));
-  listener.on('request', createHttpApp(resources, path.join(buildDir, 'web')));
+  serveInTurn(listener, createHttpApp(resources, path.join(buildDir, 'web')));
   const taps = await TapCommitter.start(resources, path.join(buildDir, 'server/tap-thread.mjs'));
   const sockets = new SocketServer(listener, resources, taps);
   redisRelay?.onGap(() => sockets.refreshEveryone());

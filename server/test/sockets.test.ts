@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -42,6 +45,17 @@ test('no frame harms the server or the socket', async () => {
   await socket.tap();
   expect(socket.all('tap.refused').filter(({ code }) => code === 'unavailable')).toEqual([]);
   expect(server.output).not.toContain('"level":50');
+});
+
+test('connections that break while they wait to be taken up harm no one', async () => {
+  const person = await signUp(server);
+  const { hostname: host, port } = new URL(server.url);
+  const wires = Array.from({ length: 300 }, () => connect({ host, port: Number(port) }));
+  await Promise.all(
+    wires.map((wire, n) => once(wire, 'connect').then(() => (n % 2 ? wire.resetAndDestroy() : wire.resume().end()))),
+  );
+  await until(() => wires.every(({ closed }) => closed));
+  await (await person.connect()).roundTrip();
 });
 
 test('a frame past 64 KiB closes the socket', async () => {

@@ -18,3 +18,5 @@ export function toIsoOrNull(instant: number | null): string | null {
 export function clamp(value: number, least: number, most: number): number {
   return Math.max(least, Math.min(most, value));
 }
+
+export function ignore(): void {}

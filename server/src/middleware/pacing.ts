@@ -1,17 +1,34 @@
+import type { RequestListener, Server } from 'node:http';
+import type { Socket } from 'node:net';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import type { RequestHandler, Response } from 'express';
+import type { Response } from 'express';
 import pLimit from 'p-limit';
 
 import type { CallQueues } from '../lib/limits/call-queues';
+import { ignore } from '../lib/values';
 
 /** Frees the place of a call whose link has died. */
 const SILENCE_MS = 30_000;
 
-/** Lets one request in at each turn of the event loop, so that sockets are read between any two of a flood. */
-export function oneAtATime(): RequestHandler {
+function oneATurn<Args extends unknown[]>(handle: (...args: Args) => void): (...args: Args) => void {
   const inOrder = pLimit(1);
-  return (_request, _response, next) => inOrder(() => nextTurn()).then(next);
+  return (...args) => void inOrder(() => nextTurn()).then(() => handle(...args));
+}
+
+/**
+ * Takes up one new connection and one request at each turn of the event loop, so that sockets are read between any two
+ * of a flood. Left alone, Node sets up and parses all that it has accepted in one go.
+ */
+export function serveInTurn(listener: Server, app: RequestListener): void {
+  const setUp = listener.listeners('connection');
+  const takeUp = oneATurn((socket: Socket) => {
+    if (!socket.destroyed) for (const step of setUp) step.call(listener, socket);
+  });
+  listener
+    .removeAllListeners('connection')
+    .on('connection', (socket) => takeUp(socket.on('error', ignore)))
+    .on('request', oneATurn(app));
 }
 
 /** Resolves when the call may start, and never if its caller has left by then. */

@@ -6,6 +6,7 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import { log } from '../lib/log';
 import type { Resources } from '../lib/resources';
 import type { TapCommitter } from '../lib/taps/committer';
+import { ignore } from '../lib/values';
 import { auditFeeds } from './audit';
 import { Connection } from './connection';
 import { createSocketContext, type SocketContext } from './context';
@@ -15,8 +16,6 @@ import { Roster } from './roster';
 const MAX_FRAME_BYTES = 64 * 1024;
 /** Sockets take their beat in shifts, so that many of them never stall the taps. */
 const SHIFTS = 50;
-
-function ignore(): void {}
 
 export class SocketServer {
   private readonly context: SocketContext;
