@@ -7,7 +7,19 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { MAX_SAVED_STATUSES } from '../../contract/limits';
 import { ON_SQLITE } from './commands';
-import { DAY, eventsOf, newCouple, ownServer, pair, picture, sharedServer, until, uploadPicture } from './fixtures';
+import {
+  DAY,
+  MINUTE,
+  TestSocket,
+  eventsOf,
+  newCouple,
+  ownServer,
+  pair,
+  picture,
+  sharedServer,
+  until,
+  uploadPicture,
+} from './fixtures';
 
 const server = await sharedServer();
 
@@ -41,6 +53,23 @@ describe('one account', () => {
     await until(async () => (await a.call('GET', '/me')).status === 200);
     const replies = await Promise.all(Array.from({ length: 100 }, () => a.call('GET', '/me')));
     expect(new Set(replies.map(({ status }) => status))).toEqual(new Set([200]));
+  });
+
+  test('says at most 600 hellos a minute, and keeps the socket that it has', async () => {
+    const server = await ownServer(ON_SQLITE);
+    const { a, b } = await newCouple(server);
+    const hello = async () => {
+      const socket = await TestSocket.open(server.url);
+      socket.send({ type: 'hello', token: a.token });
+      await until(() => socket.me ?? socket.closeCode);
+      return socket;
+    };
+    await Promise.all(Array.from({ length: 599 }, hello));
+    const [last, refused] = [await hello(), await hello()];
+    expect([refused.closeCode, refused.frames]).toEqual([4429, []]);
+    expect([(await last.tap()).type, (await b.tap()).type]).toEqual(['tap.accepted', 'tap.accepted']);
+    await server.advanceClock(MINUTE);
+    expect((await hello()).me.user.id).toBe(a.id);
   });
 
   test('stores at most 4 MB of text a day', async () => {

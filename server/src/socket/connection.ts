@@ -1,6 +1,7 @@
 import { CLOSE_CODE, appFrameSchema, type AppFrame, type AppFrameOf } from '@couples/contract/frames';
 
 import { log } from '../lib/log';
+import { Refusal } from '../lib/refusal';
 import { randomId } from '../lib/values';
 import { Acknowledgements } from './acknowledgements';
 import type { SocketContext } from './context';
@@ -60,6 +61,8 @@ export class Connection {
     const json = parseJson(text);
     const frame = appFrameSchema.safeParse(json).data;
     this.answer(frame, json)?.catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'rate_limited')
+        return this.socket.close(CLOSE_CODE.overLimit, error.message);
       log.error({ error }, "Couldn't answer a frame");
       this.socket.close(CLOSE_CODE.tryAgain, 'Try again');
     });
@@ -96,6 +99,7 @@ export class Connection {
     const { texts } = (this.early = { texts: [] as string[], length: 0 });
     const caller = await this.context.callers.add(token);
     if (!caller) return this.socket.close(CLOSE_CODE.unauthenticated, 'Sign in again');
+    await this.context.resources.attempts.count({ hellosByUser: caller.userId });
     if (!this.socket.isOpen) return;
 
     this.feed = new Feed(this.context, this.socket, caller, randomId());

@@ -19,6 +19,7 @@ const LIMITS = {
   wrongSignInsByNetwork: { points: 100, duration: 10 * MINUTE },
   wrongJoinsByUser: { points: 10, duration: 15 * MINUTE },
   wrongJoinsByNetwork: { points: 100, duration: 60 * MINUTE },
+  hellosByUser: { points: 600, duration: MINUTE },
   writesByUser: { points: 1000, duration: MINUTE },
   textBytesByUser: { points: TEXT_MIB_A_DAY * 2 ** 20, duration: DAY },
   photosByUser: { points: 100, duration: 10 * MINUTE },
