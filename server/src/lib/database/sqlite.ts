@@ -5,7 +5,9 @@ import { PrismaBetterSQLite3 } from '@prisma/adapter-better-sqlite3';
 import Sqlite from 'better-sqlite3';
 
 import type { Engine } from './engine';
-import { Sql, type Dialect } from './sql';
+import { Sql, type Dialect, type SqlRow, type SqlValue } from './sql';
+
+type Statement = (args: SqlValue[]) => SqlRow[];
 
 /** Waiting for another program's lock blocks the event loop, so give up soon and let the app retry. */
 const LOCK_WAIT_MS = 200;
@@ -24,6 +26,8 @@ const PRAGMAS = {
     'foreign_keys = ON',
     // A statement that writes many rows keeps an undo log, which would otherwise go to a temporary file.
     'temp_store = MEMORY',
+    // In KiB, an eighth of the driver's: a commit that has split a page goes through the whole cache.
+    'cache_size = -2000',
     // Only a last resort: it stalls the commit that sets it off, so JournalKeeper checkpoints long before.
     'wal_autocheckpoint = 250000',
   ],
@@ -44,17 +48,35 @@ export function sqliteFile(dataDir: string): string {
   return path.join(dataDir, 'database.sqlite');
 }
 
+/** Rows are named here: the driver takes half as long again, since it makes each column's name anew for every row. */
+function prepare(connection: Sqlite.Database, text: string): Statement {
+  const statement = connection.prepare<[SqlValue[]], SqlValue[]>(text);
+  if (!statement.reader)
+    return (args) => {
+      statement.run(args);
+      return [];
+    };
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  return (args) =>
+    statement.all(args).map((values) => {
+      const row: SqlRow = {};
+      names.forEach((name, index) => (row[name] = values[index] ?? null));
+      return row;
+    });
+}
+
 function connect(file: string, role: keyof typeof PRAGMAS): { sql: Sql; close: () => void } {
   const connection = new Sqlite(file, { timeout: LOCK_WAIT_MS });
   for (const pragma of PRAGMAS[role]) connection.pragma(pragma);
-  const prepared = new Map<string, Sqlite.Statement>();
+  const prepared = new Map<string, Statement>();
   const sql = new Sql((text, args) => {
-    const statement = prepared.get(text) ?? connection.prepare(text);
+    const statement = prepared.get(text) ?? prepare(connection, text);
     if (prepared.size === PREPARED.maxCount) prepared.clear();
     if (text.length <= PREPARED.maxLength && args.length > 0) prepared.set(text, statement);
-    if (statement.reader) return statement.all(args);
-    statement.run(args);
-    return [];
+    return statement(args);
   }, dialect);
   return { sql, close: () => connection.close() };
 }
