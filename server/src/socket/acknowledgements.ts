@@ -5,7 +5,7 @@ import { MAX_RECEIPT_IDS } from '@couples/contract/limits';
 
 import { MARK_NAMES } from '../lib/space/marks';
 import type { Receipt } from '../lib/space/store-receipts';
-import { RETRY_UNAVAILABLE_MS, type Job } from '../lib/taps/group';
+import { RETRY_UNAVAILABLE_MS, type AcknowledgementJob } from '../lib/taps/group';
 import type { SocketContext } from './context';
 import type { Feed } from './feed';
 import type { GuardedSocket } from './guarded-socket';
@@ -40,7 +40,7 @@ export class Acknowledgements {
   }
 
   private async storeAll(): Promise<void> {
-    const { userId } = this.feed.caller;
+    const { caller, origin } = this.feed;
     // A receipt and its marks come in one read, and so share a commit.
     await Promise.resolve();
     while (this.receipts.length > 0 || this.marks) {
@@ -48,15 +48,12 @@ export class Acknowledgements {
       const { marks } = this;
       const receipts = this.receipts.splice(0, TAPS_PER_STEP);
       this.marks = undefined;
-      await Promise.all([
-        receipts.length > 0 && this.store({ type: 'receipts', userId, receipts }),
-        marks && this.store({ ...marks, userId, origin: this.feed.origin }),
-      ]);
+      await this.store({ type: 'acknowledgements', userId: caller.userId, origin, receipts, marks });
     }
     this.storing = undefined;
   }
 
-  private async store(job: Job): Promise<void> {
+  private async store(job: AcknowledgementJob): Promise<void> {
     while (!(await this.context.taps.submit(job)) && this.socket.isOpen)
       await sleep(RETRY_UNAVAILABLE_MS, undefined, { ref: false });
   }

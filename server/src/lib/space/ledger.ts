@@ -76,27 +76,31 @@ export class Ledger {
   }
 }
 
-async function selectLedgers(sql: Sql, coupleIds: string[], lock: string): Promise<Map<string, Ledger>> {
+function ledgersOf(coupleIds: string[]): string {
+  return `FROM Ledger JOIN Couple ON Couple.id = Ledger.coupleId WHERE Ledger.coupleId IN ${placeholders(coupleIds)}`;
+}
+
+/** A dissolved couple has no ledger. */
+export async function readLedgers(sql: Sql, coupleIds: string[]): Promise<Map<string, Ledger>> {
   if (coupleIds.length === 0) return new Map();
-  const rows = await sql.rows<LedgerRow & Pairing>(
-    `SELECT ${LEDGER_COLUMNS} FROM Ledger JOIN Couple ON Couple.id = Ledger.coupleId
-     WHERE Ledger.coupleId IN ${placeholders(coupleIds)} ORDER BY Ledger.coupleId ${lock}`,
-    coupleIds,
-  );
+  const rows = await sql.rows<LedgerRow & Pairing>(`SELECT ${LEDGER_COLUMNS} ${ledgersOf(coupleIds)}`, coupleIds);
   return new Map(rows.map((row) => [row.coupleId, new Ledger(row)]));
 }
 
-/** Locks in id order, so that two servers never wait for each other. A dissolved couple has no ledger. */
-export function lockLedgers(sql: Sql, coupleIds: string[]): Promise<Map<string, Ledger>> {
-  return selectLedgers(sql, coupleIds, sql.dialect.lockRows);
+export async function readLedger(sql: Sql, coupleId: string): Promise<Ledger | undefined> {
+  return (await readLedgers(sql, [coupleId])).get(coupleId);
+}
+
+/** In id order, so that two servers never wait for each other. */
+export async function lockLedgers(sql: Sql, coupleIds: string[]): Promise<void> {
+  const { lockRows } = sql.dialect;
+  if (lockRows && coupleIds.length > 0)
+    await sql.rows(`SELECT seq ${ledgersOf(coupleIds)} ORDER BY Ledger.coupleId ${lockRows}`, coupleIds);
 }
 
 export async function lockLedger(sql: Sql, coupleId: string): Promise<Ledger | undefined> {
-  return (await lockLedgers(sql, [coupleId])).get(coupleId);
-}
-
-export async function readLedger(sql: Sql, coupleId: string): Promise<Ledger | undefined> {
-  return (await selectLedgers(sql, [coupleId], '')).get(coupleId);
+  await lockLedgers(sql, [coupleId]);
+  return readLedger(sql, coupleId);
 }
 
 export function insertMilestones(sql: Sql, milestones: NumberedMilestone[]): Promise<void> {

@@ -2,7 +2,7 @@ import { placeholders, type Sql } from '../database/sql';
 import type { TapRow } from './tap-rows';
 
 export type Receipt = { id: string; seen: boolean };
-export type ReceiptJob = { type: 'receipts'; userId: string; receipts: Receipt[] };
+export type ReceiptJob = { userId: string; receipts: Receipt[] };
 export type NamedTap = Omit<TapRow, 'seq' | 'kind' | 'sentAt'> & { receiverId: string };
 
 /** Only taps of couples who are still paired, since a past space is read-only. */

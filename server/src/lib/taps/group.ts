@@ -1,18 +1,19 @@
 import type { ServerFrameOf } from '@couples/contract/frames';
 import type { Marks, Tap } from '@couples/contract/records';
 
-import { frameBroadcasts, milestoneBroadcasts, type Broadcast } from '../broadcasts/broadcasts';
+import { milestoneBroadcasts, type Broadcast } from '../broadcasts/broadcasts';
 import type { Engine } from '../database/engine';
 import type { Sql } from '../database/sql';
 import { log } from '../log';
-import { lockLedgers, saveLedgers } from '../space/ledger';
+import { lockLedgers, readLedgers, saveLedgers } from '../space/ledger';
 import { storeMarks, type MarksJob } from '../space/marks';
 import { storeReceipts, type NamedTap, type ReceiptJob } from '../space/store-receipts';
 import { storeTaps, type TapJob, type TapOutcome } from '../space/store-taps';
 import { toTap } from '../space/tap-rows';
 import { toIso } from '../values';
 
-export type Job = TapJob | ReceiptJob | MarksJob;
+export type AcknowledgementJob = ReceiptJob & MarksJob & { type: 'acknowledgements'; origin: string };
+export type Job = TapJob | AcknowledgementJob;
 export type Group = { jobs: Job[]; now: number };
 export type TapAnswer = ServerFrameOf<'tap.accepted' | 'tap.refused'>;
 /** Whether the job was committed, an answer for each of its taps, and what other sockets are to be told. */
@@ -44,39 +45,45 @@ function reportTaps({ userId: senderId, origin }: TapJob, outcomes: TapOutcome[]
   return result;
 }
 
-function reportDeliveries(taps: NamedTap[] = [], deliveredAt: string): JobResult {
-  const broadcasts = taps.flatMap(({ id, clientId, senderId, coupleId }) =>
-    frameBroadcasts([senderId], coupleId, { type: 'tap.delivered', id, clientId, deliveredAt }),
-  );
-  return { stored: true, answers: [], broadcasts };
-}
-
-function reportMarks({ userId, coupleId, origin }: MarksJob, marks: Marks | undefined): JobResult {
-  const broadcasts: Broadcast[] = marks
-    ? [{ type: 'frame', userId, coupleId, frame: { type: 'marks', marks }, origin }]
-    : [];
+function reportAcknowledgements(
+  { userId, origin, marks }: AcknowledgementJob,
+  { delivered = [], raised }: { delivered?: NamedTap[]; raised?: Marks },
+  deliveredAt: string,
+): JobResult {
+  const broadcasts = delivered.map(({ id, clientId, senderId, coupleId }): Broadcast => {
+    return { type: 'frame', userId: senderId, coupleId, frame: { type: 'tap.delivered', id, clientId, deliveredAt } };
+  });
+  if (marks && raised)
+    broadcasts.push({
+      type: 'frame',
+      userId,
+      coupleId: marks.coupleId,
+      frame: { type: 'marks', marks: raised },
+      origin,
+    });
   return { stored: true, answers: [], broadcasts };
 }
 
 /** A whole group in a few shared statements. Its results, in the jobs' order, hold once it is committed. */
 export async function storeGroup(sql: Sql, { jobs, now }: Group): Promise<JobResult[]> {
   const tapJobs = jobs.filter((job) => job.type === 'taps');
-  const receiptJobs = jobs.filter((job) => job.type === 'receipts');
-  const marksJobs = jobs.filter((job) => job.type === 'marks');
-  const coupleIds = [...tapJobs.flatMap(({ taps }) => taps), ...marksJobs].map(({ coupleId }) => coupleId);
-  const ledgers = await lockLedgers(sql, [...new Set(coupleIds)]);
+  const acknowledgements = jobs.filter((job) => job.type === 'acknowledgements');
+  const tapping = tapJobs.flatMap(({ taps }) => taps).map(({ coupleId }) => coupleId);
+  await lockLedgers(sql, [...tapping, ...acknowledgements.flatMap(({ marks }) => marks?.coupleId ?? [])]);
+  const ledgers = await readLedgers(sql, tapping);
 
   // Receipts first, so that a duplicate in the same group is answered as delivered.
-  const delivered = await storeReceipts(sql, receiptJobs, now);
-  const raised = await storeMarks(sql, ledgers, marksJobs);
+  const delivered = await storeReceipts(sql, acknowledgements, now);
+  const raised = await storeMarks(sql, acknowledgements);
   const outcomes = await storeTaps(sql, ledgers, tapJobs, now);
   const milestones = await saveLedgers(sql, [...ledgers.values()], now);
 
   const deliveredAt = toIso(now);
-  const results = jobs.map((job) => {
-    if (job.type === 'taps') return reportTaps(job, outcomes.get(job), now);
-    return job.type === 'marks' ? reportMarks(job, raised.get(job)) : reportDeliveries(delivered.get(job), deliveredAt);
-  });
+  const results = jobs.map((job) =>
+    job.type === 'taps'
+      ? reportTaps(job, outcomes.get(job), now)
+      : reportAcknowledgements(job, { delivered: delivered.get(job), raised: raised.get(job) }, deliveredAt),
+  );
   results.at(-1)?.broadcasts.push(...milestoneBroadcasts(milestones));
   return results;
 }
