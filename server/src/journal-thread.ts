@@ -18,4 +18,4 @@ function checkpoint(mode: CheckpointMode): Checkpoint | undefined {
   }
 }
 
-answerQuestions(checkpoint, () => connection.close());
+await answerQuestions(checkpoint, () => connection.close());

@@ -7,4 +7,4 @@ import { answerQuestions } from './lib/thread';
 
 const engine = await openEngine(workerData as Settings);
 
-answerQuestions((group: Group) => commitGroup(engine, group), engine.close);
+await answerQuestions((group: Group) => commitGroup(engine, group), engine.close);

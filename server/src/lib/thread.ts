@@ -1,14 +1,14 @@
-import { once } from 'node:events';
+import { on, once } from 'node:events';
 import { Worker, parentPort, type MessagePort } from 'node:worker_threads';
 
 import type { Settings } from './hosting/settings';
 
-/** A worker that answers one question at a time. If it dies, so does the process. */
+/** A worker that answers questions one at a time, in order. If it dies, so does the process. */
 export class Thread<Question, Answer> {
-  private answered: (answer: Answer) => void = () => {};
+  private readonly askers: ((answer: Answer) => void)[] = [];
 
   private constructor(private readonly worker: Worker) {
-    worker.on('message', (answer: Answer) => this.answered(answer));
+    worker.on('message', (answer: Answer) => this.askers.shift()?.(answer));
   }
 
   static async start<Question, Answer>(file: string, settings: Settings): Promise<Thread<Question, Answer>> {
@@ -20,7 +20,7 @@ export class Thread<Question, Answer> {
 
   ask(question: Question): Promise<Answer> {
     return new Promise((resolve) => {
-      this.answered = resolve;
+      this.askers.push(resolve);
       this.worker.postMessage(question);
     });
   }
@@ -32,12 +32,16 @@ export class Thread<Question, Answer> {
 }
 
 /** The worker's side. */
-export function answerQuestions<Question>(answer: (question: Question) => unknown, close: () => unknown): void {
+export async function answerQuestions<Question>(
+  answer: (question: Question) => unknown,
+  close: () => unknown,
+): Promise<never> {
   const port = parentPort as MessagePort;
-  port.on('message', async (question: Question | null) => {
-    if (question) return port.postMessage(await answer(question));
-    await close();
-    process.exit();
-  });
   port.postMessage('ready');
+  for await (const [question] of on(port, 'message') as AsyncIterable<[Question | null]>) {
+    if (!question) break;
+    port.postMessage(await answer(question));
+  }
+  await close();
+  process.exit();
 }

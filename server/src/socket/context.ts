@@ -17,9 +17,12 @@ export type SocketContext = {
   sessionStates: Batcher<string, SessionState | undefined>;
 };
 
+/** A few milliseconds' work. */
+const READS_A_BATCH = 32;
+
 /** SQLite answers without leaving the event loop, so sockets are let in between two batches. */
 function batchedRead<Result>(read: (keys: string[]) => Promise<Result[]>): Batcher<string, Result> {
-  return new Batcher(async (keys) => read(await setImmediate(keys)));
+  return new Batcher(async (keys) => read(await setImmediate(keys)), { maxSize: READS_A_BATCH });
 }
 
 export function createSocketContext(resources: Resources, taps: TapCommitter): SocketContext {

@@ -57,7 +57,7 @@ export async function relayThroughRedis(url: string, keys: Keyring, broadcasts: 
     }
     return [];
   };
-  const outgoing = new Batcher<Broadcast, void>(send, 1024);
+  const outgoing = new Batcher<Broadcast, void>(send, { maxSize: 1024 });
   broadcasts.forward = (broadcast) => void outgoing.add(broadcast);
   redis.on('ready', () => void send([]));
 

@@ -3,7 +3,8 @@ import type { Resources } from '../resources';
 import { Thread } from '../thread';
 import type { Group, Job, JobResult, TapAnswer } from './group';
 
-const MAX_GROUP = 512;
+/** A full group is some 10 ms of work. The next waits on the thread, which then never waits for this one. */
+const GROUPS = { maxSize: 128, maxRunning: 2 };
 
 /**
  * Commits together whatever taps, receipts and marks arrived during the previous commit. That happens on a thread of
@@ -16,10 +17,7 @@ export class TapCommitter {
     private readonly resources: Resources,
     private readonly thread: Thread<Group, JobResult[]>,
   ) {
-    this.groups = new Batcher(
-      (jobs) => resources.db.turns.take('taps', () => thread.ask({ jobs, now: Date.now() })),
-      MAX_GROUP,
-    );
+    this.groups = new Batcher((jobs) => resources.db.turns.share(() => thread.ask({ jobs, now: Date.now() })), GROUPS);
   }
 
   static async start(resources: Resources, threadFile: string): Promise<TapCommitter> {
@@ -28,7 +26,7 @@ export class TapCommitter {
 
   /** Says whether the job was committed. It is answered before any later change is told of, so numbers stay in order. */
   async submit(job: Job, answer?: (answer: TapAnswer, index: number) => void): Promise<boolean> {
-    const { stored, answers, broadcasts } = await this.groups.add(job);
+    const { stored, answers, broadcasts } = await this.groups.add(job, job.type === 'taps' ? 'ahead' : 'behind');
     if (answer) answers.forEach(answer);
     this.resources.broadcasts.publish(broadcasts);
     return stored;
