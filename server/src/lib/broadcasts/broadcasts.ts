@@ -13,18 +13,11 @@ export type Broadcast = { userId: string } &
     | { type: 'revoked'; sessionId: string }
   );
 
-export function frameBroadcasts(userIds: string[], coupleId: string, frame: ServerFrame): Broadcast[] {
-  return userIds.map((userId) => ({ type: 'frame', userId, coupleId, frame }));
-}
-
 export function milestoneBroadcasts(milestones: NumberedMilestone[]): Broadcast[] {
-  return milestones.flatMap(({ memberIds, coupleId, seq, kind, value, reachedAt }) =>
-    frameBroadcasts(memberIds, coupleId, {
-      type: 'milestone',
-      seq,
-      milestone: { kind, value, reachedAt: toIso(reachedAt) },
-    }),
-  );
+  return milestones.flatMap(({ memberIds, coupleId, seq, kind, value, reachedAt }) => {
+    const frame: ServerFrame = { type: 'milestone', seq, milestone: { kind, value, reachedAt: toIso(reachedAt) } };
+    return memberIds.map((userId) => ({ type: 'frame', userId, coupleId, frame }));
+  });
 }
 
 export class Broadcasts {
@@ -38,10 +31,6 @@ export class Broadcasts {
       this.deliverHere(broadcast);
       this.forward(broadcast);
     }
-  }
-
-  tell(userIds: string[], coupleId: string, frame: ServerFrame): void {
-    this.publish(frameBroadcasts(userIds, coupleId, frame));
   }
 
   changed(userIds: string[]): void {

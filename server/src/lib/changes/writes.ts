@@ -48,7 +48,9 @@ export async function commitWrite<Reply>(
     ledger: space.ledger,
     milestones: await saveLedgers(space.sql, [space.ledger], Date.now()),
   }));
-  if (frameFor) for (const id of ledger.memberIds) resources.broadcasts.tell([id], ledger.coupleId, frameFor(id));
+  const { coupleId, memberIds } = ledger;
+  if (frameFor)
+    resources.broadcasts.publish(memberIds.map((id) => ({ type: 'frame', userId: id, coupleId, frame: frameFor(id) })));
   resources.broadcasts.publish(milestoneBroadcasts(milestones));
   return reply;
 }

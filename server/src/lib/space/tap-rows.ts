@@ -6,8 +6,7 @@ import { toIso, toIsoOrNull } from '../values';
 
 export type TapRow = TapModel;
 
-export const TAP_COLUMNS = 'id, Tap.coupleId, Tap.seq, senderId, clientId, kind, sentAt, deliveredAt, seenAt';
-export const SELECT_TAPS = `SELECT ${TAP_COLUMNS} FROM Tap`;
+export const SELECT_TAPS = 'SELECT id, coupleId, seq, senderId, clientId, kind, sentAt, deliveredAt, seenAt FROM Tap';
 
 export function toTap({ id, clientId, senderId, kind, sentAt, deliveredAt, seenAt }: TapRow): Tap {
   return {
