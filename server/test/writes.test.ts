@@ -17,6 +17,23 @@ const asQuery = (fields) => `?${new URLSearchParams(fields)}`;
 const statusSeenBy = async (person) => (await person.me()).couple.partner.status?.message ?? null;
 
 describe('messages', () => {
+  test('a message reaches both partners as typed, once however often it is retried', async () => {
+    const { a, b, coupleId } = await newCouple(server);
+    const sockets = [await a.connect(), await b.connect()];
+    const body = {
+      clientId: randomUUID(),
+      coupleId,
+      text: "<img src=x onerror=alert(1)> {{name}} $t(x) '; --\n你好 👩‍❤️‍👨",
+    };
+    const replies = await Promise.all([1, 2, 3].map(() => a.ok('POST', '/messages', body)));
+    expect(replies).toEqual(Array(3).fill({ ...replies[0], text: body.text }));
+    expect(await eventsOf(b)).toMatchObject([{ actorId: a.id, message: replies[0] }]);
+    for (const socket of sockets) {
+      await socket.roundTrip();
+      expect(socket.all('message')).toMatchObject([{ message: replies[0] }]);
+    }
+  });
+
   test('one written offline is stored once, and counts for the day it was written', async () => {
     const { a, b, write } = await settledCouple();
     await b.tap({ ageMs: DAY });
@@ -36,6 +53,25 @@ describe('messages', () => {
 });
 
 describe('statuses', () => {
+  test('show live and on Me, and the timeline keeps the text that each had', async () => {
+    const { a, b } = await newCouple(server);
+    const socket = await b.connect();
+    for (const message of ['In meetings', 'Free', 'Free']) await a.ok('PUT', '/status', { emoji: '💼', message });
+    expect(await socket.next('status')).toMatchObject({
+      userId: a.id,
+      status: { emoji: '💼', message: 'In meetings' },
+    });
+    expect((await b.me()).couple.partner.status).toEqual((await a.me()).user.status);
+    expect((await eventsOf(b)).map(({ status }) => status.message)).toEqual(['Free', 'In meetings']);
+  });
+
+  test('Emoji length', async () => {
+    const { a } = await newCouple(server);
+    const message = `${'a'.repeat(79)}👩‍❤️‍👨`;
+    expect((await a.ok('PUT', '/status', { emoji: '🙂', message })).message).toBe(message);
+    expect((await a.call('PUT', '/status', { emoji: '🙂', message: `a${message}` })).status).toBe(400);
+  });
+
   test('1, 2, then 1 again as a retry leaves 2', async () => {
     const { a, b, write } = await settledCouple();
     const [one, two] = ['1', '2'].map((message) => write({ emoji: '🙂', message }));
