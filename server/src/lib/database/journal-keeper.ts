@@ -10,10 +10,11 @@ export type CheckpointMode = 'NOOP' | 'PASSIVE' | 'TRUNCATE';
 /** SQLite's answer: the pages in the journal, and how many of them are in the database too. */
 export type Checkpoint = { busy: number; log: number; checkpointed: number };
 
-const LOOK_EVERY_MS = 250;
-const PAGES_TO_CHECKPOINT = 30_000;
-/** Each takes over what was written during the one before, which is less each time. */
-const OPEN_PASSES = 3;
+const LOOK_EVERY_MS = 50;
+/** Commits are slow while copied pages are flushed, so each flush must be over before taps pile up. */
+const PAGES_TO_COPY = 4000;
+/** Only a server that never pauses gets this far: otherwise some pass copies it all, and the journal starts again. */
+const PAGES_TO_RESTART = 90_000;
 
 /**
  * Copies SQLite's journal into the database on a thread of its own, while writes go on. The journal starts again only
@@ -54,17 +55,21 @@ export class JournalKeeper {
     return this.file.close();
   }
 
+  private async copy(): Promise<void> {
+    await this.thread.ask('PASSIVE');
+    // SQLite syncs only in the pass that completes, which would then wait for all the others' pages.
+    await this.file.datasync();
+  }
+
   private async keep(): Promise<void> {
     const { thread } = this;
-    const journal = await thread.ask('NOOP');
-    const isLong = journal && journal.log >= PAGES_TO_CHECKPOINT && journal.checkpointed < journal.log;
-    if (!isLong && !this.holdsDeletedRows) return;
+    const { log: pages = 0, checkpointed = 0 } = (await thread.ask('NOOP')) ?? {};
+    if (pages - checkpointed < PAGES_TO_COPY && !this.holdsDeletedRows) return;
+    await this.copy();
+    if (pages < PAGES_TO_RESTART && !this.holdsDeletedRows) return;
 
-    for (let pass = 0; pass < OPEN_PASSES; pass += 1) {
-      await thread.ask('PASSIVE');
-      // SQLite syncs only in the pass that completes, which would then wait for all the others' pages.
-      await this.file.datasync();
-    }
+    // What was written during that pass, so that little is left for the last.
+    await this.copy();
     await this.turns.take('taps', async () => {
       const erasing = this.holdsDeletedRows;
       const done = await thread.ask(erasing ? 'TRUNCATE' : 'PASSIVE');
