@@ -14,7 +14,7 @@ const LOOK_EVERY_MS = 50;
 /** Commits are slow while copied pages are flushed, so each flush must be over before taps pile up. */
 const PAGES_TO_COPY = 4000;
 /** Only a server that never pauses gets this far: otherwise some pass copies it all, and the journal starts again. */
-const PAGES_TO_RESTART = 90_000;
+const PAGES_TO_RESTART = 200_000;
 
 /**
  * Copies SQLite's journal into the database on a thread of its own, while writes go on. The journal starts again only

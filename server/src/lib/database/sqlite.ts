@@ -29,7 +29,7 @@ const PRAGMAS = {
     // In KiB, an eighth of the driver's: a commit that has split a page goes through the whole cache.
     'cache_size = -2000',
     // Only a last resort: it stalls the commit that sets it off, so JournalKeeper checkpoints long before.
-    'wal_autocheckpoint = 250000',
+    'wal_autocheckpoint = 300000',
   ],
 };
 
