@@ -55,7 +55,7 @@ test('connections that break while they wait to be taken up harm no one', async 
     wires.map((wire, n) => once(wire, 'connect').then(() => (n % 2 ? wire.resetAndDestroy() : wire.resume().end()))),
   );
   await until(() => wires.every(({ closed }) => closed));
-  await (await person.connect()).roundTrip();
+  expect((await person.connect()).me.user.id).toBe(person.id);
 });
 
 test('a frame past 64 KiB closes the socket', async () => {
