@@ -9,7 +9,8 @@ import { type StoredEntry, newestFirst, placeOf } from '../storage/entries';
 
 export type WindowState = { entries: Entry[]; loaded: boolean; hasOlder: boolean; error?: Problem };
 
-export const WINDOW = { first: 40, step: 500, most: 5000 };
+/** In entries. Taps fold into runs, so it takes more of them to fill a screen. */
+export const WINDOW = { first: 40, firstWithoutTaps: 20, longestStep: 500, most: 5000 };
 
 /** A stretch of the timeline with no gap in it, newest first, that grows downwards and follows changes. */
 export class EntryWindow {
@@ -62,11 +63,17 @@ export class EntryWindow {
     if (this.state.loaded) this.set(this.with(changed, this.state));
   }
 
+  /** The window doubles, since a long read holds up all else on the device's storage, and few people scroll far. */
+  private nextLimit(): number {
+    const least = (this.scope.type ?? 'tap') === 'tap' ? WINDOW.first : WINDOW.firstWithoutTaps;
+    const held = Math.max(least, this.state.entries.length);
+    return this.mustReload ? held : Math.min(held, WINDOW.longestStep);
+  }
+
   private async read(): Promise<void> {
     const reading = (this.reading = { missed: [] as StoredEntry[] });
-    const { entries } = this.state;
-    const kept = this.mustReload ? [] : entries;
-    const limit = this.mustReload ? Math.max(WINDOW.first, entries.length) : WINDOW.step;
+    const kept = this.mustReload ? [] : this.state.entries;
+    const limit = this.nextLimit();
     try {
       const { events, more } = await this.readPage({ ...this.scope, before: kept.at(-1) ?? this.scope.before }, limit);
       if (this.reading !== reading) return;

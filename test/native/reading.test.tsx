@@ -88,8 +88,10 @@ test('a new device shows what it lacks from the server, and fills itself across 
   expect(await eventsOn(reopened)).toEqual(await wholeTimeline(ana));
 
   const timeline = mount(reopened, () => useEntries({}));
-  await until(() => timeline.current.hasOlder);
-  timeline.current.loadOlder();
+  for (const held of [40, 80, 160]) {
+    await until(() => timeline.current.entries.length === held);
+    timeline.current.loadOlder();
+  }
   await until(() => timeline.current.entries.length === 211);
   const [newest] = timeline.current.entries;
   await ben.tap();
