@@ -3,10 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { PALETTES, type Palette } from '@/constants/theme';
 
-/** The root alone asks the system. In a browser, each extra read can swallow the event of a change. */
-export const SchemeContext = createContext<keyof typeof PALETTES>('light');
+type Scheme = keyof typeof PALETTES;
 
-export function useScheme(): keyof typeof PALETTES {
+/** The root alone asks the system. In a browser, each extra read can swallow the event of a change. */
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useScheme(): Scheme {
   return useContext(SchemeContext);
 }
 
@@ -14,12 +16,13 @@ export function useColors(): Palette {
   return PALETTES[useScheme()];
 }
 
-/** Builds a style sheet once for each palette, and returns the hook that picks the current one. */
+/** Gives the hook that picks the current palette's style sheet. Each is built when it is first drawn. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Palette) => Styles,
 ): () => Styles {
-  const sheets = { light: StyleSheet.create(build(PALETTES.light)), dark: StyleSheet.create(build(PALETTES.dark)) };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetOf = (scheme: Scheme): Styles => (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetOf(useScheme());
   };
 }
