@@ -9,23 +9,19 @@ export const SECOND_MS = 1000;
 
 /** This device's clock, read again at each full `stepMs` of a clock that is `offsetMs` ahead of it. */
 export function useDeviceNow(stepMs: number, offsetMs = 0): number {
-  const [now, setNow] = useState(Date.now);
+  const [reading, setReading] = useState(() => ({ now: Date.now() }));
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    function tick(): void {
-      clearTimeout(timer);
-      setNow(Date.now());
-      timer = setTimeout(tick, stepMs - ((Date.now() + offsetMs) % stepMs));
-    }
-    tick();
+    const tick = (): void => setReading({ now: Date.now() });
+    const nextStep = reading.now + stepMs - ((reading.now + offsetMs) % stepMs);
+    const timer = setTimeout(tick, Math.min(nextStep - Date.now(), stepMs));
     // Timers stand still in the background.
     const subscription = AppState.addEventListener('change', tick);
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [stepMs, offsetMs]);
-  return now;
+  }, [reading, stepMs, offsetMs]);
+  return reading.now;
 }
 
 /** The server's clock, which is right when the phone's is not. */
