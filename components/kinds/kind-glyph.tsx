@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Circle, G, Path, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { HEART_PATH } from '@/constants/mark';
 import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
@@ -65,8 +65,14 @@ export function KindGlyph({ kind, size = 20, color }: Props): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden testID={`glyph-${kind}`}>
-      <Svg width={size} height={size} viewBox="0 0 48 48" color={color ?? colors[TAP_KIND_LOOK[kind].tone]}>
-        <G fill="currentColor">{DRAWINGS[kind]}</G>
+      <Svg
+        width={size}
+        height={size}
+        viewBox="0 0 48 48"
+        fill="currentColor"
+        color={color ?? colors[TAP_KIND_LOOK[kind].tone]}
+      >
+        {DRAWINGS[kind]}
       </Svg>
     </View>
   );

@@ -12,19 +12,16 @@ type Props = SendMarkProps & {
   mine: boolean;
   /** For screen readers, which can't see the bubble's side. */
   author: string;
-  numberOfLines?: number;
   testID?: string;
 };
 
-export function MessageBubble({ text, mine, author, numberOfLines, testID, ...mark }: Props): ReactElement {
+export function MessageBubble({ text, mine, author, testID, ...mark }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.bubble, mine ? styles.mine : styles.theirs]}>
       <View accessible role="img" aria-label={author} style={styles.author} />
-      <Text numberOfLines={numberOfLines}>{text}</Text>
-      <View style={styles.mark}>
-        <SendMark {...mark} />
-      </View>
+      <Text>{text}</Text>
+      <SendMark {...mark} style={styles.mark} />
     </View>
   );
 }
@@ -43,5 +40,5 @@ const useStyles = themedStyles((colors) => ({
   mine: { alignSelf: 'flex-end', borderBottomRightRadius: SPACE.xs, backgroundColor: colors.blueWash },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: SPACE.xs, backgroundColor: colors.roseWash },
   author: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SPACE.md },
-  mark: { maxWidth: '100%', marginLeft: 'auto', paddingBottom: 1 },
+  mark: { marginLeft: 'auto', paddingBottom: 1 },
 }));

@@ -1,34 +1,34 @@
+import { t } from 'i18next';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Pending } from '@/services/sync/entry';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 
-export type SendMarkProps = {
+export type SendMarkProps = Partial<Pick<Pending, 'state' | 'reason'>> & {
   time: string;
-  state?: 'sent' | 'queued' | 'refused';
-  /** The server's words for a refusal. */
-  reason?: string;
   /** Drawn first, to tell what was sent. */
   icon?: ReactNode;
 };
 
+function unsentWords(state: Pending['state'], reason: string | undefined): string {
+  if (state === 'queued') return t('common.sending.queued');
+  return reason ? t('common.sending.refusedBecause', { reason }) : t('common.sending.refused');
+}
+
+type Props = SendMarkProps & { style?: StyleProp<ViewStyle> };
+
 /** When something was sent, or that it has not been. */
-export function SendMark({ time, state = 'sent', reason, icon }: SendMarkProps): ReactElement {
-  const { t } = useTranslation();
+export function SendMark({ time, state, reason, icon, style }: Props): ReactElement {
   const tone = state === 'refused' ? 'danger' : 'quiet';
-  const words = {
-    sent: time,
-    queued: t('common.sending.queued'),
-    refused: reason ? t('common.sending.refusedBecause', { reason }) : t('common.sending.refused'),
-  };
   return (
-    <View style={styles.mark}>
+    <View style={[styles.mark, style]}>
       {icon}
-      {state !== 'sent' && <Icon name={state === 'queued' ? 'time-outline' : 'alert-circle'} tone={tone} size={14} />}
+      {state && <Icon name={state === 'queued' ? 'time-outline' : 'alert-circle'} tone={tone} size={14} />}
       <Text variant="caption" tone={tone} style={styles.words}>
-        {words[state]}
+        {state ? unsentWords(state, reason) : time}
       </Text>
     </View>
   );

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -8,12 +8,15 @@ import { formatDay } from '@/hooks/time/use-days';
 
 import { Text } from '../ui/text';
 
+function nameOf(day: Day, today: Day): string {
+  if (day === today) return t('timeline.today');
+  return day === addDays(today, -1) ? t('timeline.yesterday') : formatDay(day, 'weekdayDate', today);
+}
+
 export const DayHeading = memo(function DayHeading({ day, today }: { day: Day; today: Day }): ReactElement {
-  const { t } = useTranslation();
-  const near = { [today]: t('timeline.today'), [addDays(today, -1)]: t('timeline.yesterday') };
   return (
     <Text role="heading" aria-level={2} variant="hint" tone="quiet" centered style={styles.heading}>
-      {near[day] ?? formatDay(day, 'weekdayDate', today)}
+      {nameOf(day, today)}
     </Text>
   );
 });

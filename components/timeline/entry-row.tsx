@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE, tint } from '@/constants/theme';
 import { dayOf } from '@/contract/days';
-import { formatInstant } from '@/hooks/time/use-dates';
+import { formatInstant } from '@/services/device/format-instant';
 import { formatDay } from '@/hooks/time/use-days';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import type { Entry } from '@/services/sync/entry';
@@ -28,22 +28,20 @@ const TYPE_ICONS = {
 
 type Props = { entry: Entry; reader: Reader };
 
-function EntryBody({ entry, reader: { userId, partnerName, timeZone, today, readOnly } }: Props): ReactElement {
-  const { t } = useTranslation();
+/** A memory stands on the date that it is about, so its time is when it was added. */
+function timeOf(entry: Entry, { timeZone, today }: Reader): string {
+  if (entry.type !== 'memory') return formatInstant(entry.at, 'time', timeZone);
+  const { createdAt, date } = entry.memory;
+  const [addedOn, time] = [dayOf(Date.parse(createdAt), timeZone), formatInstant(createdAt, 'time', timeZone)];
+  return addedOn === date ? time : t('timeline.memory.added', { date: formatDay(addedOn, 'shortDate', today), time });
+}
+
+function EntryBody({ entry, reader }: Props): ReactElement {
   const styles = useStyles();
-  const mine = entry.actorId === userId;
-  const author = mine ? t('common.you') : partnerName;
-
-  /** A memory stands on the date that it is about, so its time is when it was added. */
-  function time(): string {
-    if (entry.type !== 'memory') return formatInstant(entry.at, 'time', timeZone);
-    const { createdAt, date } = entry.memory;
-    const [addedOn, time] = [dayOf(Date.parse(createdAt), timeZone), formatInstant(createdAt, 'time', timeZone)];
-    return addedOn === date ? time : t('timeline.memory.added', { date: formatDay(addedOn, 'shortDate', today), time });
-  }
-
+  const mine = entry.actorId === reader.userId;
+  const author = mine ? t('common.you') : reader.partnerName;
   const { state, reason } = entry.pending ?? {};
-  const mark = { state, reason, time: t('timeline.byline', { author, time: time() }) };
+  const mark = { state, reason, time: t('timeline.byline', { author, time: timeOf(entry, reader) }) };
   const icon = (
     <View accessible role="img" aria-label={t(`timeline.types.${entry.type}`)}>
       {entry.type === 'tap' ? <KindGlyph kind={entry.tap.kind} /> : <Icon {...TYPE_ICONS[entry.type]} />}
@@ -79,7 +77,7 @@ function EntryBody({ entry, reader: { userId, partnerName, timeZone, today, read
       );
     case 'memory':
       return (
-        <MemoryCard memory={entry.memory} editable={mine && !readOnly} style={side}>
+        <MemoryCard memory={entry.memory} editable={mine && !reader.readOnly} style={side}>
           <SendMark {...mark} icon={icon} />
         </MemoryCard>
       );

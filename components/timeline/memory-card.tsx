@@ -1,6 +1,6 @@
+import { t } from 'i18next';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
@@ -23,7 +23,6 @@ type Props = {
 
 export function MemoryCard({ memory, editable, style, children }: Props): ReactElement {
   const { id, title, note, date, photoId } = memory;
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [viewing, setViewing] = useState(false);
   return (

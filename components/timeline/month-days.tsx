@@ -29,19 +29,23 @@ const DayCell = memo(function DayCell(props: CellProps): ReactElement {
       style={[
         styles.column,
         styles.day,
+        !(you || partner || milestone) && styles.unmarked,
         milestone && styles.milestone,
         day === today && styles.today,
         chosen && styles.chosen,
       ]}
     >
-      <Text variant={day === today || chosen ? 'label' : 'body'} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant={day === today || chosen ? 'label' : 'body'}
+        centered
+        maxFontSizeMultiplier={1.4}
+        style={styles.number}
+      >
         {Number(day.slice(-2))}
       </Text>
-      <View style={styles.marks}>
-        {you && <Mark of="you" />}
-        {partner && <Mark of="partner" />}
-        {milestone && <Mark of="milestone" />}
-      </View>
+      {you && <Mark of="you" />}
+      {partner && <Mark of="partner" />}
+      {milestone && <Mark of="milestone" />}
     </Touchable>
   );
 });
@@ -101,8 +105,12 @@ export function MonthDays({ month, chosen, marks, partnerName, ...shared }: Prop
 const useStyles = themedStyles((colors) => ({
   week: { flexDirection: 'row' },
   column: { width: `${100 / 7}%` },
+  // The number fills a line, and the marks wrap under it.
   day: {
-    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 3,
+    alignContent: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
     borderWidth: 1,
@@ -111,5 +119,6 @@ const useStyles = themedStyles((colors) => ({
   milestone: { backgroundColor: colors.amberWash },
   today: { borderColor: colors.blue },
   chosen: { backgroundColor: tint(colors.blue) },
-  marks: { height: MARK_SIZE, flexDirection: 'row', gap: 3 },
+  unmarked: { paddingBottom: MARK_SIZE },
+  number: { width: '100%' },
 }));

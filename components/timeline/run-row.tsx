@@ -1,10 +1,10 @@
+import { t } from 'i18next';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { TAP_KINDS } from '@/contract/records';
-import { formatInstant } from '@/hooks/time/use-dates';
+import { formatInstant } from '@/services/device/format-instant';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 import { KindGlyph } from '../kinds/kind-glyph';
@@ -23,7 +23,6 @@ function isSame({ taps, ...before }: Props, after: Props): boolean {
 }
 
 export const RunRow = memo(function RunRow({ taps, open, cut, reader, onToggle }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const mine = taps.filter(({ actorId }) => actorId === reader.userId).length;
   const queued = taps.filter(({ pending }) => pending).length;
