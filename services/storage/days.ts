@@ -10,6 +10,8 @@ export type MonthQuery = { month: Month; type?: EventType; userId: string; timeZ
 
 type Moment = Pick<TimelineEvent, 'type' | 'actorId' | 'at'>;
 
+const UNMARKED: DayMark = { you: false, partner: false, milestone: false };
+
 const utcDayOf = ({ at }: Moment): Day => at.slice(0, 10);
 
 /** Memories are left out, since only they can move or go. */
@@ -44,13 +46,13 @@ export async function readActivity({ days }: Tables, month: Month): Promise<Mome
 
 export function markDays(moments: Moment[], query: MonthQuery, known?: Map<Day, DayMark>): Map<Day, DayMark> {
   const marks = new Map(known);
+  const shown = moments.filter(({ type }) => type === (query.type ?? type));
   // `dayOf` is quick while the day stays the same.
-  for (const { type, actorId, at } of [...moments].sort((one, other) => (one.at < other.at ? -1 : 1))) {
-    if (query.type && query.type !== type) continue;
+  for (const { type, actorId, at } of shown.sort((one, other) => (one.at < other.at ? -1 : 1))) {
     const day = dayOf(Date.parse(at), query.timeZone);
     const mark = type === 'milestone' ? 'milestone' : actorId === query.userId ? 'you' : 'partner';
-    if (monthOf(day) === query.month)
-      marks.set(day, { you: false, partner: false, milestone: false, ...marks.get(day), [mark]: true });
+    const held = marks.get(day) ?? UNMARKED;
+    if (!held[mark] && monthOf(day) === query.month) marks.set(day, { ...held, [mark]: true });
   }
   return marks;
 }
