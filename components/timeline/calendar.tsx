@@ -4,9 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZE, SPACE } from '@/constants/theme';
 import { monthOf, type Day, type Month } from '@/contract/days';
-import type { EventType } from '@/contract/records';
-import { useCalendarFold } from '@/hooks/space/use-calendar-fold';
-import { useMonthMarks } from '@/hooks/space/use-month-marks';
+import type { CalendarView } from '@/hooks/space/use-timeline-view';
 import { formatDay } from '@/hooks/time/use-days';
 
 import { MonthStepper } from '../month-stepper';
@@ -19,6 +17,7 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { MonthDays } from './month-days';
 import { MonthPicker } from './month-picker';
+import type { Reader } from './reader';
 
 /** Below this width, seven days that a thumb can hit fit only without the page's margins. */
 const ROOMY_WIDTH = SIZE.touch * 7 + (SPACE.lg + SPACE.xs + 1) * 2;
@@ -26,37 +25,30 @@ const ROOMY_WIDTH = SIZE.touch * 7 + (SPACE.lg + SPACE.xs + 1) * 2;
 const EARLIEST_MONTH = '1900-01';
 
 type Props = {
-  coupleId: string | undefined;
-  type: EventType | undefined;
-  month: Month;
-  today: Day;
-  chosen: Day | undefined;
-  partnerName: string;
+  view: CalendarView;
+  reader: Reader;
   onTurn: (month: Month) => void;
   onJump: (month: Month) => void;
   onChoose: (day: Day) => void;
+  onFold: (folded: boolean) => void;
 };
 
-function OpenCalendar({
-  coupleId,
-  type,
-  onTurn,
-  onJump,
-  onFold,
-  ...days
-}: Props & { onFold: () => void }): ReactElement {
+function OpenCalendar({ view, reader, onTurn, onJump, onChoose, onFold }: Props): ReactElement {
   const { t } = useTranslation();
-  const { month, today, partnerName } = days;
-  const { marks: latestMarks, loaded, error, retry } = useMonthMarks({ coupleId, type, month });
-  // The last marks stay while another filter's are read, or they would all blink.
-  const [marks, setMarks] = useState(latestMarks);
-  if ((loaded || error) && marks !== latestMarks) setMarks(latestMarks);
+  const { month, chosen, marks, error, retry } = view;
+  const { today, partnerName } = reader;
   const [picking, setPicking] = useState(false);
+  const [picked, setPicked] = useState<Month>();
+  // The picker stays until its month has been read.
+  if (picked === month) {
+    setPicked(undefined);
+    setPicking(false);
+  }
   const range = { month, earliest: EARLIEST_MONTH, latest: monthOf(today) };
 
-  function jump(picked: Month): void {
-    setPicking(false);
-    onJump(picked);
+  function jump(to: Month): void {
+    setPicked(to);
+    onJump(to);
   }
 
   // The days stay mounted under the picker, which makes the jump quick on a slow phone.
@@ -65,7 +57,14 @@ function OpenCalendar({
       {picking && <MonthPicker {...range} onChoose={jump} />}
       <View style={picking && styles.hidden}>
         <MonthStepper {...range} onChange={onTurn} onPressName={() => setPicking(true)} />
-        <MonthDays {...days} marks={marks} />
+        <MonthDays
+          month={month}
+          chosen={chosen}
+          marks={marks}
+          today={today}
+          partnerName={partnerName}
+          onChoose={onChoose}
+        />
         {error && (
           <Notice
             tone="blue"
@@ -83,7 +82,7 @@ function OpenCalendar({
             tone="blue"
             label={t('timeline.calendar.fold')}
             aria-expanded
-            onPress={onFold}
+            onPress={() => onFold(true)}
           />
         </View>
       </View>
@@ -91,24 +90,23 @@ function OpenCalendar({
   );
 }
 
-export const Calendar = memo(function Calendar(props: Props): ReactElement | null {
+export const Calendar = memo(function Calendar(props: Props): ReactElement {
   const { t } = useTranslation();
-  const [folded, setFolded] = useCalendarFold();
+  const { view, onFold } = props;
   const cramped = useWindowDimensions().width < ROOMY_WIDTH;
-  if (folded === undefined) return null;
-  if (!folded) {
+  if (!view.folded) {
     return (
       <Card style={[styles.open, cramped && styles.edgeToEdge]}>
-        <OpenCalendar {...props} onFold={() => setFolded(true)} />
+        <OpenCalendar {...props} />
       </Card>
     );
   }
-  const month = formatDay(props.month, 'month');
+  const month = formatDay(view.month, 'month');
   return (
     <Touchable
       aria-label={t('timeline.calendar.unfold', { month })}
       aria-expanded={false}
-      onPress={() => setFolded(false)}
+      onPress={() => onFold(false)}
     >
       <Card style={styles.folded}>
         <Icon name="calendar-outline" tone="blue" />

@@ -9,9 +9,9 @@ import { Chip } from '../ui/chip';
 
 const FILTERS = ['tap', 'message', 'status', 'memory'] as const;
 
-type Props = { value: EventType | undefined; onChange: (type: EventType | undefined) => void };
+type Props = { value: EventType | undefined; onToggle: (type: EventType) => void };
 
-export const FilterChips = memo(function FilterChips({ value, onChange }: Props): ReactElement {
+export const FilterChips = memo(function FilterChips({ value, onToggle }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <ScrollView
@@ -27,7 +27,7 @@ export const FilterChips = memo(function FilterChips({ value, onChange }: Props)
           key={type}
           label={t(`timeline.filters.${type}`)}
           selected={type === value}
-          onPress={() => onChange(type === value ? undefined : type)}
+          onPress={() => onToggle(type)}
         />
       ))}
     </ScrollView>

@@ -13,20 +13,22 @@ import { Calendar } from './calendar';
 import { FilterChips } from './filter-chips';
 import type { Reader } from './reader';
 
-type Props = Pick<TimelineView, 'scope' | 'setScope' | 'month' | 'turnTo'> & {
+type Props = Pick<TimelineView, 'scope' | 'setScope' | 'calendar' | 'turnTo' | 'setFolded'> & {
   ref: Ref<View>;
-  coupleId: string | undefined;
   reader: Reader;
-  /** How far down the calendar ends. */
-  onCalendarLayout: (end: number) => void;
+  /** For all that lies above the chips. */
+  topRef: Ref<View>;
   children: ReactNode;
 };
 
 export function TimelineHeader(props: Props): ReactElement {
-  const { ref, coupleId, reader, scope, setScope, month, turnTo, onCalendarLayout, children } = props;
-  const { today, partnerName } = reader;
+  const { ref, reader, scope, setScope, calendar, turnTo, setFolded, topRef, children } = props;
+  const { today } = reader;
   const { t } = useTranslation();
-  const filter = useCallback((type?: EventType) => setScope(({ to }) => ({ type, to })), [setScope]);
+  const toggleType = useCallback(
+    (pressed: EventType) => setScope(({ type, to }) => ({ type: pressed === type ? undefined : pressed, to })),
+    [setScope],
+  );
   const goTo = useCallback((to?: Day) => setScope(({ type }) => ({ type, to })), [setScope]);
   const toggleDay = useCallback(
     (day: Day) => setScope(({ type, to }) => ({ type, to: day === to ? undefined : day })),
@@ -41,21 +43,18 @@ export function TimelineHeader(props: Props): ReactElement {
   );
   return (
     <View ref={ref} collapsable={false} style={styles.stack}>
-      <View onLayout={({ nativeEvent: { layout } }) => onCalendarLayout(layout.height)} style={styles.stack}>
+      <View ref={topRef} collapsable={false} style={styles.stack}>
         {children}
         <Calendar
-          coupleId={coupleId}
-          type={scope.type}
-          month={month}
-          today={today}
-          chosen={scope.to}
-          partnerName={partnerName}
+          view={calendar}
+          reader={reader}
           onTurn={turnTo}
           onJump={jump}
           onChoose={toggleDay}
+          onFold={setFolded}
         />
       </View>
-      <FilterChips value={scope.type} onChange={filter} />
+      <FilterChips value={scope.type} onToggle={toggleType} />
       {scope.to && (
         <Notice
           tone="blue"

@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import {
   useCallback,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -10,28 +11,28 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { dayOf, monthOf } from '@/contract/days';
 import { useTimelineView, type TimelineView } from '@/hooks/space/use-timeline-view';
 import { useProfileToday } from '@/hooks/time/use-days';
-import { useProfileZone } from '@/hooks/time/use-zone';
 import { useIsShort } from '@/hooks/ui/use-is-short';
-import { selectUser } from '@/store/account/session';
 import { useAppSelector } from '@/store/hooks';
+import { selectViewer } from '@/store/space/space';
 
-import { EmptyState, ErrorState } from '../ui/states';
+import { EmptyState, ErrorState, LoadingState } from '../ui/states';
 import { AwaitedRows } from './awaited-rows';
 import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
 import { MarkRead } from './mark-read';
 import { OlderRow } from './older-row';
+import type { Reader } from './reader';
 import { rowsOf, type Row, type TapRun } from './rows';
 import { RunRow } from './run-row';
 import { Spotlight } from './spotlight';
 import { TimelineHeader } from './timeline-header';
-import { useReveal, type Wanted } from './use-reveal';
+import { isWanted, useReveal, type Wanted } from './use-reveal';
 
 /** In screens of rows kept mounted; React Native's default is 21. */
 const WINDOW_SIZE = 5;
@@ -47,17 +48,16 @@ type Props = {
   empty: ReactElement;
 };
 
-export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty }: Props): ReactElement {
+function isNarrowed({ scope }: TimelineView): boolean {
+  return !!(scope.type ?? scope.to);
+}
+
+type ListProps = Pick<Props, 'wanted' | 'notices' | 'empty'> & { view: TimelineView; reader: Reader };
+
+function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement {
   const { t } = useTranslation();
-  const userId = useAppSelector((state) => selectUser(state)?.id);
-  const timeZone = useProfileZone();
-  const today = useProfileToday();
-  const reader = useMemo(
-    () => ({ userId, partnerName, timeZone, today, readOnly: !!pastCoupleId }),
-    [userId, partnerName, timeZone, today, pastCoupleId],
-  );
-  const view = useTimelineView(pastCoupleId, today);
-  const { scope, setScope, month, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
+  const { timeZone, today } = reader;
+  const { scope, setScope, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
   const [openTaps, setOpenTaps] = useState<ReadonlySet<string>>(new Set());
   const rows = useMemo(
     () => rowsOf(entries, { timeZone, openTaps, hasNewer: !!scope.before, hasOlder }),
@@ -65,7 +65,7 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
   );
   const list = useRef<FlatList<Row>>(null);
   const header = useRef<View>(null);
-  const calendarEnd = useRef(0);
+  const top = useRef<View>(null);
   const revealed = useReveal(wanted, { view, rows, reader, list, header });
 
   /** The user's own move ends a reveal, which would undo it. */
@@ -77,9 +77,10 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
     [wanted, setScope],
   );
 
-  // Again once the day has loaded, since until then the list is too short to scroll that far.
+  // Again if the day loads late, since the calendar's height may have changed by then.
   useEffect(() => {
-    if (scope.to) list.current?.scrollToOffset({ offset: calendarEnd.current + SPACE.lg, animated: false });
+    if (scope.to && top.current)
+      list.current?.scrollToOffset({ offset: top.current.offsetHeight + SPACE.lg, animated: false });
   }, [scope, loaded]);
 
   const tab = useRef<{ scrollToTop: () => void }>(null);
@@ -121,11 +122,18 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
     }
   }
 
-  const narrowed = !!(scope.type ?? scope.to);
+  const narrowed = isNarrowed(view);
   const complete = loaded && !hasOlder;
 
   function emptyState(): ReactElement {
-    if (!complete) return error ? <ErrorState error={error} onRetry={retry} /> : <AwaitedRows />;
+    if (!complete)
+      return error ? (
+        <ErrorState error={error} onRetry={retry} />
+      ) : (
+        <AwaitedRows>
+          <LoadingState />
+        </AwaitedRows>
+      );
     if (!narrowed) return empty;
     const action = { label: t('timeline.showEverything'), onPress: () => move({}) };
     return <EmptyState icon="search" message={t('timeline.noMatch')} action={action} />;
@@ -134,11 +142,14 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
   // On a small phone the calendar fills the screen, and would hide why there is nothing under it.
   const stateFirst = useIsShort() && rows.length === 0 && !narrowed && (complete || !!error);
 
+  // Given all of another scope's rows at once, the list would draw as many as it had mounted before showing any.
+  const starting = useDeferredValue(scope) !== scope && rows.length > FIRST_ROWS;
+
   return (
     <FlatList
       ref={list}
       testID="timeline-list"
-      data={rows}
+      data={starting ? rows.slice(0, FIRST_ROWS) : rows}
       renderItem={renderRow}
       windowSize={WINDOW_SIZE}
       initialNumToRender={FIRST_ROWS}
@@ -146,23 +157,44 @@ export function TimelineList({ pastCoupleId, partnerName, wanted, notices, empty
       ListHeaderComponent={
         <TimelineHeader
           ref={header}
-          coupleId={pastCoupleId}
           reader={reader}
           scope={scope}
           setScope={move}
-          month={month}
+          calendar={view.calendar}
           turnTo={turnTo}
-          onCalendarLayout={(end) => (calendarEnd.current = end)}
+          setFolded={view.setFolded}
+          topRef={top}
         >
-          {loaded && (!narrowed || !!revealed.rowKey) && !pastCoupleId && <MarkRead />}
           {notices}
           {stateFirst && emptyState()}
         </TimelineHeader>
       }
       ListEmptyComponent={stateFirst ? null : emptyState()}
+      ListFooterComponent={starting ? <AwaitedRows /> : null}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.lg } });
+export function TimelineList({ pastCoupleId, partnerName, ...list }: Props): ReactElement {
+  const { userId, timeZone } = useAppSelector(selectViewer);
+  const today = useProfileToday();
+  const reader = useMemo(
+    () => ({ userId, partnerName, timeZone, today, readOnly: !!pastCoupleId }),
+    [userId, partnerName, timeZone, today, pastCoupleId],
+  );
+  const { view, phase } = useTimelineView(pastCoupleId, today);
+  const showsNews = view.loaded && (!isNarrowed(view) || view.entries.some((entry) => isWanted(entry, list.wanted)));
+  return (
+    <View style={phase === 'opening' ? styles.hidden : styles.filling}>
+      {showsNews && phase === 'live' && !pastCoupleId && <MarkRead />}
+      <List {...list} view={view} reader={reader} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  filling: { flex: 1 },
+  hidden: { display: 'none' },
+  content: { flexGrow: 1, padding: SPACE.lg },
+});

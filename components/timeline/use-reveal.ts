@@ -4,12 +4,17 @@ import type { FlatList, View } from 'react-native';
 import { SIZE } from '@/constants/theme';
 import { dayOf } from '@/contract/days';
 import type { TimelineView } from '@/hooks/space/use-timeline-view';
+import type { Entry } from '@/services/sync/entry';
 
 import type { Reader } from './reader';
 import type { Row } from './rows';
 
 /** An entry to bring into view, by its id or its key. It is no older than `at`. */
 export type Wanted = { entryId: string; at: string; onDone: () => void };
+
+export function isWanted({ id, key }: Entry, wanted: Wanted | undefined): boolean {
+  return wanted?.entryId === id || wanted?.entryId === key;
+}
 
 const APPROACH_MS = 150;
 const SPOTLIGHT_MS = 2500;
@@ -29,9 +34,7 @@ export function useReveal(
   { view, rows, reader: { timeZone, today }, list, header }: Stage,
 ): { rowKey: string | undefined; onLaidOut: (row: View) => void } {
   const { scope, setScope, entries, loaded, hasOlder, full, loadOlder } = view;
-  const index = wanted
-    ? rows.findIndex((row) => row.kind === 'entry' && [row.key, row.entry.id].includes(wanted.entryId))
-    : -1;
+  const index = rows.findIndex((row) => row.kind === 'entry' && isWanted(row.entry, wanted));
   const shown = useRef<Wanted>(undefined);
   const spotlight = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(spotlight.current), [wanted]);

@@ -1,34 +1,67 @@
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { monthOf, type Day, type Month } from '@/contract/days';
-import type { EventType, TimelineEvent } from '@/contract/records';
+import type { EntryScope } from '@/services/sync/gateway';
+import { after } from '@/store/watch';
 
-import { useEntries } from './use-entries';
+import { useCalendarFold } from './use-calendar-fold';
+import { useEntries, type Entries } from './use-entries';
+import { useMonthMarks, type MonthMarks } from './use-month-marks';
 
-/** Entries of one type, up to the end of a day, or older than another. */
-export type Scope = { type?: EventType; to?: Day; before?: Pick<TimelineEvent, 'at' | 'id'> };
+type Scope = Omit<EntryScope, 'coupleId'>;
 
-export type TimelineView = ReturnType<typeof useEntries> & {
+export type CalendarView = Omit<MonthMarks, 'loaded'> & { month: Month; chosen: Day | undefined; folded: boolean };
+
+export type TimelineView = Entries & {
   scope: Scope;
   setScope: Dispatch<SetStateAction<Scope>>;
-  month: Month;
+  calendar: CalendarView;
   turnTo: (month: Month) => void;
+  setFolded: (folded: boolean) => void;
 };
 
+type Shown = {
+  view: TimelineView;
+  /** Unless it is live, the view follows no changes. While opening, it is not to be seen either. */
+  phase: 'opening' | 'outgoing' | 'live';
+};
+
+/** The device answers sooner than this. The server may not, and a press has to show. */
+const PATIENCE_MS = 300;
+
+/** Keeps the last view while another scope is read, so that its rows and its calendar are drawn once, together. */
+function useShown(latest: TimelineView, ready: boolean): Shown {
+  const { scope } = latest;
+  const [view, setView] = useState(latest);
+  const [liveScope, setLiveScope] = useState<Scope>();
+  const live = scope === liveScope;
+  useEffect(() => (live ? undefined : after(PATIENCE_MS, () => setLiveScope(scope))), [live, scope]);
+  if (ready && !live) setLiveScope(scope);
+  if (live && !shallowEqual(view, latest)) setView(latest);
+  if (live) return { view, phase: 'live' };
+  return { view, phase: liveScope ? 'outgoing' : 'opening' };
+}
+
 /** The part of a timeline that is looked at. The calendar follows the list, and can be turned without it. */
-export function useTimelineView(coupleId: string | undefined, today: Day): TimelineView {
+export function useTimelineView(coupleId: string | undefined, today: Day): Shown {
   const [scope, setScope] = useState<Scope>({});
+  const { type, to: chosen } = scope;
   const [turnedMonth, turnTo] = useState<Month>();
   const [followedDay, setFollowedDay] = useState<Day>();
-  if (scope.to !== followedDay) {
-    setFollowedDay(scope.to);
+  if (chosen !== followedDay) {
+    setFollowedDay(chosen);
     turnTo(undefined);
   }
-  return {
-    ...useEntries({ coupleId, ...scope }),
-    scope,
-    setScope,
-    month: turnedMonth ?? monthOf(scope.to ?? today),
-    turnTo,
-  };
+  const month = turnedMonth ?? monthOf(chosen ?? today);
+
+  const [folded, setFolded] = useCalendarFold();
+  const { marks, loaded, error, retry } = useMonthMarks({ coupleId, type, month });
+  const list = useEntries({ coupleId, ...scope });
+  const calendar = useMemo(
+    () => ({ month, chosen, folded: !!folded, marks, error, retry }),
+    [month, chosen, folded, marks, error, retry],
+  );
+  const ready = folded !== undefined && (loaded || !!error) && (list.loaded || !!list.error);
+  return useShown({ ...list, scope, setScope, calendar, turnTo, setFolded }, ready);
 }
