@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { PlatformPressable } from '@react-navigation/elements';
-import { useId, type ReactElement } from 'react';
+import { startTransition, useEffect, useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,9 @@ import { SIZE, TYPE } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
 import { isPressMeantFor } from '@/services/device/double-tap';
 import { useAppSelector } from '@/store/hooks';
-import { selectUnread } from '@/store/space/space';
+import { selectOffline } from '@/store/space/connection';
+import { selectCaughtUp, selectUnread } from '@/store/space/space';
+import { after } from '@/store/watch';
 
 import { later } from './later';
 import type { TabParams } from './routes';
@@ -23,6 +25,8 @@ const SettingsScreen = later('SettingsScreen');
 
 const ICONS = { Home: 'heart', Timeline: 'calendar', Stats: 'stats-chart', Settings: 'settings' } as const;
 const MAX_BADGE = 99;
+/** Time for Home to show what came. */
+const SETTLING_MS = 300;
 /** React Navigation's theme otherwise brings a font of its own. */
 const APP_FONT = { fontFamily: 'System' };
 
@@ -48,11 +52,20 @@ function useUnreadBadge(): BottomTabNavigationOptions {
   };
 }
 
+/** Turns true once the launch has left nothing to do, in a render that gives way to any press. */
+function useHasSettled(): boolean {
+  const [settled, setSettled] = useState(false);
+  const due = useAppSelector((state) => !settled && (selectCaughtUp(state) || selectOffline(state)));
+  useEffect(() => (due ? after(SETTLING_MS, () => startTransition(() => setSettled(true))) : undefined), [due]);
+  return settled;
+}
+
 export function Tabs(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const unreadBadge = useUnreadBadge();
+  const settled = useHasSettled();
   return (
     <Tab.Navigator
       screenListeners={({ route }) => ({
@@ -76,7 +89,7 @@ export function Tabs(): ReactElement {
     >
       {/* Mounted even when the app opens on another tab, so that it notes a milestone before that is marked as read. */}
       <Tab.Screen name="Home" component={HomeScreen} options={{ lazy: false }} />
-      <Tab.Screen name="Timeline" component={TimelineScreen} options={unreadBadge} />
+      <Tab.Screen name="Timeline" component={TimelineScreen} options={{ ...unreadBadge, lazy: !settled }} />
       <Tab.Screen name="Stats" component={StatsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

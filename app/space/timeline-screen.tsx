@@ -1,5 +1,5 @@
-import { useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useIsFocused, useNavigation, useRoute, type NavigationProp, type RouteProp } from '@react-navigation/native';
+import { Activity, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadStory } from '@/components/story/download-story';
@@ -17,6 +17,14 @@ import { selectOffline } from '@/store/space/connection';
 
 import type { StackParams, TabParams } from '../routes';
 
+/** Before its tab is first opened, the screen is built in spare moments and runs no effect: it reads and marks nothing. */
+function UntilOpened({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  const [opened, setOpened] = useState(focused);
+  if (focused && !opened) setOpened(true);
+  return <Activity mode={opened ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
 function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,30 +37,32 @@ function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): Reac
   );
   const goHome = { label: t('timeline.emptyAction'), onPress: () => navigation.navigate('Tabs', { screen: 'Home' }) };
   return (
-    <Screen
-      title={t('timeline.title')}
-      scroll={false}
-      action={
-        <Button
-          variant="plain"
-          icon="add"
-          label={t('timeline.add')}
-          onPress={() => navigation.navigate('MemoryEditor')}
-        />
-      }
-    >
-      <TimelineList
-        partnerName={partnerName}
-        wanted={wanted}
-        notices={
-          <>
-            {offline && <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.offline')} />}
-            <ZoneHint />
-          </>
+    <UntilOpened>
+      <Screen
+        title={t('timeline.title')}
+        scroll={false}
+        action={
+          <Button
+            variant="plain"
+            icon="add"
+            label={t('timeline.add')}
+            onPress={() => navigation.navigate('MemoryEditor')}
+          />
         }
-        empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
-      />
-    </Screen>
+      >
+        <TimelineList
+          partnerName={partnerName}
+          wanted={wanted}
+          notices={
+            <>
+              {offline && <Notice tone="blue" icon="cloud-offline-outline" message={t('timeline.offline')} />}
+              <ZoneHint />
+            </>
+          }
+          empty={<EmptyState icon="heart" message={t('timeline.empty')} action={goHome} />}
+        />
+      </Screen>
+    </UntilOpened>
   );
 }
 
