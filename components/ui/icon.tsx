@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -20,19 +20,25 @@ export function Icon({ name, size = 20, tone = 'ink', color }: IconProps): React
   );
 }
 
-type TintedProps = { name: IconName; tone?: Tone; size?: number };
+type WashProps = { tone: Tone; size: number; radius: number; children: ReactNode };
 
-function TintedIcon({
-  name,
-  tone = 'blue',
-  size,
-  radius,
-}: TintedProps & { size: number; radius: number }): ReactElement {
+/** The tinted ground of an icon or an emoji. */
+export function Wash({ tone, size, radius, children }: WashProps): ReactElement {
   const backgroundColor = tint(useColors()[tone]);
   return (
-    <View style={[styles.centre, { width: size, height: size, borderRadius: radius, backgroundColor }]}>
-      <Icon name={name} tone={tone} size={Math.round(size / 2)} />
+    <View aria-hidden style={[styles.centre, { width: size, height: size, borderRadius: radius, backgroundColor }]}>
+      {children}
     </View>
+  );
+}
+
+type TintedProps = { name: IconName; tone?: Tone; size?: number };
+
+function TintedIcon({ name, tone = 'blue', ...shape }: TintedProps & Pick<WashProps, 'size' | 'radius'>): ReactElement {
+  return (
+    <Wash {...shape} tone={tone}>
+      <Icon name={name} tone={tone} size={Math.round(shape.size / 2)} />
+    </Wash>
   );
 }
 
