@@ -5,6 +5,7 @@ import { SIZE } from '@/constants/theme';
 import { dayOf } from '@/contract/days';
 import type { TimelineView } from '@/hooks/space/use-timeline-view';
 import type { Entry } from '@/services/sync/entry';
+import { after } from '@/store/watch';
 
 import type { Reader } from './reader';
 import type { Row } from './rows';
@@ -46,11 +47,8 @@ export function useReveal(
     if (scope.type || scope.before || (scope.to && scope.to !== day)) setScope({});
     else if (furtherDown && !scope.to && day < today) setScope({ to: day });
     else if (furtherDown && !full) loadOlder();
-    else {
-      // It is gone, unless it is just being stored.
-      const patience = setTimeout(wanted.onDone, SPOTLIGHT_MS);
-      return () => clearTimeout(patience);
-    }
+    // It is gone, unless it is just being stored.
+    else return after(SPOTLIGHT_MS, wanted.onDone);
   }, [wanted, index, scope, setScope, entries, loaded, hasOlder, full, loadOlder, timeZone, today]);
 
   // A row far from view is not mounted, and the list knows its place only roughly.
