@@ -4,12 +4,13 @@ import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import type { DayMark } from '@/services/storage/days';
 
 import { Text } from './ui/text';
 
 export const MARK_SIZE = 7;
 
-export type Marked = 'you' | 'partner' | 'milestone';
+type Marked = keyof DayMark;
 
 /** A circle, a square and a diamond, so that colour alone never tells them apart. */
 export function Mark({ of }: { of: Marked }): ReactElement {

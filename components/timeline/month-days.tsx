@@ -4,17 +4,18 @@ import { View } from 'react-native';
 
 import { RADIUS, tint } from '@/constants/theme';
 import type { Day, Month } from '@/contract/days';
-import { firstWeekday, formatDay } from '@/hooks/time/use-days';
+import { formatDay } from '@/hooks/time/use-days';
 import { themedStyles } from '@/hooks/ui/use-theme';
+import { firstWeekday } from '@/services/device/first-weekday';
+import type { DayMark } from '@/services/storage/days';
 
-import { Mark, MARK_SIZE, type Marked } from '../partner-marks';
+import { Mark, MARK_SIZE } from '../partner-marks';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { weeksOf } from './month-grid';
 
-type DayMarks = Partial<Record<Marked, boolean>>;
 type Shared = { today: Day; onChoose: (day: Day) => void };
-type CellProps = Shared & DayMarks & { day: Day; label: string; chosen: boolean };
+type CellProps = Shared & Partial<DayMark> & { day: Day; label: string; chosen: boolean };
 
 const DayCell = memo(function DayCell(props: CellProps): ReactElement {
   const { day, label, today, chosen, you, partner, milestone, onChoose } = props;
@@ -50,7 +51,7 @@ const DayCell = memo(function DayCell(props: CellProps): ReactElement {
   );
 });
 
-type Props = Shared & { month: Month; chosen: Day | undefined; marks: Map<Day, DayMarks>; partnerName: string };
+type Props = Shared & { month: Month; chosen: Day | undefined; marks: Map<Day, DayMark>; partnerName: string };
 
 export function MonthDays({ month, chosen, marks, partnerName, ...shared }: Props): ReactElement {
   const { t } = useTranslation();

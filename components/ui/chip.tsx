@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
-import { Icon } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-type Props = { label: string; selected: boolean; onPress: () => void; icon?: IconName };
+type Props = { label: string; selected: boolean; onPress: () => void };
 
-export function Chip({ label, selected, onPress, icon }: Props): ReactElement {
+export function Chip({ label, selected, onPress }: Props): ReactElement {
   const styles = useStyles();
-  const tone = selected ? 'onFill' : 'ink';
   return (
     <Touchable
       role="checkbox"
@@ -20,8 +17,7 @@ export function Chip({ label, selected, onPress, icon }: Props): ReactElement {
       onPress={onPress}
       style={[styles.chip, selected && styles.selected]}
     >
-      {icon && <Icon name={icon} size={16} tone={tone} />}
-      <Text variant="label" tone={tone}>
+      <Text variant="label" tone={selected ? 'onFill' : 'ink'}>
         {label}
       </Text>
     </Touchable>

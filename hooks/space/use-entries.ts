@@ -10,8 +10,6 @@ import { selectViewer, selectWrites } from '@/store/space/space';
 import { useRetry } from './use-read';
 import { useReplica, useServices } from './use-services';
 
-export type { EntryScope };
-
 export type Entries = {
   /** Newest first, with the outbox laid over. */
   entries: Entry[];

@@ -11,7 +11,6 @@ import { selectViewer, selectWrites } from '@/store/space/space';
 import { useRead } from './use-read';
 import { useReplica, useServices } from './use-services';
 
-export type { DayMark };
 export type MonthMarks = { marks: Map<Day, DayMark>; loaded: boolean; error?: Problem; retry: () => void };
 
 /** Who was active on each day of a month, queued writes included. */

@@ -4,8 +4,6 @@ import { formatInstant, type DateStyle } from '@/services/device/format-instant'
 import { useNow } from './use-now';
 import { useProfileZone, useTimeZone } from './use-zone';
 
-export { firstWeekday } from '@/services/device/first-weekday';
-
 const WITH_YEAR: Partial<Record<DateStyle, DateStyle>> = { shortDate: 'mediumDate', weekdayDate: 'fullDate' };
 
 /** A calendar date has no zone, so it reads the same for both partners. A year that is not `today`'s is named. */

@@ -8,10 +8,14 @@ import { useAppSelector } from '@/store/hooks';
 
 import { useNow } from './use-now';
 
-// Asking the system is slow and every row of a list wants to know, so all of them share one answer.
+// Asking the system is slow, so all who want to know share one answer.
 const listeners = new Set<() => void>();
 let deviceZone: string | undefined;
 let appState: NativeEventSubscription | undefined;
+
+function knownDeviceZone(): string {
+  return (deviceZone ??= deviceTimeZone());
+}
 
 function askAgain(): void {
   deviceZone = undefined;
@@ -35,7 +39,7 @@ export function useProfileZone(): string {
 
 /** The zone that the device is in, looked up again whenever the user comes back to the app. */
 export function useTimeZone(): string {
-  const zone = useSyncExternalStore(subscribe, () => (deviceZone ??= deviceTimeZone()));
+  const zone = useSyncExternalStore(subscribe, knownDeviceZone);
   const profileZone = useProfileZone();
   return isKnownZone(zone) ? zone : profileZone;
 }
