@@ -17,7 +17,7 @@ import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
 import { MonthDays } from './month-days';
 import { MonthPicker } from './month-picker';
-import type { Reader } from './reader';
+import type { Viewpoint } from './viewpoint';
 
 /** Below this width, seven days that a thumb can hit fit only without the page's margins. */
 const ROOMY_WIDTH = SIZE.touch * 7 + (SPACE.lg + SPACE.xs + 1) * 2;
@@ -26,17 +26,17 @@ const EARLIEST_MONTH = '1900-01';
 
 type Props = {
   view: CalendarView;
-  reader: Reader;
+  viewpoint: Viewpoint;
   onTurn: (month: Month) => void;
   onJump: (month: Month) => void;
   onChoose: (day: Day) => void;
   onFold: (folded: boolean) => void;
 };
 
-function OpenCalendar({ view, reader, onTurn, onJump, onChoose, onFold }: Props): ReactElement {
+function OpenCalendar({ view, viewpoint, onTurn, onJump, onChoose, onFold }: Props): ReactElement {
   const { t } = useTranslation();
   const { month, chosen, marks, error, retry } = view;
-  const { today, partnerName } = reader;
+  const { today, partnerName } = viewpoint;
   const [picking, setPicking] = useState(false);
   const [picked, setPicked] = useState<Month>();
   // The picker stays until its month has been read.

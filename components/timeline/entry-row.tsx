@@ -17,7 +17,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { LinkedText } from './linked-text';
 import { MemoryCard } from './memory-card';
-import type { Reader } from './reader';
+import type { Viewpoint } from './viewpoint';
 
 const TYPE_ICONS = {
   message: { name: 'chatbubble-outline', tone: 'quiet', size: 13 },
@@ -26,22 +26,22 @@ const TYPE_ICONS = {
   milestone: { name: 'trophy', tone: 'amber', size: 18 },
 } as const;
 
-type Props = { entry: Entry; reader: Reader };
+type Props = { entry: Entry; viewpoint: Viewpoint };
 
 /** A memory stands on the date that it is about, so its time is when it was added. */
-function timeOf(entry: Entry, { timeZone, today }: Reader): string {
+function timeOf(entry: Entry, { timeZone, today }: Viewpoint): string {
   if (entry.type !== 'memory') return formatInstant(entry.at, 'time', timeZone);
   const { createdAt, date } = entry.memory;
   const [addedOn, time] = [dayOf(Date.parse(createdAt), timeZone), formatInstant(createdAt, 'time', timeZone)];
   return addedOn === date ? time : t('timeline.memory.added', { date: formatDay(addedOn, 'shortDate', today), time });
 }
 
-function EntryBody({ entry, reader }: Props): ReactElement {
+function EntryBody({ entry, viewpoint }: Props): ReactElement {
   const styles = useStyles();
-  const mine = entry.actorId === reader.userId;
-  const author = mine ? t('common.you') : reader.partnerName;
+  const mine = entry.actorId === viewpoint.userId;
+  const author = mine ? t('common.you') : viewpoint.partnerName;
   const { state, reason } = entry.pending ?? {};
-  const mark = { state, reason, time: t('timeline.byline', { author, time: timeOf(entry, reader) }) };
+  const mark = { state, reason, time: t('timeline.byline', { author, time: timeOf(entry, viewpoint) }) };
   const icon = (
     <View accessible role="img" aria-label={t(`timeline.types.${entry.type}`)}>
       {entry.type === 'tap' ? <KindGlyph kind={entry.tap.kind} /> : <Icon {...TYPE_ICONS[entry.type]} />}
@@ -77,7 +77,7 @@ function EntryBody({ entry, reader }: Props): ReactElement {
       );
     case 'memory':
       return (
-        <MemoryCard memory={entry.memory} editable={mine && !reader.readOnly} style={side}>
+        <MemoryCard memory={entry.memory} editable={mine && !viewpoint.readOnly} style={side}>
           <SendMark {...mark} icon={icon} />
         </MemoryCard>
       );

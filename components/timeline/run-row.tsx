@@ -11,10 +11,10 @@ import { KindGlyph } from '../kinds/kind-glyph';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-import type { Reader } from './reader';
 import type { TapRun } from './rows';
+import type { Viewpoint } from './viewpoint';
 
-type Props = TapRun & { reader: Reader; onToggle: (run: Pick<TapRun, 'taps' | 'open'>) => void };
+type Props = TapRun & { viewpoint: Viewpoint; onToggle: (run: Pick<TapRun, 'taps' | 'open'>) => void };
 
 /** The list of taps is made anew whenever anything on the timeline changes. */
 function isSame({ taps, ...before }: Props, after: Props): boolean {
@@ -22,19 +22,19 @@ function isSame({ taps, ...before }: Props, after: Props): boolean {
   return sameTaps && Object.entries(before).every(([name, value]) => after[name as keyof Props] === value);
 }
 
-export const RunRow = memo(function RunRow({ taps, open, cut, reader, onToggle }: Props): ReactElement {
+export const RunRow = memo(function RunRow({ taps, open, cut, viewpoint, onToggle }: Props): ReactElement {
   const styles = useStyles();
-  const mine = taps.filter(({ actorId }) => actorId === reader.userId).length;
+  const mine = taps.filter(({ actorId }) => actorId === viewpoint.userId).length;
   const queued = taps.filter(({ pending }) => pending).length;
   const counted = (count: number): string => `${count}${cut ? '+' : ''}`;
   const shares = [
     { name: t('common.you'), count: mine },
-    { name: reader.partnerName, count: taps.length - mine },
+    { name: viewpoint.partnerName, count: taps.length - mine },
   ]
     .filter(({ count }) => count > 0)
     .map(({ name, count }) => t('timeline.run.share', { name, taps: counted(count) }))
     .join(' · ');
-  const ends = new Set([taps.at(-1), taps[0]].map((tap) => tap && formatInstant(tap.at, 'time', reader.timeZone)));
+  const ends = new Set([taps.at(-1), taps[0]].map((tap) => tap && formatInstant(tap.at, 'time', viewpoint.timeZone)));
   const detail = queued > 0 ? t('timeline.run.queued', { queued }) : [...ends].join(' – ');
   const total = t('timeline.run.total', { taps: counted(taps.length) });
   return (

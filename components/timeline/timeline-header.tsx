@@ -11,19 +11,19 @@ import { formatDay } from '@/hooks/time/use-days';
 import { Notice } from '../ui/notice';
 import { Calendar } from './calendar';
 import { FilterChips } from './filter-chips';
-import type { Reader } from './reader';
+import type { Viewpoint } from './viewpoint';
 
 type Props = Pick<TimelineView, 'scope' | 'setScope' | 'calendar' | 'turnTo' | 'setFolded'> & {
   ref: Ref<View>;
-  reader: Reader;
+  viewpoint: Viewpoint;
   /** For all that lies above the chips. */
   topRef: Ref<View>;
   children: ReactNode;
 };
 
 export function TimelineHeader(props: Props): ReactElement {
-  const { ref, reader, scope, setScope, calendar, turnTo, setFolded, topRef, children } = props;
-  const { today } = reader;
+  const { ref, viewpoint, scope, setScope, calendar, turnTo, setFolded, topRef, children } = props;
+  const { today } = viewpoint;
   const { t } = useTranslation();
   const toggleType = useCallback(
     (pressed: EventType) => setScope(({ type, to }) => ({ type: pressed === type ? undefined : pressed, to })),
@@ -47,7 +47,7 @@ export function TimelineHeader(props: Props): ReactElement {
         {children}
         <Calendar
           view={calendar}
-          reader={reader}
+          viewpoint={viewpoint}
           onTurn={turnTo}
           onJump={jump}
           onChoose={toggleDay}

@@ -27,12 +27,12 @@ import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
 import { MarkRead } from './mark-read';
 import { OlderRow } from './older-row';
-import type { Reader } from './reader';
 import { rowsOf, type Row, type TapRun } from './rows';
 import { RunRow } from './run-row';
 import { Spotlight } from './spotlight';
 import { TimelineHeader } from './timeline-header';
 import { isWanted, useReveal, type Wanted } from './use-reveal';
+import type { Viewpoint } from './viewpoint';
 
 /** In screens of rows kept mounted; React Native's default is 21. */
 const WINDOW_SIZE = 5;
@@ -52,11 +52,11 @@ function isNarrowed({ scope }: TimelineView): boolean {
   return !!(scope.type ?? scope.to);
 }
 
-type ListProps = Pick<Props, 'wanted' | 'notices' | 'empty'> & { view: TimelineView; reader: Reader };
+type ListProps = Pick<Props, 'wanted' | 'notices' | 'empty'> & { view: TimelineView; viewpoint: Viewpoint };
 
-function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement {
+function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElement {
   const { t } = useTranslation();
-  const { timeZone, today } = reader;
+  const { timeZone, today } = viewpoint;
   const { scope, setScope, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
   const [openTaps, setOpenTaps] = useState<ReadonlySet<string>>(new Set());
   const rows = useMemo(
@@ -66,7 +66,7 @@ function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement
   const list = useRef<FlatList<Row>>(null);
   const header = useRef<View>(null);
   const top = useRef<View>(null);
-  const revealed = useReveal(wanted, { view, rows, reader, list, header });
+  const revealed = useReveal(wanted, { view, rows, viewpoint, list, header });
 
   /** The user's own move ends a reveal, which would undo it. */
   const move = useCallback<TimelineView['setScope']>(
@@ -109,14 +109,14 @@ function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement
       case 'day':
         return <DayHeading day={row.day} today={today} />;
       case 'run':
-        return <RunRow {...row} reader={reader} onToggle={toggleRun} />;
+        return <RunRow {...row} viewpoint={viewpoint} onToggle={toggleRun} />;
       case 'older':
         return <OlderRow full={full} failed={!!error} onLoad={loadOlder} onRetry={retry} onTurnPage={turnPage} />;
       case 'entry':
         return (
           <>
             {key === revealed.rowKey && <Spotlight onLaidOut={revealed.onLaidOut} />}
-            <EntryRow entry={row.entry} reader={reader} />
+            <EntryRow entry={row.entry} viewpoint={viewpoint} />
           </>
         );
     }
@@ -157,7 +157,7 @@ function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement
       ListHeaderComponent={
         <TimelineHeader
           ref={header}
-          reader={reader}
+          viewpoint={viewpoint}
           scope={scope}
           setScope={move}
           calendar={view.calendar}
@@ -179,7 +179,7 @@ function List({ view, reader, wanted, notices, empty }: ListProps): ReactElement
 export function TimelineList({ pastCoupleId, partnerName, ...list }: Props): ReactElement {
   const { userId, timeZone } = useAppSelector(selectViewer);
   const today = useProfileToday();
-  const reader = useMemo(
+  const viewpoint = useMemo(
     () => ({ userId, partnerName, timeZone, today, readOnly: !!pastCoupleId }),
     [userId, partnerName, timeZone, today, pastCoupleId],
   );
@@ -188,7 +188,7 @@ export function TimelineList({ pastCoupleId, partnerName, ...list }: Props): Rea
   return (
     <View style={phase === 'opening' ? styles.hidden : styles.filling}>
       {showsNews && phase === 'live' && !pastCoupleId && <MarkRead />}
-      <List {...list} view={view} reader={reader} />
+      <List {...list} view={view} viewpoint={viewpoint} />
     </View>
   );
 }

@@ -7,8 +7,8 @@ import type { TimelineView } from '@/hooks/space/use-timeline-view';
 import type { Entry } from '@/services/sync/entry';
 import { after } from '@/store/watch';
 
-import type { Reader } from './reader';
 import type { Row } from './rows';
+import type { Viewpoint } from './viewpoint';
 
 /** An entry to bring into view, by its id or its key. It is no older than `at`. */
 export type Wanted = { entryId: string; at: string; onDone: () => void };
@@ -23,7 +23,7 @@ const SPOTLIGHT_MS = 2500;
 type Stage = {
   view: TimelineView;
   rows: Row[];
-  reader: Reader;
+  viewpoint: Viewpoint;
   list: RefObject<FlatList<Row> | null>;
   /** The first thing in the list, to measure from. */
   header: RefObject<View | null>;
@@ -32,7 +32,7 @@ type Stage = {
 /** Moves the list to the wanted entry. Gives its row's key, and what that row must call once it is laid out. */
 export function useReveal(
   wanted: Wanted | undefined,
-  { view, rows, reader: { timeZone, today }, list, header }: Stage,
+  { view, rows, viewpoint: { timeZone, today }, list, header }: Stage,
 ): { rowKey: string | undefined; onLaidOut: (row: View) => void } {
   const { scope, setScope, entries, loaded, hasOlder, full, loadOlder } = view;
   const index = rows.findIndex((row) => row.kind === 'entry' && isWanted(row.entry, wanted));
