@@ -5,10 +5,9 @@ import { useTimeZone } from './use-zone';
 export { formatInstant };
 
 /** Formats in the zone that the device is in. */
-export function useDates(): Record<'time' | 'date' | 'mediumDate', (instant: Instant) => string> {
+export function useDates(): Record<'date' | 'mediumDate', (instant: Instant) => string> {
   const timeZone = useTimeZone();
   return {
-    time: (instant) => formatInstant(instant, 'time', timeZone),
     date: (instant) => formatInstant(instant, 'date', timeZone),
     mediumDate: (instant) => formatInstant(instant, 'mediumDate', timeZone),
   };
