@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { DAY_MS } from '@/contract/days';
 import { newCouple } from '@/test/support/person';
 
@@ -180,6 +182,47 @@ test('a memory that a filter hides stays unread, and Home opens the timeline at 
 
   await expect(entry(page, 'Porto')).toBeInViewport();
   await expect(page.getByRole('tab', { name: 'Timeline' })).not.toContainText('1');
+});
+
+test('a timeline that is built ahead leaves a message unread, and opens up to date', async ({
+  people: { ana, ben },
+  openPhoneOnTrain,
+}) => {
+  const { page, network } = await openPhoneOnTrain(ana);
+  const tab = page.getByRole('tab', { name: 'Timeline' });
+  await expect(page.getByTestId('weekdays')).toBeAttached();
+  await expect(page.getByTestId('weekdays')).toBeHidden();
+
+  await ben.post('/messages', { text: 'Still awake?' });
+  await expect.poll(async () => (await ana.me()).couple.marks).toMatchObject({ announced: 1, read: 0 });
+  await network.cut();
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await expect(tab).toContainText('1');
+  await expect(page.getByTestId('timeline-entry')).toHaveCount(0);
+
+  await tab.click();
+  await expect(entries(page)).toHaveText([/Still awake\?/]);
+  await expect(shown(page, 'Not connected. Anything new shows once you are.')).toBeVisible();
+  await expect(tab).not.toContainText('1');
+});
+
+test('in a past space, a filter shows as chosen while the server is slow to answer', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  await ben.post('/messages', { text: 'Take care' });
+  await ben.tap();
+  await ana.ok('POST', '/unpair');
+  const page = await openPhone(ana);
+  await row(page, 'Ben').click();
+  await expect(entries(page)).toHaveCount(2);
+
+  const held = new Promise<Route>((hold) => page.route(/\/timeline\?.*type=message/, hold));
+  await chip(page, 'Messages').click();
+  await expect(chip(page, 'Messages')).toBeChecked();
+  await expect(entries(page)).toHaveCount(0);
+  await (await held).fallback();
+  await expect(entries(page)).toHaveText([/Take care/]);
 });
 
 test('in a past space, a page or a month that gets a 503 offers Retry, and recovers', async ({
