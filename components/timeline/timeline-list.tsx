@@ -35,7 +35,7 @@ import { isWanted, useReveal, type Wanted } from './use-reveal';
 import type { Viewpoint } from './viewpoint';
 
 /** In screens of rows kept mounted; React Native's default is 21. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 3;
 /** What fits under the open calendar. */
 const FIRST_ROWS = 6;
 
