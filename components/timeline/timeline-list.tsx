@@ -21,7 +21,7 @@ import { useIsShort } from '@/hooks/ui/use-is-short';
 import { useAppSelector } from '@/store/hooks';
 import { selectViewer } from '@/store/space/space';
 
-import { EmptyState, ErrorState, LoadingState } from '../ui/states';
+import { EmptyState, ErrorState } from '../ui/states';
 import { AwaitedRows } from './awaited-rows';
 import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
@@ -59,10 +59,13 @@ function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElem
   const { timeZone, today } = viewpoint;
   const { scope, setScope, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
   const [openTaps, setOpenTaps] = useState<ReadonlySet<string>>(new Set());
-  const rows = useMemo(
+  const allRows = useMemo(
     () => rowsOf(entries, { timeZone, openTaps, hasNewer: !!scope.before, hasOlder }),
     [entries, timeZone, openTaps, scope.before, hasOlder],
   );
+  // Given all of another scope's rows at once, the list would draw as many as it had mounted before showing any.
+  const starting = useDeferredValue(scope) !== scope && allRows.length > FIRST_ROWS;
+  const rows = starting ? allRows.slice(0, FIRST_ROWS) : allRows;
   const list = useRef<FlatList<Row>>(null);
   const header = useRef<View>(null);
   const top = useRef<View>(null);
@@ -126,14 +129,7 @@ function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElem
   const complete = loaded && !hasOlder;
 
   function emptyState(): ReactElement {
-    if (!complete)
-      return error ? (
-        <ErrorState error={error} onRetry={retry} />
-      ) : (
-        <AwaitedRows>
-          <LoadingState />
-        </AwaitedRows>
-      );
+    if (!complete) return error ? <ErrorState error={error} onRetry={retry} /> : <AwaitedRows slow />;
     if (!narrowed) return empty;
     const action = { label: t('timeline.showEverything'), onPress: () => move({}) };
     return <EmptyState icon="search" message={t('timeline.noMatch')} action={action} />;
@@ -142,14 +138,11 @@ function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElem
   // On a small phone the calendar fills the screen, and would hide why there is nothing under it.
   const stateFirst = useIsShort() && rows.length === 0 && !narrowed && (complete || !!error);
 
-  // Given all of another scope's rows at once, the list would draw as many as it had mounted before showing any.
-  const starting = useDeferredValue(scope) !== scope && rows.length > FIRST_ROWS;
-
   return (
     <FlatList
       ref={list}
       testID="timeline-list"
-      data={starting ? rows.slice(0, FIRST_ROWS) : rows}
+      data={rows}
       renderItem={renderRow}
       windowSize={WINDOW_SIZE}
       initialNumToRender={FIRST_ROWS}

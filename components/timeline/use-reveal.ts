@@ -35,13 +35,14 @@ export function useReveal(
   { view, rows, viewpoint: { timeZone, today }, list, header }: Stage,
 ): { rowKey: string | undefined; onLaidOut: (row: View) => void } {
   const { scope, setScope, entries, loaded, hasOlder, full, loadOlder } = view;
+  const held = entries.some((entry) => isWanted(entry, wanted));
   const index = rows.findIndex((row) => row.kind === 'entry' && isWanted(row.entry, wanted));
   const shown = useRef<Wanted>(undefined);
   const spotlight = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(spotlight.current), [wanted]);
 
   useEffect(() => {
-    if (!wanted || index >= 0 || !loaded) return;
+    if (!wanted || held || !loaded) return;
     const day = dayOf(Date.parse(wanted.at), timeZone);
     const furtherDown = hasOlder && (entries.at(-1)?.at ?? wanted.at) >= wanted.at;
     if (scope.type || scope.before || (scope.to && scope.to !== day)) setScope({});
@@ -49,7 +50,7 @@ export function useReveal(
     else if (furtherDown && !full) loadOlder();
     // It is gone, unless it is just being stored.
     else return after(SPOTLIGHT_MS, wanted.onDone);
-  }, [wanted, index, scope, setScope, entries, loaded, hasOlder, full, loadOlder, timeZone, today]);
+  }, [wanted, held, scope, setScope, entries, loaded, hasOlder, full, loadOlder, timeZone, today]);
 
   // A row far from view is not mounted, and the list knows its place only roughly.
   useEffect(() => {
