@@ -3,7 +3,7 @@ import { Activity, useMemo, useState, type ReactElement, type ReactNode } from '
 import { useTranslation } from 'react-i18next';
 
 import { DownloadStory } from '@/components/story/download-story';
-import { TimelineList } from '@/components/timeline/timeline-list';
+import { Timeline } from '@/components/timeline/timeline';
 import { ZoneHint } from '@/components/timeline/zone-hint';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -50,7 +50,7 @@ function CurrentSpace({ entryId, at }: NonNullable<TabParams['Timeline']>): Reac
           />
         }
       >
-        <TimelineList
+        <Timeline
           partnerName={partnerName}
           wanted={wanted}
           notices={
@@ -74,7 +74,7 @@ function PastSpace({ coupleId }: { coupleId: string }): ReactElement {
   return (
     <Screen title={partnerName} leave="back" scroll={false}>
       {space ? (
-        <TimelineList
+        <Timeline
           // The name goes when the partner deletes their account, and what was loaded of theirs must go with it.
           key={partnerName}
           pastCoupleId={coupleId}

@@ -11,27 +11,23 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, type View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 import { dayOf, monthOf } from '@/contract/days';
-import { useTimelineView, type TimelineView } from '@/hooks/space/use-timeline-view';
-import { useProfileToday } from '@/hooks/time/use-days';
+import type { TimelineView } from '@/hooks/space/use-timeline-view';
 import { useIsShort } from '@/hooks/ui/use-is-short';
-import { useAppSelector } from '@/store/hooks';
-import { selectViewer } from '@/store/space/space';
 
 import { EmptyState, ErrorState } from '../ui/states';
 import { AwaitedRows } from './awaited-rows';
 import { DayHeading } from './day-heading';
 import { EntryRow } from './entry-row';
-import { MarkRead } from './mark-read';
 import { OlderRow } from './older-row';
 import { rowsOf, type Row, type TapRun } from './rows';
 import { RunRow } from './run-row';
 import { Spotlight } from './spotlight';
 import { TimelineHeader } from './timeline-header';
-import { isWanted, useReveal, type Wanted } from './use-reveal';
+import { useReveal, type Wanted } from './use-reveal';
 import type { Viewpoint } from './viewpoint';
 
 /** In screens of rows kept mounted; React Native's default is 21. */
@@ -39,25 +35,18 @@ const WINDOW_SIZE = 3;
 /** What fits under the open calendar. */
 const FIRST_ROWS = 6;
 
-type Props = {
-  /** Opens that space read-only, in place of the current one. */
-  pastCoupleId?: string;
-  partnerName: string;
+export type TimelineListProps = {
+  view: TimelineView;
+  viewpoint: Viewpoint;
   wanted?: Wanted;
   notices: ReactNode;
   empty: ReactElement;
 };
 
-function isNarrowed({ scope }: TimelineView): boolean {
-  return !!(scope.type ?? scope.to);
-}
-
-type ListProps = Pick<Props, 'wanted' | 'notices' | 'empty'> & { view: TimelineView; viewpoint: Viewpoint };
-
-function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElement {
+export function TimelineList({ view, viewpoint, wanted, notices, empty }: TimelineListProps): ReactElement {
   const { t } = useTranslation();
   const { timeZone, today } = viewpoint;
-  const { scope, setScope, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
+  const { scope, narrowed, setScope, turnTo, entries, loaded, hasOlder, full, loadOlder, error, retry } = view;
   const [openTaps, setOpenTaps] = useState<ReadonlySet<string>>(new Set());
   const allRows = useMemo(
     () => rowsOf(entries, { timeZone, openTaps, hasNewer: !!scope.before, hasOlder }),
@@ -125,7 +114,6 @@ function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElem
     }
   }
 
-  const narrowed = isNarrowed(view);
   const complete = loaded && !hasOlder;
 
   function emptyState(): ReactElement {
@@ -169,25 +157,4 @@ function List({ view, viewpoint, wanted, notices, empty }: ListProps): ReactElem
   );
 }
 
-export function TimelineList({ pastCoupleId, partnerName, ...list }: Props): ReactElement {
-  const { userId, timeZone } = useAppSelector(selectViewer);
-  const today = useProfileToday();
-  const viewpoint = useMemo(
-    () => ({ userId, partnerName, timeZone, today, readOnly: !!pastCoupleId }),
-    [userId, partnerName, timeZone, today, pastCoupleId],
-  );
-  const { view, phase } = useTimelineView(pastCoupleId, today);
-  const showsNews = view.loaded && (!isNarrowed(view) || view.entries.some((entry) => isWanted(entry, list.wanted)));
-  return (
-    <View style={phase === 'opening' ? styles.hidden : styles.filling}>
-      {showsNews && phase === 'live' && !pastCoupleId && <MarkRead />}
-      <List {...list} view={view} viewpoint={viewpoint} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  filling: { flex: 1 },
-  hidden: { display: 'none' },
-  content: { flexGrow: 1, padding: SPACE.lg },
-});
+const styles = StyleSheet.create({ content: { flexGrow: 1, padding: SPACE.lg } });

@@ -15,6 +15,8 @@ export type CalendarView = Omit<MonthMarks, 'loaded'> & { month: Month; chosen: 
 
 export type TimelineView = Entries & {
   scope: Scope;
+  /** By type or by day. */
+  narrowed: boolean;
   setScope: Dispatch<SetStateAction<Scope>>;
   calendar: CalendarView;
   turnTo: (month: Month) => void;
@@ -63,5 +65,5 @@ export function useTimelineView(coupleId: string | undefined, today: Day): Shown
     [month, chosen, folded, marks, error, retry],
   );
   const ready = folded !== undefined && (loaded || !!error) && (list.loaded || !!list.error);
-  return useShown({ ...list, scope, setScope, calendar, turnTo, setFolded }, ready);
+  return useShown({ ...list, scope, narrowed: !!(type ?? chosen), setScope, calendar, turnTo, setFolded }, ready);
 }
