@@ -1,5 +1,13 @@
-import { useEffect, useMemo, useState, type Dispatch, type SetStateAction } from 'react';
-import { shallowEqual } from 'react-redux';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 
 import { monthOf, type Day, type Month } from '@/contract/days';
 import type { EntryScope } from '@/services/sync/gateway';
@@ -34,15 +42,26 @@ const PATIENCE_MS = 300;
 
 /** Keeps the last view while another scope is read, so that its rows and its calendar are drawn once, together. */
 function useShown(latest: TimelineView, ready: boolean): Shown {
-  const { scope } = latest;
-  const [view, setView] = useState(latest);
-  const [liveScope, setLiveScope] = useState<Scope>();
-  const live = scope === liveScope;
-  useEffect(() => (live ? undefined : after(PATIENCE_MS, () => setLiveScope(scope))), [live, scope]);
-  if (ready && !live) setLiveScope(scope);
-  if (live && !shallowEqual(view, latest)) setView(latest);
-  if (live) return { view, phase: 'live' };
-  return { view, phase: liveScope ? 'outgoing' : 'opening' };
+  const [held, setHeld] = useState<Shown | undefined>({ view: latest, phase: 'opening' });
+  if (held && ready) setHeld(undefined);
+  useEffect(() => held && after(PATIENCE_MS, () => setHeld(undefined)), [held]);
+
+  const drawn = useRef(latest);
+  useLayoutEffect(() => {
+    drawn.current = latest;
+  });
+  const { setScope: startReading } = latest;
+  const setScope = useCallback<TimelineView['setScope']>(
+    (change) => {
+      const outgoing: Shown = { view: drawn.current, phase: 'outgoing' };
+      setHeld((already) => already ?? outgoing);
+      startReading(change);
+    },
+    [startReading],
+  );
+
+  const view = held?.view ?? latest;
+  return { view: useMemo(() => ({ ...view, setScope }), [view, setScope]), phase: held?.phase ?? 'live' };
 }
 
 /** The part of a timeline that is looked at. The calendar follows the list, and can be turned without it. */
