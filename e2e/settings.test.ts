@@ -59,6 +59,20 @@ test('a profile edit asks before it is dropped, and reaches the partner once sav
   await expect(row(ana.page, 'Profile')).toContainText('Anita');
 });
 
+test('two devices that edit different fields of the profile keep both edits', async ({
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await openTab(page, 'Settings');
+  await row(page, 'Profile').click();
+  await field(page, 'Display name').fill('Anabela');
+  await ana.ok('PUT', '/me', { avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
+  await button(page, 'Save').click();
+  await expect(row(page, 'Profile')).toContainText('Anabela');
+  expect((await ana.me()).user).toMatchObject({ displayName: 'Anabela', avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
+});
+
 test('the notification toggle is saved, and springs back when it cannot be', async ({ people, openPhone }) => {
   const page = await openPhone(people.ana);
   await openTab(page, 'Settings');

@@ -3,7 +3,7 @@ import { DAY_MS } from '@/contract/days';
 import { expect, test } from './support/fixtures';
 import { routeNetwork, type Network } from './support/phone';
 import { buildStreak } from './support/set-up';
-import { button, field, openTab, row, streakOf, tapButton } from './support/steps';
+import { button, openTab, streakOf, tapButton } from './support/steps';
 
 test.use({ serverOptions: { now: '2027-01-10T12:00:00Z' } });
 
@@ -83,20 +83,6 @@ test("a device away from its profile's zone gives its own time, and offers to up
   await button(page, 'Update zone').click();
   await expect(button(page, 'Update zone')).toBeHidden();
   expect(await ana.me()).toMatchObject({ user: { timeZone: 'Asia/Seoul' }, couple: { timeZone: 'Europe/Lisbon' } });
-});
-
-test('two devices that edit different fields of the profile keep both edits', async ({
-  people: { ana },
-  openPhone,
-}) => {
-  const page = await openPhone(ana);
-  await openTab(page, 'Settings');
-  await row(page, 'Profile').click();
-  await field(page, 'Display name').fill('Anabela');
-  await ana.ok('PUT', '/me', { avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
-  await button(page, 'Save').click();
-  await expect(row(page, 'Profile')).toContainText('Anabela');
-  expect((await ana.me()).user).toMatchObject({ displayName: 'Anabela', avatarEmoji: '🦊', timeZone: 'Europe/Oslo' });
 });
 
 test('Stats follows taps while it is shown, and fetches nothing while it is not', async ({ people, openPhone }) => {

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Month } from '@/contract/days';
+import { useRefetchInView } from '@/hooks/stats/use-refetch-in-view';
 import { useIsAwayFrom, useProfileZone } from '@/hooks/time/use-zone';
 import { zoneCity } from '@/services/device/time-zones';
 import { useAdvancedStatsQuery } from '@/store/space/stats-api';
@@ -14,7 +15,6 @@ import { HoursChart } from './hours-chart';
 import { LookBack } from './look-back';
 import { MonthsChart } from './months-chart';
 import { StreakHistory } from './streak-history';
-import { useRefetchInView } from './use-refetch-in-view';
 
 export function Analytics(): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { configureStore } from '@reduxjs/toolkit';
 import { act, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { StreakCard } from '@/components/home/streak-card';
 import { streakSchema, turnOver } from '@/contract/streak';
 import { ownerChanged, sessionSlice } from '@/store/account/session';
 import { connectionSlice } from '@/store/space/connection';
 import { spaceSlice } from '@/store/space/space';
 
 import { DayEnds } from './day-ends';
+import { StreakCard } from './streak-card';
 
 jest.mock('@/services/device/time-zones', () => ({
   ...jest.requireActual('@/services/device/time-zones'),

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import * as flame from '@/components/home/flame';
+import * as flame from '@/components/streak/flame';
 
 import { findButton, press, showApp } from './show-app';
 import { until } from '../app';

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import type { Outlook } from '@/components/streak/outlook';
-import { useOutlook } from '@/components/streak/use-outlook';
-import { Week, type WeekProps } from '@/components/streak/week';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { SPACE, type Tone } from '@/constants/theme';
 import { isAlive } from '@/contract/streak';
+import type { Outlook } from '@/hooks/streak/outlook';
+import { useOutlook } from '@/hooks/streak/use-outlook';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { selectCouple } from '@/store/account/session';
 import { useAppSelector } from '@/store/hooks';
 
 import { Flame } from './flame';
+import { Week, type WeekProps } from './week';
 
 /** Home doesn't scroll the card, so its text grows only this far. */
 const LARGEST_TEXT = 1.3;
