@@ -8,7 +8,7 @@ import { CardScroller, type CardScrollerHandle } from '@/components/home/card-sc
 import { OfflineNotice } from '@/components/home/offline-notice';
 import { PartnerCard } from '@/components/home/partner-card';
 import { TapDock } from '@/components/home/tap-dock';
-import { Welcome } from '@/components/home/welcome';
+import { WelcomeCard } from '@/components/home/welcome-card';
 import { MESSAGES_ON_HOME, WhatCame } from '@/components/home/what-came';
 import { AdSlot } from '@/components/premium/ad-slot';
 import { StreakCard } from '@/components/streak/streak-card';
@@ -59,7 +59,7 @@ export function HomeScreen(): ReactElement {
       >
         {offline && newsFirst && <OfflineNotice />}
         <SignInNotice />
-        {welcoming && <Welcome onDismiss={dismissWelcome} />}
+        {welcoming && <WelcomeCard onDismiss={dismissWelcome} />}
         {!offline && <NotificationNotice />}
         {!offline && <ZoneOffer />}
       </CardScroller>

@@ -16,8 +16,8 @@ import { selectOwnStatus } from '@/store/space/space';
 import { selectRestUntil, sendTap } from '@/store/space/taps';
 
 import { Confetti } from './confetti';
+import { DockTile } from './dock-tile';
 import { KindPicker } from './kind-picker';
-import { Shortcut } from './shortcut';
 import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
@@ -71,7 +71,7 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
       </View>
       {restUntil === null ? <TapState /> : <RestState until={restUntil} />}
       <View style={styles.row}>
-        <Shortcut
+        <DockTile
           icon="happy-outline"
           emoji={status?.emoji}
           caption={t('home.actions.status')}
@@ -94,7 +94,7 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
           </Text>
           <Icon name="chevron-up" size={14} tone="quiet" />
         </Touchable>
-        <Shortcut
+        <DockTile
           icon="chatbubble-outline"
           caption={t('home.actions.message')}
           pending={unsentMessage}

@@ -12,7 +12,7 @@ import { useAnnouncement } from '@/hooks/ui/use-announcement';
 import { themedStyles } from '@/hooks/ui/use-theme';
 
 /** Greets each partner in the new space, and tells them when their shared day ends. */
-export function Welcome({ onDismiss }: { onDismiss: () => void }): ReactElement {
+export function WelcomeCard({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const title = t('home.welcome.title');

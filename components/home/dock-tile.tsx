@@ -19,7 +19,7 @@ type Props = {
 };
 
 /** A tile below the tap button. An emoji takes the icon's place, and the state of an unsent write the caption's. */
-export function Shortcut({ icon, emoji, caption, label = caption, pending, onPress }: Props): ReactElement {
+export function DockTile({ icon, emoji, caption, label = caption, pending, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const state = pending && t(`common.sending.${pending.state}`);
