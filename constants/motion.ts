@@ -1,6 +1,6 @@
 type Keyframe = { opacity?: number; transform: string };
 
-export type MotionScore = {
+type MotionScore = {
   durationMs: number;
   easing: 'ease-in' | 'ease-out' | 'ease-in-out';
   keyframes: Record<`${number}%`, Keyframe>;

@@ -3,7 +3,7 @@ import type { TapKind } from '@/contract/records';
 import { HEART, type Tone } from './theme';
 
 /** From the light corner of a disc to its dark one. White text keeps a contrast of 4.5 from the middle on. */
-export type Gradient = readonly [string, string, string];
+type Gradient = readonly [string, string, string];
 
 export const TAP_KIND_LOOK: Readonly<Record<TapKind, { tone: Tone; gradient: Gradient }>> = {
   thinking: { tone: 'rose', gradient: [HEART.gradient[0], '#C9416F', '#A3345B'] },

@@ -87,7 +87,6 @@ export const RADIUS = { tile: 8, control: 14, card: 16, panel: 22, dialog: 28, p
 export const SIZE = { touch: 44, control: 48, bar: 56, tile: 40, disc: 64, panel: 420, page: 560 } as const;
 
 export const TYPE = {
-  hero: { fontSize: 54, lineHeight: 60, fontWeight: '900' },
   figure: { fontSize: 30, lineHeight: 36, fontWeight: '800' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 22, fontWeight: '700' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Pitch } from '@/components/premium/pitch';
 import { Plans } from '@/components/premium/plans';
 import { Button } from '@/components/ui/button';
+import { Intro } from '@/components/ui/panel';
 import { Row, RowGroup } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { FREE_SAVED_STATUSES } from '@/contract/limits';
@@ -39,8 +39,9 @@ export function PremiumScreen(): ReactElement {
 
   return (
     <Screen title={t('premium.title')} leave="close">
-      <Pitch
+      <Intro
         icon="sparkles"
+        tone="violet"
         title={t(until ? 'premium.active' : 'premium.pitch')}
         message={until ? t('premium.activeUntil', { date: dates.date(until) }) : t('premium.yoursAlone')}
       />

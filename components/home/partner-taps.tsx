@@ -15,7 +15,7 @@ export function PartnerTaps(): ReactElement {
   const { age } = useRelativeDates();
   const { taps, tapCount, count } = useAppSelector(selectUnread);
   const last = useAppSelector(selectPartnerLastTap);
-  const neverTapped = useAppSelector((state) => selectCaughtUp(state) && !selectPartnerLastTap(state));
+  const caughtUp = useAppSelector(selectCaughtUp);
   return (
     <View testID="partner-taps" style={styles.row}>
       {TAP_KINDS.filter((kind) => taps[kind] > 0 && kind !== last?.kind).map((kind) => (
@@ -29,7 +29,7 @@ export function PartnerTaps(): ReactElement {
         )}
         {last && <KindChip kind={last.kind} count={taps[last.kind]} />}
         <Text variant="hint" tone="quiet">
-          {last ? age(last.sentAt) : neverTapped && t('home.partner.noTap')}
+          {last ? age(last.sentAt) : caughtUp && t('home.partner.noTap')}
         </Text>
       </View>
     </View>

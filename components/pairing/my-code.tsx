@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { ErrorState, LoadingState } from '@/components/ui/states';
 import { Text } from '@/components/ui/text';
-import { RADIUS, SPACE, faintTint } from '@/constants/theme';
+import { PINNED_FONT_SCALE, RADIUS, SPACE, faintTint } from '@/constants/theme';
 import { invitationLink } from '@/contract/invitation';
 import type { PairingCodeReply } from '@/contract/replies';
 import { SECOND_MS, useNow } from '@/hooks/time/use-now';
@@ -64,7 +64,7 @@ function CurrentCode({ fetched }: { fetched: PairingCodeReply }): ReactElement {
           selectable
           variant="figure"
           tone={expired ? 'quiet' : 'rose'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           accessibilityHint={[...code].join(' ')}
           style={[styles.code, expired && styles.struck]}
         >

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { PINNED_FONT_SCALE, RADIUS, SPACE } from '@/constants/theme';
 import { useIsPremium } from '@/hooks/account/use-premium';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { usePlansQuery } from '@/store/account/billing-api';
@@ -10,9 +10,6 @@ import { usePlansQuery } from '@/store/account/billing-api';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { Touchable } from '../ui/touchable';
-
-/** The ad never takes more than one row from Home. */
-const MAX_TEXT_SCALE = 1.3;
 
 /** The free tier's one ad. There is no ad network: it shows the app's own, and loads and tracks nothing. */
 export function AdSlot(): ReactElement | null {
@@ -31,10 +28,10 @@ export function AdSlot(): ReactElement | null {
 
   return (
     <Touchable testID="ad-slot" onPress={open} style={styles.slot}>
-      <Text variant="caption" tone="quiet" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.badge}>
+      <Text variant="caption" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.badge}>
         {t('premium.ad.label')}
       </Text>
-      <Text variant="hint" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.text}>
+      <Text variant="hint" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.text}>
         {plans?.length === 0 ? t('premium.ad.withoutPremium') : t('premium.ad.text')}
       </Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { SPACE, type Tone } from '@/constants/theme';
+import { PINNED_FONT_SCALE, SPACE, type Tone } from '@/constants/theme';
 import { dayOf, daysBetween } from '@/contract/days';
 import type { Stats } from '@/contract/replies';
 import { formatDay, useToday } from '@/hooks/time/use-days';
@@ -58,7 +58,7 @@ export function Counts({ stats }: { stats: Stats }): ReactElement {
                 {t(`stats.${name}`)}
               </Text>
             </View>
-            <Text variant="figure" maxFontSizeMultiplier={1.3}>
+            <Text variant="figure" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {stats[name].toLocaleString()}
             </Text>
           </Card>

@@ -5,7 +5,7 @@ import { shallowEqual } from 'react-redux';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { SPACE, type Tone } from '@/constants/theme';
+import { PINNED_FONT_SCALE, SPACE, type Tone } from '@/constants/theme';
 import { isAlive } from '@/contract/streak';
 import type { Outlook } from '@/hooks/streak/outlook';
 import { useOutlook } from '@/hooks/streak/use-outlook';
@@ -15,9 +15,6 @@ import { useAppSelector } from '@/store/hooks';
 
 import { Flame } from './flame';
 import { Week, type WeekProps } from './week';
-
-/** Home doesn't scroll the card, so its text grows only this far. */
-const LARGEST_TEXT = 1.3;
 
 const TONES: Partial<Record<Outlook, Tone>> = { atRisk: 'amber', yourTurn: 'ink', yoursToStart: 'ink' };
 
@@ -43,7 +40,7 @@ function CardOf(props: WeekProps): ReactElement {
             >
               {count}
             </Text>
-            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={LARGEST_TEXT}>
+            <Text variant="hint" tone="quiet" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
               {t('streak.unit', { count })}
             </Text>
           </View>
@@ -53,7 +50,7 @@ function CardOf(props: WeekProps): ReactElement {
       <Text
         variant={short ? 'caption' : 'hint'}
         tone={TONES[outlook] ?? (streak.mended ? 'green' : 'quiet')}
-        maxFontSizeMultiplier={LARGEST_TEXT}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
         style={atRisk && styles.urgent}
       >
         {words}

@@ -49,7 +49,7 @@ type DialogProps = {
   tone?: Tone;
   title: string;
   message?: string;
-  confirm?: { label: string; onPress: () => void; busy?: boolean };
+  confirm?: { label: string; onPress: () => void };
   cancelLabel?: string;
   onCancel: () => void;
   children?: ReactNode;

@@ -31,7 +31,6 @@ export const timeline = {
     milestone: 'a milestone',
   },
   run: { total: '{{taps}} taps', share: '{{name}} {{taps}}', queued: '{{queued}} queued' },
-  refused: { discard: 'Discard', retry: 'Send again' },
   viewer: {
     save: 'Save photo',
     saved: 'Photo saved',

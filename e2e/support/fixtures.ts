@@ -6,7 +6,7 @@ import { startServer, type TestServer } from '@/test/support/server';
 import { routeNetwork, watchContext, type Network } from './phone';
 import { button, signInWithCode, tapButton } from './steps';
 
-export type PhoneOptions = BrowserContextOptions & {
+type PhoneOptions = BrowserContextOptions & {
   /** Allowed unless said otherwise, which keeps the notice about them off Home. */
   notifications?: 'granted' | 'prompt' | 'denied';
   path?: string;

@@ -30,7 +30,7 @@ function adding(moment: string): (past: string[] | null) => string[] {
   return (past) => [...(past ?? []), moment];
 }
 
-export type Celebration = {
+type Celebration = {
   /** Names what is being celebrated right now. */
   moment: string | null;
   /** The unread ones, and one that was marked as read before it had its moment. */

@@ -3,7 +3,7 @@ import { createContext, useContext, type Dispatch, type SetStateAction } from 'r
 export type Toast = { message: string; retry?: () => void };
 
 /** Shows a toast in place of the current one; `null` clears it. */
-export type ShowToast = Dispatch<SetStateAction<Toast | null>>;
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
 
 export const ShowToastContext = createContext<ShowToast | null>(null);
 
