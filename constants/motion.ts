@@ -1,4 +1,4 @@
-type Keyframe = { opacity?: number; transform: string };
+type Keyframe = { opacity?: number; transform?: string };
 
 type MotionScore = {
   durationMs: number;
@@ -68,6 +68,7 @@ export const MOTIONS = {
     easing: 'ease-out',
     keyframes: { '0%': { opacity: 0, transform: 'scale(1.6)' }, '100%': { opacity: 0.5, transform: 'scale(0.98)' } },
   },
+  appear: { durationMs: 200, easing: 'ease-out', keyframes: { '0%': { opacity: 0 }, '100%': { opacity: 1 } } },
   drop: { durationMs: 200, easing: 'ease-out', keyframes: through('translateY(-20px)', 'translateY(0px)') },
   /** A piece of confetti, thrown upwards. */
   toss: {

@@ -9,7 +9,6 @@ import { removeMemory } from '@/store/space/writes';
 
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
-import { DIALOG_CLOSING_MS } from '../ui/editor-screen';
 
 export function DeleteMemory({ memory, onDeleted }: { memory: Memory; onDeleted: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function DeleteMemory({ memory, onDeleted }: { memory: Memory; onDeleted:
     void attempt(async () => {
       await dispatch(removeMemory(memory));
       showToast({ message: t('editors.memory.deleted') });
-      setTimeout(onDeleted, DIALOG_CLOSING_MS);
+      onDeleted();
     });
   }
 

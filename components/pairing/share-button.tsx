@@ -12,22 +12,31 @@ import type { ShareButtonProps } from './share-button-props';
 /** Phones share files only, so the invitation goes as a picture. It is shown first: Android exports only what it has drawn. */
 export function ShareButton({ code, serverUrl, onCopyInstead, style }: ShareButtonProps): ReactElement {
   const { t } = useTranslation();
-  const [previewing, setPreviewing] = useState(false);
+  const [preview, setPreview] = useState<'shown' | 'exporting' | null>(null);
   const picture = useRef<Svg>(null);
   const title = t('pairing.invitation.title');
-  const close = (): void => setPreviewing(false);
+  const close = (): void => setPreview(null);
 
   function share(): void {
-    picture.current?.toDataURL((base64) => shareInvitationPicture(base64, title).catch(onCopyInstead).finally(close));
+    setPreview('exporting');
+    picture.current?.toDataURL((base64) => {
+      close();
+      shareInvitationPicture(base64, title).catch(onCopyInstead);
+    });
   }
 
   return (
     <>
-      <Button icon="share-outline" label={t('pairing.mine.share')} onPress={() => setPreviewing(true)} style={style} />
-      {previewing && (
+      <Button icon="share-outline" label={t('pairing.mine.share')} onPress={() => setPreview('shown')} style={style} />
+      {preview && (
         <Overlay label={title} onDismiss={close}>
           <InvitationPicture ref={picture} code={code} serverUrl={serverUrl} />
-          <Button icon="share-outline" label={t('pairing.invitation.share')} onPress={share} />
+          <Button
+            icon="share-outline"
+            label={t('pairing.invitation.share')}
+            busy={preview === 'exporting'}
+            onPress={share}
+          />
           <Button variant="plain" label={t('common.close')} onPress={close} />
         </Overlay>
       )}

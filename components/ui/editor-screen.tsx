@@ -1,16 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 
 import { useUnloadGuard } from '@/hooks/forms/use-unload-guard';
 
 import { Button } from './button';
 import { Dialog } from './dialog';
 import { Screen, type ScreenFrameProps } from './screen';
-
-/** iOS may freeze its stack when a dialog and the modal screen under it close together. */
-export const DIALOG_CLOSING_MS = Platform.OS === 'ios' ? 400 : 0;
 
 type Props = ScreenFrameProps & {
   /** Something is typed and unsaved, so leaving asks first. */
@@ -25,28 +21,27 @@ export function EditorScreen({ dirty, done, onDiscard, leave = 'close', children
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  const [leaving, setLeaving] = useState(false);
 
   usePreventRemove(dirty && !done, ({ data }) => setHeldAction(data.action));
   useUnloadGuard(dirty && !done && !onDiscard);
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);
-  useEffect(() => {
-    if (!leaving || !heldAction) return;
-    const timer = setTimeout(() => navigation.dispatch(heldAction), DIALOG_CLOSING_MS);
-    return () => clearTimeout(timer);
-  }, [leaving, heldAction, navigation]);
+
+  function letGo(): void {
+    setHeldAction(null);
+    if (heldAction) navigation.dispatch(heldAction);
+  }
 
   function discard(): void {
     onDiscard?.();
-    setLeaving(true);
+    letGo();
   }
 
   return (
     <Screen {...frame} leave={leave}>
       {children}
-      {heldAction && !leaving && (
+      {heldAction && (
         <Dialog
           icon="trash-outline"
           tone="danger"
@@ -56,7 +51,7 @@ export function EditorScreen({ dirty, done, onDiscard, leave = 'close', children
           cancelLabel={t('common.discard.cancel')}
           onCancel={() => setHeldAction(null)}
         >
-          {onDiscard && <Button variant="soft" label={t('common.discard.later')} onPress={() => setLeaving(true)} />}
+          {onDiscard && <Button variant="soft" label={t('common.discard.later')} onPress={letGo} />}
         </Dialog>
       )}
     </Screen>

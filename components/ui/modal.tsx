@@ -6,6 +6,7 @@ import { useAppSelector } from '@/store/hooks';
 import { selectNeedsPin } from '@/store/privacy/lock';
 
 import { LockCover } from '../lock/lock-cover';
+import { DialogLayer } from './dialog-layer';
 
 type Props = Pick<ModalProps, 'transparent' | 'animationType'> & {
   label: string;
@@ -20,8 +21,9 @@ export function Modal({ label, onClose, children, ...look }: Props): ReactElemen
   const navigation = useNavigation();
   // A browser's Back can change the screen under it.
   useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
+  const Layer = look.transparent ? DialogLayer : NativeModal;
   return (
-    <NativeModal
+    <Layer
       aria-label={label}
       visible={!needsPin}
       statusBarTranslucent
@@ -30,6 +32,6 @@ export function Modal({ label, onClose, children, ...look }: Props): ReactElemen
       {...look}
     >
       <LockCover>{children}</LockCover>
-    </NativeModal>
+    </Layer>
   );
 }

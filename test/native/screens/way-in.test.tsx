@@ -13,7 +13,7 @@ import { startSmtp } from '@/test/support/smtp';
 import { launchApp, launchSignedIn } from '../app';
 import { cleanUp } from '../clean-up';
 import { phone } from '../phone';
-import { serverForTest } from '../world';
+import { gate, serverForTest } from '../world';
 import { findButton, press, restartApp, showApp, typeInto } from './show-app';
 
 const mockWritten = jest.fn();
@@ -71,8 +71,11 @@ test('Share sends an invitation picture with the code and the address, and Copy 
   await press('Share');
   const { code } = await ana.ok('GET', '/pairing/code');
   await screen.findByLabelText(`An invitation with the code ${code} and the address ${server.url}`);
+  jest.mocked(Sharing.shareAsync).mockReturnValueOnce(gate().opened);
   await press('Share picture');
 
+  // On iOS the preview would lie over the share sheet, which is still open.
+  expect(screen.queryByText('Share picture')).toBeNull();
   expect(mockWritten).toHaveBeenCalledWith('iVBORw0K', { encoding: 'base64' });
   expect(Sharing.shareAsync).toHaveBeenCalledWith(
     'file:///cache/invitation.png',

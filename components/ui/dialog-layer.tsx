@@ -1,0 +1,1 @@
+export { Modal as DialogLayer } from 'react-native';
