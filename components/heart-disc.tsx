@@ -1,10 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
 import { RADIUS } from '@/constants/theme';
 import type { TapKind } from '@/contract/records';
+
+import { Gradient } from './ui/gradient';
 
 type Props = { size: number; kind?: TapKind; children: ReactNode };
 
@@ -13,7 +14,7 @@ export function HeartDisc({ size, kind = 'thinking', children }: Props): ReactEl
   const { gradient } = TAP_KIND_LOOK[kind];
   const boxShadow = `0 ${Math.round(size / 18)}px ${Math.round(size / 6)}px ${gradient[1]}59`;
   return (
-    <LinearGradient
+    <Gradient
       aria-hidden
       colors={gradient}
       start={{ x: 0.3, y: 0 }}
@@ -21,7 +22,7 @@ export function HeartDisc({ size, kind = 'thinking', children }: Props): ReactEl
       style={[styles.disc, { width: size, height: size, boxShadow }]}
     >
       {children}
-    </LinearGradient>
+    </Gradient>
   );
 }
 

@@ -1,7 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
 import { SPACE } from '@/constants/theme';
 import { useColors } from '@/hooks/ui/use-theme';
@@ -49,9 +49,9 @@ export function CardScroller({ lead, children, ref }: Props): ReactElement {
         {children}
       </ScrollView>
       {moreBelow && (
-        <LinearGradient colors={[`${page}00`, page, page]} locations={[0, 0.6, 1]} style={styles.fade}>
+        <Gradient colors={[`${page}00`, page, page]} start={{ x: 0, y: 0 }} end={{ x: 0, y: 1 }} style={styles.fade}>
           <Icon name="chevron-down" tone="quiet" size={14} />
-        </LinearGradient>
+        </Gradient>
       )}
     </View>
   );

@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/avatar';
 import { Card } from '@/components/ui/card';
+import { Gradient } from '@/components/ui/gradient';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { PINNED_FONT_SCALE, SIZE, SPACE, tint } from '@/constants/theme';
@@ -81,10 +81,11 @@ export function PartnerCard({ short, statusLast, children }: Props): ReactElemen
   const wash = colors[sky?.tone ?? 'rose'];
   return (
     <Card testID="partner-card" style={[styles.card, short && styles.tight]}>
-      <LinearGradient
+      <Gradient
         colors={[tint(wash), `${wash}00`]}
         start={{ x: 1, y: 0 }}
         end={{ x: 0.6, y: 0.7 }}
+        aspect={2.5}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.row}>
