@@ -7,19 +7,23 @@ import type { TapKind } from '@/contract/records';
 
 import { Gradient } from './ui/gradient';
 
-type Props = { size: number; kind?: TapKind; children: ReactNode };
+/** A disc that fills its parent glows as one of this size does. */
+const USUAL_SIZE = 180;
 
-/** The glowing disc of the tap button, its kinds and Welcome. */
+type Props = { size?: number; kind?: TapKind; children: ReactNode };
+
+/** The glowing disc of the tap button, its kinds and Welcome. Without a size, it fills its parent. */
 export function HeartDisc({ size, kind = 'thinking', children }: Props): ReactElement {
   const { gradient } = TAP_KIND_LOOK[kind];
-  const boxShadow = `0 ${Math.round(size / 18)}px ${Math.round(size / 6)}px ${gradient[1]}59`;
+  const glow = Math.round((size ?? USUAL_SIZE) / 18);
+  const boxShadow = `0 ${glow}px ${3 * glow}px ${gradient[1]}59`;
   return (
     <Gradient
       aria-hidden
       colors={gradient}
       start={{ x: 0.3, y: 0 }}
       end={{ x: 0.7, y: 1 }}
-      style={[styles.disc, { width: size, height: size, boxShadow }]}
+      style={[styles.disc, size ? { width: size, height: size } : styles.filling, { boxShadow }]}
     >
       {children}
     </Gradient>
@@ -28,4 +32,5 @@ export function HeartDisc({ size, kind = 'thinking', children }: Props): ReactEl
 
 const styles = StyleSheet.create({
   disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  filling: { flex: 1 },
 });

@@ -213,3 +213,16 @@ test('behind a proxy that drops Upgrade, the notice names it', async ({ people, 
   await expect(page.getByText('a proxy is blocking its WebSocket upgrade')).toBeVisible();
   await expect(page.getByText("You're offline")).toBeHidden();
 });
+
+test('the button has its full size from the moment that Home is drawn', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana);
+  await expect(tapButton(page)).toBeVisible();
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      const button = document.querySelector<HTMLElement>('[aria-label="Send a tap"]');
+      if (button) button.dataset.firstSize ??= `${button.offsetWidth}×${button.offsetHeight}`;
+    }).observe(document, { childList: true, subtree: true }),
+  );
+  await page.reload();
+  await expect(tapButton(page)).toHaveAttribute('data-first-size', '216×216');
+});

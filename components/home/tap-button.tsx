@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 
+import { HeartDisc } from '@/components/heart-disc';
 import { Eased, useReducedMotion } from '@/components/ui/motion';
 import { RADIUS } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
@@ -9,16 +10,17 @@ import { usePassingTap } from '@/hooks/home/use-passing-tap';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { isPressMeantFor } from '@/services/device/double-tap';
 
-import { TapFace, TapHalo } from './tap-face';
+import { BUTTON_SIZE, TapFace, TapHalo } from './tap-face';
 
 const HOLD_MS = 600;
 const RELEASE_MS = 180;
 /** react-native-web otherwise waits 50 ms before it reports a press. */
 const NO_PRESS_DELAY = { delayPressIn: 0 };
 
-type Props = { size: number; resting: boolean; onTap: (kind: TapKind) => void; onHold: () => void };
+type Props = { resting: boolean; onTap: (kind: TapKind) => void; onHold: () => void };
 
-export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement {
+/** Takes most of its parent's height; its halos fill the rest. */
+export function TapButton({ resting, onTap, onHold }: Props): ReactElement {
   const { t } = useTranslation();
   const name = usePartnerName();
   const still = useReducedMotion();
@@ -41,7 +43,7 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
   }
 
   return (
-    <View style={resting && styles.resting}>
+    <View style={[styles.button, resting && styles.resting]}>
       <TapHalo tap={passingTap} />
       <Pressable
         role="button"
@@ -64,7 +66,9 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
             durationMs={pressed ? HOLD_MS : RELEASE_MS}
             style={[styles.face, pressed && !still && styles.swollen]}
           >
-            <TapFace size={size} tap={passingTap} />
+            <HeartDisc kind={passingTap?.kind}>
+              <TapFace tap={passingTap} />
+            </HeartDisc>
           </Eased>
         )}
       </Pressable>
@@ -73,9 +77,10 @@ export function TapButton({ size, resting, onTap, onHold }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  target: { borderRadius: RADIUS.pill, userSelect: 'none' },
+  button: { height: '76%', minHeight: BUTTON_SIZE.min, maxHeight: BUTTON_SIZE.max, aspectRatio: 1 },
+  target: { flex: 1, borderRadius: RADIUS.pill, userSelect: 'none' },
   // A touch that began on a glyph would be lost when an arriving tap replaces that glyph.
-  face: { pointerEvents: 'none', transform: [{ scale: 1 }] },
+  face: { flex: 1, pointerEvents: 'none', transform: [{ scale: 1 }] },
   // The jump shows in the frame of the touch; the slow swelling after it hints at the hold.
   touched: { transform: [{ scale: 1.05 }] },
   swollen: { transform: [{ scale: 1.1 }] },

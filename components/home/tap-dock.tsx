@@ -22,9 +22,6 @@ import { TapButton } from './tap-button';
 import { RestState, TapState } from './tap-state';
 
 const STAGE_HEIGHT = { min: 116, shareOfWindow: 0.19, max: 330 };
-/** The share of the stage's height that the button takes; its halos fill the rest. */
-const BUTTON_SHARE = 0.76;
-const BUTTON_SIZE = { min: 96, max: 216 };
 
 type Props = { celebrating: string | null; onTapped: () => void };
 
@@ -37,9 +34,7 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
   const status = useAppSelector(selectOwnStatus);
   const unsentMessage = useUnsentMessage();
   const [picking, setPicking] = useState(false);
-  const [room, setRoom] = useState(0);
   const minHeight = Math.max(STAGE_HEIGHT.min, Math.round(useWindowDimensions().height * STAGE_HEIGHT.shareOfWindow));
-  const height = Math.min(Math.max(room, minHeight), STAGE_HEIGHT.max);
 
   function tap(kind: TapKind): void {
     setPicking(false);
@@ -55,18 +50,10 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
 
   return (
     <View style={styles.dock}>
-      <View
-        style={[styles.stage, { minHeight }]}
-        onLayout={({ nativeEvent: { layout } }) => setRoom((known) => layout.height || known)}
-      >
-        <View style={[styles.centre, { height }]}>
+      <View style={[styles.stage, { minHeight }]}>
+        <View style={styles.centre}>
           {celebrating && <Confetti key={celebrating} />}
-          <TapButton
-            size={Math.round(Math.min(Math.max(height * BUTTON_SHARE, BUTTON_SIZE.min), BUTTON_SIZE.max))}
-            resting={restUntil !== null}
-            onTap={tap}
-            onHold={openPicker}
-          />
+          <TapButton resting={restUntil !== null} onTap={tap} onHold={openPicker} />
         </View>
       </View>
       {restUntil === null ? <TapState /> : <RestState until={restUntil} />}
@@ -109,9 +96,16 @@ export function TapDock({ celebrating, onTapped }: Props): ReactElement {
 const styles = StyleSheet.create({
   dock: { flexGrow: 1, paddingHorizontal: SPACE.lg },
   stage: { flexGrow: 1 },
-  // Out of the flow, so that the button's size never feeds back into the stage's. It grows from the bottom, so a
-  // thumb that was on the small button is on the large one too.
-  centre: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center', justifyContent: 'center' },
+  // Out of the flow, so that the button's size never feeds back into the stage's.
+  centre: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: '100%',
+    maxHeight: STAGE_HEIGHT.max,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginTop: 2 },
   more: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
   moreLabel: { flexShrink: 1 },

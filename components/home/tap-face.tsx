@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { HeartDisc } from '@/components/heart-disc';
 import { KindGlyph } from '@/components/kinds/kind-glyph';
 import { Motion } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
@@ -11,12 +10,14 @@ import { HEART_PATH } from '@/constants/mark';
 import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
 import { HEART, RADIUS, faintTint } from '@/constants/theme';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
+import { useIsShort } from '@/hooks/ui/use-is-short';
 import type { RootState } from '@/store';
 import type { PassingTap } from '@/store/alerts/arrivals';
 import { useAppSelector } from '@/store/hooks';
 import { selectPartnerLastTap, selectUnread } from '@/store/space/space';
 import { selectLastTap } from '@/store/space/taps';
 
+export const BUTTON_SIZE = { min: 96, max: 216 };
 const HALO_SCALES = [1.14, 1.28];
 const RING_DELAYS_MS = [0, 280];
 /** What a sentence with the partner's name needs. */
@@ -52,10 +53,12 @@ export function TapHalo({ tap }: { tap: PassingTap | null }): ReactElement {
 }
 
 /** A heart at rest, which becomes each tap that passes through it. */
-export function TapFace({ size, tap }: { size: number; tap: PassingTap | null }): ReactElement {
+export function TapFace({ tap }: { tap: PassingTap | null }): ReactElement {
   const { t } = useTranslation();
   const name = usePartnerName();
   const owesTap = useAppSelector(selectOwesTap);
+  // Only words and a kind's glyph go by this, so a first guess will do.
+  const [size, setSize] = useState(useIsShort() ? BUTTON_SIZE.min : BUTTON_SIZE.max);
   const roomy = size >= SENTENCE.minSize;
 
   function captionOf({ kind, mine }: PassingTap): string {
@@ -64,17 +67,19 @@ export function TapFace({ size, tap }: { size: number; tap: PassingTap | null })
   }
 
   const caption = tap ? captionOf(tap) : owesTap && t('home.tap.back');
-  const glyphSize = Math.round(size * (caption ? 0.38 : 0.44));
+  const glyphPercent = caption ? 38 : 44;
   return (
-    <HeartDisc size={size} kind={tap?.kind}>
+    <View style={styles.face} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout.width)}>
       {tap ? (
         <Motion key={tap.id} name={tap.kind}>
-          <KindGlyph kind={tap.kind} size={glyphSize} color={HEART.glyph} />
+          <KindGlyph kind={tap.kind} size={Math.round((size * glyphPercent) / 100)} color={HEART.glyph} />
         </Motion>
       ) : (
-        <Svg width={glyphSize} height={glyphSize} viewBox="30 30 40 40">
-          <Path d={HEART_PATH} fill={HEART.glyph} />
-        </Svg>
+        <View style={{ width: `${glyphPercent}%`, height: `${glyphPercent}%` }}>
+          <Svg width="100%" height="100%" viewBox="30 30 40 40">
+            <Path d={HEART_PATH} fill={HEART.glyph} />
+          </Svg>
+        </View>
       )}
       {caption && (
         <Text
@@ -87,11 +92,12 @@ export function TapFace({ size, tap }: { size: number; tap: PassingTap | null })
           {caption}
         </Text>
       )}
-    </HeartDisc>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   round: { position: 'absolute', inset: 0, borderRadius: RADIUS.pill, pointerEvents: 'none' },
+  face: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   caption: { maxWidth: '66%', marginTop: 4, color: HEART.glyph, fontWeight: '700' },
 });
