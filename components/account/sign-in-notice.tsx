@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { User } from '@/contract/records';
 import { useRelativeDates } from '@/hooks/time/use-relative-dates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { keepNotes } from '@/store/privacy/notes';
@@ -9,15 +10,11 @@ import { selectUntoldSignIns } from '@/store/privacy/untold';
 
 import { Notice } from '../ui/notice';
 
-/** Stays on each device until it is answered there, so that whoever signed in can't clear it from afar. */
-export function SignInNotice(): ReactElement | null {
+function NewSignIns({ latest, count }: { latest: User['signIns'][number]; count: number }): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
   const { when } = useRelativeDates();
-  const signIns = useAppSelector(selectUntoldSignIns);
-  const [latest] = signIns;
-  if (!latest) return null;
   const dismiss = (): void => void dispatch(keepNotes({ toldSignInAt: latest.at }));
 
   function review(): void {
@@ -30,7 +27,7 @@ export function SignInNotice(): ReactElement | null {
       icon="shield-outline"
       tone="amber"
       message={t('settings.devices.newSignIn', {
-        count: signIns.length,
+        count,
         name: latest.name ?? t('settings.devices.unnamed'),
         when: when(latest.at),
       })}
@@ -38,4 +35,10 @@ export function SignInNotice(): ReactElement | null {
       onDismiss={dismiss}
     />
   );
+}
+
+/** Stays on each device until it is answered there, so that whoever signed in can't clear it from afar. */
+export function SignInNotice(): ReactElement | null {
+  const signIns = useAppSelector(selectUntoldSignIns);
+  return signIns[0] ? <NewSignIns latest={signIns[0]} count={signIns.length} /> : null;
 }

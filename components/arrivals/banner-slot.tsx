@@ -2,6 +2,8 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLooking } from '@/hooks/ui/use-is-looking';
+import { selectArrivals } from '@/store/alerts/arrivals';
+import { useAppSelector } from '@/store/hooks';
 
 import { Banner } from './banner';
 
@@ -22,6 +24,7 @@ type Props = {
 /** A screen's title, whose place a banner takes: there it covers no control and moves nothing. */
 export function BannerSlot({ children, onOpen }: Props): ReactElement {
   const looking = useIsLooking();
+  const hasNews = useAppSelector((state) => selectArrivals(state).length > 0);
   const [onTop, setOnTop] = useState(false);
 
   useEffect(() => {
@@ -33,7 +36,7 @@ export function BannerSlot({ children, onOpen }: Props): ReactElement {
   return (
     <View style={styles.slot}>
       {children}
-      {looking && onTop && <Banner onOpen={onOpen} />}
+      {hasNews && looking && onTop && <Banner onOpen={onOpen} />}
     </View>
   );
 }

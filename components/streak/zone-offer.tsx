@@ -12,22 +12,19 @@ import { keep, readKept } from '@/store/kept';
 
 const DECLINED_ZONE = ownerValue<string>('declinedZone');
 
-/** Offers to move the profile to the zone that the device is in, until the user declines that zone. */
-export function ZoneOffer(): ReactElement | null {
+function Offer({ profileZone }: { profileZone: string }): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const attempt = useAttempt();
   const [updateMe] = useUpdateMeMutation();
   const timeZone = useTimeZone();
-  const profileZone = useProfileZone();
-  const away = useIsAwayFrom(profileZone);
   // Taken as declined until the device has said, so that it never shows for a moment only.
   const [declined, setDeclined] = useState<string | undefined>(timeZone);
   useEffect(() => void dispatch(readKept(DECLINED_ZONE)).then(setDeclined), [dispatch]);
-  if (!away || declined === timeZone) return null;
+  if (declined === timeZone) return null;
 
   function accept(): void {
-    void attempt(() => updateMe({ timeZone }).unwrap(), { retry: accept });
+    void attempt(() => updateMe({ timeZone }).unwrap());
   }
 
   function decline(): void {
@@ -44,4 +41,10 @@ export function ZoneOffer(): ReactElement | null {
       onDismiss={decline}
     />
   );
+}
+
+/** Offers to move the profile to the zone that the device is in, until the user declines that zone. */
+export function ZoneOffer(): ReactElement | null {
+  const profileZone = useProfileZone();
+  return useIsAwayFrom(profileZone) ? <Offer profileZone={profileZone} /> : null;
 }

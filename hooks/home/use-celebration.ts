@@ -44,16 +44,21 @@ type Celebration = {
 export function useCelebration(): Celebration {
   const looking = useIsLooking();
   const dispatch = useAppDispatch();
-  const [past, setPast] = useState<string[] | null>(null);
-  useEffect(() => void dispatch(readKept(PAST_MOMENTS)).then((kept) => setPast(kept ?? [])), [dispatch]);
-  const isAhead = (moment: string): boolean => past !== null && !past.includes(moment);
-  const welcoming = useAppSelector(selectIsNewcomer) && isAhead(WELCOME);
+  const isNewcomer = useAppSelector(selectIsNewcomer);
   const { milestones: unread } = useAppSelector(selectUnread);
 
   // Held here, since the next tap of a flurry, or a look at Timeline, marks a milestone as read.
   const [latest, setLatest] = useState<Milestone>();
   const newest = unread.at(-1);
   if (newest && newest !== latest) setLatest(newest);
+
+  const [past, setPast] = useState<string[] | null>(null);
+  const needsPast = past === null && (isNewcomer || !!latest);
+  useEffect(() => {
+    if (needsPast) void dispatch(readKept(PAST_MOMENTS)).then((kept) => setPast(kept ?? []));
+  }, [dispatch, needsPast]);
+  const isAhead = (moment: string): boolean => past !== null && !past.includes(moment);
+  const welcoming = isNewcomer && isAhead(WELCOME);
   const owed = latest && isAhead(milestoneKey(latest)) ? [latest] : [];
 
   const due = [...owed.map(milestoneKey), ...(welcoming && isAhead(PAIRING) ? [PAIRING] : [])];
