@@ -12,6 +12,7 @@ import {
   entries,
   entry,
   failOnce,
+  holdRequests,
   loseNextReply,
   postMemoryWithPhoto,
   shown,
@@ -30,14 +31,6 @@ async function startMemory(page: Page, title: string) {
   await openTab(page, 'Timeline');
   await button(page, 'Add').click();
   await field(page, 'Title').fill(title);
-}
-
-/** Such requests wait on their way to the server until the returned function is called. */
-async function holdRequests(page: Page, url: RegExp) {
-  let release!: () => void;
-  const released = new Promise<void>((resolve) => (release = resolve));
-  await page.route(url, (route) => released.then(() => route.fallback()));
-  return release;
 }
 
 test('acceptance check 9: memory editing', async ({ couple: { ana, ben } }) => {

@@ -71,6 +71,14 @@ export function loseNextReply(page: Page, path: string, method = 'POST') {
   });
 }
 
+/** Such requests wait on their way to the server until the returned function is called. */
+export async function holdRequests(page: Page, url: RegExp) {
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.fallback()));
+  return release;
+}
+
 /** The next such request is answered as a proxy answers while the server restarts. */
 export const failOnce = (page: Pick<Page, 'route'>, url: RegExp) =>
   page.route(url, (route) => route.fulfill({ status: 503 }), { times: 1 });
