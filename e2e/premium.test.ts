@@ -145,6 +145,12 @@ test('a chosen pack plays for taps until premium ends, which also brings back th
   await expect(adSlot(page)).toBeVisible();
 });
 
+test('on a slow link, the ad opens Premium without waiting for the plans', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana, { prepare: (context) => context.route('**/billing/plans', () => {}) });
+  await adSlot(page).click();
+  await expect(heading(page, 'Premium')).toBeVisible();
+});
+
 test.describe('with test billing off', () => {
   test.use({ serverOptions: { env: { TEST_BILLING: 'off' } } });
 
@@ -153,6 +159,7 @@ test.describe('with test billing off', () => {
     openPhone,
   }) => {
     const page = await openPhone(people.ana);
+    await expect(adSlot(page)).toContainText('Download your story');
     await adSlot(page).click();
     await expect(row(page, 'Download our story')).toBeVisible();
 

@@ -6,6 +6,8 @@ import { PINNED_FONT_SCALE, RADIUS, SPACE } from '@/constants/theme';
 import { useIsPremium } from '@/hooks/account/use-premium';
 import { themedStyles } from '@/hooks/ui/use-theme';
 import { usePlansQuery } from '@/store/account/billing-api';
+import { useAppSelector } from '@/store/hooks';
+import { selectReachable } from '@/store/space/connection';
 
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
@@ -17,13 +19,15 @@ export function AdSlot(): ReactElement | null {
   const navigation = useNavigation();
   const styles = useStyles();
   const isPremium = useIsPremium();
-  const { data: plans, refetch } = usePlansQuery(undefined, { skip: isPremium });
+  const reachable = useAppSelector(selectReachable);
+  // A launch is spared the call: connecting would only make it again.
+  const { data: plans } = usePlansQuery(undefined, { skip: isPremium || !reachable });
   if (isPremium) return null;
+  const onSale = plans?.length !== 0;
 
-  async function open(): Promise<void> {
-    const offered = plans ?? (await refetch()).data;
-    if (offered?.length === 0) navigation.navigate('Tabs', { screen: 'Settings' });
-    else navigation.navigate('Premium');
+  function open(): void {
+    if (onSale) navigation.navigate('Premium');
+    else navigation.navigate('Tabs', { screen: 'Settings' });
   }
 
   return (
@@ -32,7 +36,7 @@ export function AdSlot(): ReactElement | null {
         {t('premium.ad.label')}
       </Text>
       <Text variant="hint" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={PINNED_FONT_SCALE} style={styles.text}>
-        {plans?.length === 0 ? t('premium.ad.withoutPremium') : t('premium.ad.text')}
+        {t(onSale ? 'premium.ad.text' : 'premium.ad.withoutPremium')}
       </Text>
       <Icon name="chevron-forward" size={16} tone="quiet" />
     </Touchable>
