@@ -1,8 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { DAY_MS, HOUR_MS } from '@/contract/days';
+import { TAP_KINDS } from '@/contract/records';
 
-import { LONG_NAME, enlargeText } from './support/audit';
+import { LONG_NAME, audit, enlargeText } from './support/audit';
 import { expect, test } from './support/fixtures';
 import { soundsOf } from './support/phone';
 import { buildStreak } from './support/set-up';
@@ -79,6 +80,46 @@ test('a tap back clears no message that Home had no room for; opening or dismiss
   await ben.post('/messages', { text: 'Five' });
   await button(page, 'Dismiss what came').click();
   await expect(card(page)).not.toContainText('Five');
+});
+
+test('on a small phone, words below the fold are signed, and a tap clears them only once they have been shown', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  for (const kind of TAP_KINDS) await ben.tap({ kind });
+  for (const text of ['I got the job!', 'So much to tell you. '.repeat(3), 'Call me'])
+    await ben.post('/messages', { text });
+  const page = await openPhone(ana, { viewport: { width: 320, height: 568 } });
+  const sign = button(page, '3 unread');
+  await expect(sign).toBeInViewport({ ratio: 1 });
+  await expect(card(page).getByText('I got the job!')).toBeInViewport({ ratio: 1 });
+  await expect(card(page).getByText('Call me')).not.toBeInViewport();
+  await tapButton(page).click();
+  await expect(tapState(page)).toContainText('Sent');
+  await audit(page, 'home-unread-below');
+
+  await sign.click();
+  await expect(card(page).getByText('Call me')).toBeInViewport({ ratio: 1 });
+  await expect(sign).toBeHidden();
+  await tapButton(page).click();
+  await expect(card(page)).not.toContainText('Call me');
+});
+
+test('a tap in the instant that Home opens clears no message', async ({ people: { ana, ben }, openPhone }) => {
+  await ben.post('/messages', { text: 'So much to tell you. '.repeat(9) });
+  const page = await openPhone(ana, { viewport: { width: 320, height: 568 } });
+  await expect(card(page)).toContainText('So much to tell you.');
+  await page.addInitScript(() =>
+    new MutationObserver((_, observer) => {
+      const button = document.querySelector<HTMLElement>('[aria-label="Send a tap"]');
+      if (button) observer.disconnect();
+      button?.click();
+    }).observe(document, { childList: true, subtree: true }),
+  );
+  await page.reload();
+  await expect(tapState(page)).toContainText('Sent');
+  await page.reload();
+  await expect(card(page)).toContainText('So much to tell you.');
 });
 
 test('a burst is one banner and one sound; the banner covers no control and opens its subject', async ({

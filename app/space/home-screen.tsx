@@ -32,6 +32,8 @@ export function HomeScreen(): ReactElement {
   const { count, tapCount, messageCount, memoryCount } = useAppSelector(selectUnread);
   const { moment, milestones, welcoming, dismissWelcome } = useCelebration();
   const cards = useRef<CardScrollerHandle>(null);
+  const words = useRef<View>(null);
+  const toRead = messageCount + memoryCount;
   const newsFirst = short && count > tapCount;
   const textGrowth = Math.min(Math.max(useWindowDimensions().fontScale, 1), PINNED_FONT_SCALE) - 1;
   const bannerHeight = BANNER_HEIGHT[short ? 'short' : 'roomy'] + BANNER_HEIGHT.ofText * textGrowth;
@@ -40,23 +42,17 @@ export function HomeScreen(): ReactElement {
 
   /** A tap answers what came, unless that would clear words which have not been on the screen. */
   function answer(): void {
-    const allShown = messageCount <= MESSAGES_ON_HOME && cards.current?.hasShownLead();
-    if (allShown || messageCount + memoryCount === 0) dispatch(markRead());
+    const allShown = messageCount <= MESSAGES_ON_HOME && cards.current?.showsEndOfWords();
+    if (allShown || toRead === 0) dispatch(markRead());
   }
 
   return (
     <Screen scroll={false} contentStyle={styles.page}>
-      <CardScroller
-        ref={cards}
-        lead={
-          <>
-            {offline && !newsFirst && <OfflineNotice />}
-            <PartnerCard short={short} statusLast={newsFirst}>
-              <WhatCame milestones={milestones} />
-            </PartnerCard>
-          </>
-        }
-      >
+      <CardScroller ref={cards} words={words} unreadCount={toRead}>
+        {offline && !newsFirst && <OfflineNotice />}
+        <PartnerCard short={short} statusLast={newsFirst}>
+          <WhatCame milestones={milestones} wordsFirst={short} wordsRef={words} />
+        </PartnerCard>
         {offline && newsFirst && <OfflineNotice />}
         <SignInNotice />
         {welcoming && <WelcomeCard onDismiss={dismissWelcome} />}

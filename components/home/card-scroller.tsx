@@ -1,34 +1,67 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Gradient } from '@/components/ui/gradient';
-import { Icon } from '@/components/ui/icon';
 import { SPACE } from '@/constants/theme';
-import { useColors } from '@/hooks/ui/use-theme';
 
-/** So much of a card's end is only its margin. */
-const MARGIN = SPACE.lg;
+import { FOLD_HEIGHT, Fold } from './fold';
 
-export type CardScrollerHandle = { showTop: () => void; hasShownLead: () => boolean };
+/** With a bubble's own padding, this keeps its last line out of the fold's fade. */
+const CLEARANCE = SPACE.sm;
 
-type Props = { lead: ReactNode; children: ReactNode; ref: Ref<CardScrollerHandle> };
+export type CardScrollerHandle = { showTop: () => void; showsEndOfWords: () => boolean };
+
+type Props = {
+  /** The view, among the children, of the unread messages and memories. */
+  words: RefObject<View | null>;
+  unreadCount: number;
+  children: ReactNode;
+  ref: Ref<CardScrollerHandle>;
+};
 
 /** Cards that give way to the rest of the screen, with a sign when there is more of them below. */
-export function CardScroller({ lead, children, ref }: Props): ReactElement {
-  const { page } = useColors();
+export function CardScroller({ words, unreadCount, children, ref }: Props): ReactElement {
   const scroller = useRef<ScrollView>(null);
-  const heights = useRef({ lead: 0, content: 0, window: 0, scrolled: 0 });
-  const [moreBelow, setMoreBelow] = useState(false);
-  const reaches = (depth: number): boolean => heights.current.scrolled + heights.current.window + MARGIN >= depth;
+  const cards = useRef<View>(null);
+  const depths = useRef({ wordsEnd: 0, cardsEnd: 0, window: 0, scrolled: 0 });
+  const [below, setBelow] = useState<'words' | 'cards' | null>(null);
+  const hides = (depth: number): boolean => depth > depths.current.scrolled + depths.current.window;
 
-  function measure(change: Partial<typeof heights.current>): void {
-    Object.assign(heights.current, change);
-    setMoreBelow(!reaches(heights.current.content));
+  function note(change: Partial<typeof depths.current>): void {
+    const { window, wordsEnd, cardsEnd } = Object.assign(depths.current, change);
+    // So much of the cards' end is only their margin.
+    if (window === 0 || !hides(cardsEnd - SPACE.lg)) setBelow(null);
+    else setBelow(hides(wordsEnd) ? 'words' : 'cards');
+  }
+
+  // A browser reports a view's new size, but not its new place.
+  function findWords(): void {
+    if (!words.current || !cards.current) note({ wordsEnd: 0 });
+    else
+      words.current.measureLayout(cards.current, (_x, y, _width, height) => note({ wordsEnd: y + height + CLEARANCE }));
+  }
+
+  const findNewWords = useEffectEvent(findWords);
+  useEffect(() => findNewWords(), [unreadCount]);
+
+  function readOn(): void {
+    const { scrolled, window, wordsEnd } = depths.current;
+    const step = Math.max(window - 2 * FOLD_HEIGHT, FOLD_HEIGHT);
+    scroller.current?.scrollTo({ y: Math.min(scrolled + step, wordsEnd + CLEARANCE - window), animated: false });
   }
 
   useImperativeHandle(ref, () => ({
-    showTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
-    hasShownLead: () => reaches(SPACE.sm + heights.current.lead),
+    showTop: () => depths.current.scrolled > 0 && scroller.current?.scrollTo({ y: 0, animated: false }),
+    showsEndOfWords: () => depths.current.wordsEnd > 0 && !hides(depths.current.wordsEnd),
   }));
 
   return (
@@ -38,37 +71,26 @@ export function CardScroller({ lead, children, ref }: Props): ReactElement {
         tabIndex={0}
         alwaysBounceVertical={false}
         scrollEventThrottle={16}
-        onLayout={({ nativeEvent }) => measure({ window: nativeEvent.layout.height })}
-        onScroll={({ nativeEvent }) => measure({ scrolled: nativeEvent.contentOffset.y })}
-        onContentSizeChange={(_, content) => measure({ content })}
-        contentContainerStyle={[styles.stack, styles.inset]}
+        onLayout={({ nativeEvent }) => note({ window: nativeEvent.layout.height })}
+        onScroll={({ nativeEvent }) => note({ scrolled: nativeEvent.contentOffset.y })}
       >
-        <View style={styles.stack} onLayout={({ nativeEvent }) => measure({ lead: nativeEvent.layout.height })}>
-          {lead}
+        <View
+          ref={cards}
+          style={styles.cards}
+          onLayout={({ nativeEvent }) => {
+            note({ cardsEnd: nativeEvent.layout.height });
+            findWords();
+          }}
+        >
+          {children}
         </View>
-        {children}
       </ScrollView>
-      {moreBelow && (
-        <Gradient colors={[`${page}00`, page, page]} start={{ x: 0, y: 0 }} end={{ x: 0, y: 1 }} style={styles.fade}>
-          <Icon name="chevron-down" tone="quiet" size={14} />
-        </Gradient>
-      )}
+      {below && <Fold unreadCount={below === 'words' ? unreadCount : 0} onReadOn={readOn} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
-  stack: { gap: SPACE.sm },
-  inset: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'none',
-  },
+  cards: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

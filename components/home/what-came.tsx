@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -81,8 +81,15 @@ function NewMemory(): ReactElement | null {
   );
 }
 
+type Props = {
+  milestones: Milestone[];
+  /** Where room is scarce, messages and memories go before the taps. */
+  wordsFirst: boolean;
+  wordsRef: Ref<View>;
+};
+
 /** All that the user has yet to answer, open or dismiss; with nothing of the sort, the partner's last tap. */
-export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElement {
+export function WhatCame({ milestones, wordsFirst, wordsRef }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -91,6 +98,8 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
   const away = oldestAt !== null && now - Date.parse(oldestAt) > ABSENCE_MS;
   const fromPartner = tapCount + messageCount + memoryCount > 0;
   const moreThanLastTap = count > Math.min(tapCount, 1);
+  const hasWords = messageCount + memoryCount > 0;
+  const tapsFirst = tapCount > 0 && !(wordsFirst && hasWords);
   return (
     <>
       {(away || moreThanLastTap) && (
@@ -117,7 +126,7 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
           />
         </View>
       )}
-      {tapCount > 0 && <PartnerTaps />}
+      {tapsFirst && <PartnerTaps />}
       {milestones.map((milestone) => (
         <View key={milestoneKey(milestone)} style={[styles.plate, styles.milestone]}>
           <Icon name="trophy" tone="amber" />
@@ -127,9 +136,13 @@ export function WhatCame({ milestones }: { milestones: Milestone[] }): ReactElem
           <Icon name="sparkles" tone="amber" size={16} />
         </View>
       ))}
-      {messageCount > 0 && <UnreadMessages />}
-      <NewMemory />
-      {tapCount === 0 && <PartnerTaps />}
+      {hasWords && (
+        <View ref={wordsRef} collapsable={false} style={styles.words}>
+          {messageCount > 0 && <UnreadMessages />}
+          <NewMemory />
+        </View>
+      )}
+      {!tapsFirst && <PartnerTaps />}
     </>
   );
 }
@@ -140,6 +153,7 @@ const useStyles = themedStyles((colors) => ({
   dismiss: { marginTop: -SPACE.sm, marginRight: -SPACE.md, marginBottom: -14, paddingBottom: 6 },
   strong: { fontWeight: '700' },
   filling: { flex: 1 },
+  words: { gap: SPACE.sm },
   messages: { justifyContent: 'center', gap: SPACE.xs },
   plate: {
     flexDirection: 'row',

@@ -18,6 +18,7 @@ export const home = {
     memories_one: 'New memory: {{title}}',
     memories_other: '{{count}} new memories, last {{title}}',
     tab: '{{count}} unread',
+    readOn: 'Scrolls down to the rest',
   },
   welcome: { title: "You're paired!", dismiss: 'Dismiss the welcome' },
   tap: {
