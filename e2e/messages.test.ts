@@ -128,3 +128,19 @@ test('the composer shows the last five messages, and keeps a draft until it is d
   await expect(recent(page)).toHaveCount(5);
   await expect(field(page, 'Message')).toHaveValue('');
 });
+
+test('reading and answering a message leaves the memory that came with it on Home', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  await ben.post('/messages', { text: 'Look what I found' });
+  await ben.post('/memories', { title: 'The pier', date: '2026-08-01' });
+  const page = await openPhone(ana);
+  await page.getByRole('link', { name: 'Look what I found' }).click();
+  await field(page, 'Message').fill('Where?');
+  await button(page, 'Send').click();
+  await expect(alert(page, 'Message sent')).toBeVisible();
+
+  await reloadHome(page);
+  await expect(page.getByRole('link', { name: 'New memory: The pier' })).toBeVisible();
+});

@@ -27,9 +27,9 @@ export function MessageComposerScreen(): ReactElement {
   const [done, setDone] = useState(false);
 
   const unread = useAppSelector(selectUnread);
-  const showsAllUnread = unread.messageCount <= MESSAGES_IN_COMPOSER;
-  // One mark covers everything, so reading here must not clear a memory that the user has yet to hear of.
-  const reading = useIsLooking() && showsAllUnread && unread.messageCount > 0 && unread.memoryCount === 0;
+  // One mark covers everything, so nothing here may clear a memory that the user has yet to see.
+  const showsAllUnread = unread.messageCount <= MESSAGES_IN_COMPOSER && unread.memoryCount === 0;
+  const reading = useIsLooking() && showsAllUnread && unread.messageCount > 0;
   useEffect(() => {
     if (reading) dispatch(markRead());
   }, [dispatch, reading, unread]);

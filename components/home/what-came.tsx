@@ -31,19 +31,12 @@ const ABSENCE_MS = 5 * MINUTE_MS;
 function UnreadMessages(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   const openMessages = useOpenMessages();
   const name = usePartnerName();
   const { age } = useRelativeDates();
   const { messages, messageCount } = useAppSelector(selectUnread);
-
-  function open(): void {
-    openMessages();
-    dispatch(markRead());
-  }
-
   return (
-    <Touchable role="link" accessibilityHint={t('home.unread.reply')} onPress={open} style={styles.messages}>
+    <Touchable role="link" accessibilityHint={t('home.unread.reply')} onPress={openMessages} style={styles.messages}>
       {messageCount > MESSAGES_ON_HOME && (
         <Text variant="hint" tone="blue" style={styles.strong}>
           {t('home.unread.all', { count: messageCount })}
