@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { alert, button, field, heading, openTab, row, signInWithCode, tapButton } from './support/steps';
+import { holdRequests, openSetting } from './support/story';
 
 test('Acceptance check 11, Account deletion: A starts again at Profile setup, and B sees "Former partner"', async ({
   server,
@@ -57,6 +58,22 @@ test('a profile edit asks before it is dropped, and reaches the partner once sav
   await button(ana.page, 'Back').click();
   await button(ana.page, 'Discard').click();
   await expect(row(ana.page, 'Profile')).toContainText('Anita');
+});
+
+test('a save that fails after its edit was discarded offers no Retry', async ({ people, openPhone }) => {
+  const page = await openPhone(people.ana);
+  await openSetting(page, 'Profile');
+  await page.route('**/me', (route) => route.abort());
+  const fail = await holdRequests(page, /\/me$/);
+  await field(page, 'Display name').fill('Nobody');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(row(page, 'Profile')).toBeVisible();
+  fail();
+
+  await expect(alert(page, "Can't reach the server")).toBeVisible();
+  expect(await button(page, 'Retry').count()).toBe(0);
 });
 
 test('two devices that edit different fields of the profile keep both edits', async ({

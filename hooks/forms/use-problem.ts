@@ -25,37 +25,43 @@ type AttemptOptions = {
 
 /**
  * Runs a call and never throws: no connection gives a toast with Retry, a 402 opens Premium, and any other
- * refusal is shown. Resolves to whether the call went through.
+ * refusal is shown. Once the user has left, a failure is only told.
  */
-export function useAttempt(): (call: () => Promise<unknown>, options?: AttemptOptions) => Promise<boolean> {
+export function useAttempt(): (call: () => Promise<unknown>, options?: AttemptOptions) => Promise<void> {
   const navigation = useNavigation();
   const showToast = useToast();
   const describe = useProblemText();
   const retryToast = useRef<Toast | null>(null);
+  const mounted = useRef(false);
 
   // Retry must not save what the user has walked away from.
-  useEffect(() => () => showToast((current) => (current === retryToast.current ? null : current)), [showToast]);
-
-  async function attempt(call: () => Promise<unknown>, options: AttemptOptions = {}): Promise<boolean> {
-    showToast(null);
-    try {
-      await call();
-      return true;
-    } catch (error) {
-      report(error, { ...options, retry: options.retry ?? (() => void attempt(call, options)) });
-      return false;
-    }
-  }
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+      showToast((current) => (current === retryToast.current ? null : current));
+    };
+  }, [showToast]);
 
   function report(error: unknown, { retry, onRefused }: AttemptOptions): void {
     const problem = toProblem(error);
     if (problem.kind === 'stale') return;
-    if (problem.kind === 'unreachable') {
+    if (!mounted.current) showToast({ message: describe(problem) });
+    else if (problem.kind === 'unreachable') {
       retryToast.current = { message: describe(problem), retry };
       showToast(retryToast.current);
     } else if (problem.status === REFUSAL_STATUS.premium_required) navigation.navigate('Premium');
     else if (onRefused) onRefused(problem.message, problem.field);
     else showToast({ message: problem.message });
+  }
+
+  async function attempt(call: () => Promise<unknown>, options: AttemptOptions = {}): Promise<void> {
+    showToast(null);
+    try {
+      await call();
+    } catch (error) {
+      report(error, { ...options, retry: options.retry ?? (() => void attempt(call, options)) });
+    }
   }
 
   return attempt;
