@@ -76,6 +76,45 @@ test('a save that fails after its edit was discarded offers no Retry', async ({ 
   expect(await button(page, 'Retry').count()).toBe(0);
 });
 
+test('a slow save closes its own screen, not the one that a banner has opened over it', async ({
+  people: { ana, ben },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await openSetting(page, 'Profile');
+  const deliver = await holdRequests(page, /\/me$/);
+  await field(page, 'Display name').fill('Anita');
+  await button(page, 'Save').click();
+  await ben.post('/messages', { text: 'Are you up?' });
+  await alert(page, 'Are you up?').click();
+  await expect(field(page, 'Message')).toBeVisible();
+  await Promise.all([page.waitForResponse('**/me'), deliver()]);
+
+  await field(page, 'Message').pressSequentially('Just about');
+  await button(page, 'Send').click();
+  await expect(row(page, 'Profile')).toContainText('Anita');
+});
+
+test('a password that is saved after the user has gone on closes no other screen', async ({
+  server,
+  people: { ana },
+  openPhone,
+}) => {
+  const page = await openPhone(ana);
+  await openSetting(page, 'Password');
+  await button(page, 'Send code').press('Enter');
+  await field(page, 'New password').fill('a long way round');
+  await field(page, 'Code').fill(await server.codeFor(ana.email));
+  const deliver = await holdRequests(page, /verify-code/);
+  await button(page, 'Save password').click();
+  await button(page, 'Back').click();
+  await row(page, 'Profile').click();
+  deliver();
+
+  await expect(alert(page, 'Password saved')).toBeVisible();
+  await expect(field(page, 'Display name')).toBeVisible();
+});
+
 test('two devices that edit different fields of the profile keep both edits', async ({
   people: { ana },
   openPhone,

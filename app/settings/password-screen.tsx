@@ -28,7 +28,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
 
   function finish(): void {
     showToast({ message: t('account.password.saved') });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

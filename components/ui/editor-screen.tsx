@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,13 +20,15 @@ type Props = ScreenFrameProps & {
 export function EditorScreen({ dirty, done, onDiscard, leave = 'close', children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(dirty && !done, ({ data }) => setHeldAction(data.action));
   useUnloadGuard(dirty && !done && !onDiscard);
+  // Going back closes whichever screen is on top, and a banner can open another during a slow save.
   useEffect(() => {
-    if (done) navigation.goBack();
-  }, [done, navigation]);
+    if (done && focused) navigation.goBack();
+  }, [done, focused, navigation]);
 
   function letGo(): void {
     setHeldAction(null);
