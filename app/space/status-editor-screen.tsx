@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -49,6 +49,7 @@ export function StatusEditorScreen(): ReactElement {
   const { data: shortcuts } = useSavedStatusesQuery();
   const [saveStatus, saving] = useSaveStatusMutation();
   const [done, setDone] = useState(false);
+  const writing = useRef(false);
   // One id for each wording, so that a retry after a lost reply saves nothing twice.
   const [unansweredIds] = useState(() => new Map<string, string>());
 
@@ -74,12 +75,13 @@ export function StatusEditorScreen(): ReactElement {
 
   /** Leaving this way still asks about anything that was typed. */
   function writeAndLeave(write: ReturnType<typeof setStatus>): void {
-    if (!navigation.isFocused()) return;
+    if (writing.current || !navigation.isFocused()) return;
+    writing.current = true;
     void attempt(async () => {
       await dispatch(write);
       if (!typed) dropDraft();
       if (navigation.isFocused()) navigation.goBack();
-    });
+    }).finally(() => (writing.current = false));
   }
 
   return (

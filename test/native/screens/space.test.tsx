@@ -34,6 +34,19 @@ test('the status editor saves a shortcut and sets the status', async () => {
   expect((await ben.me()).couple.partner.status).toMatchObject({ emoji: '💼', message: 'In meetings' });
 });
 
+test('a double tap on a shortcut sets the status once, however slow the storage', async () => {
+  const { app, ana, ben } = await openApp();
+  await ana.post('/saved-statuses', { emoji: '🚗', message: 'Driving' });
+  await press('Set status');
+  const shortcut = await findButton('Use 🚗 Driving');
+  fireEvent.press(shortcut);
+  fireEvent.press(shortcut);
+
+  await findButton('Your status: 🚗 Driving');
+  await app.untilSent();
+  expect((await ben.ok('GET', '/timeline')).events).toHaveLength(1);
+});
+
 test('a message written offline is Queued on the timeline, and is sent once', async () => {
   const { ben, proxy, goOffline } = await openApp();
   await press('Message');
