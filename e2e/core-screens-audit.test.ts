@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+
 import { DAY_MS } from '@/contract/days';
 import { signUp } from '@/test/support/person';
 
@@ -107,6 +109,7 @@ test('an expired code and blocked storage hold together', async ({ server, openP
   await page.clock.fastForward(DAY_MS + 60_000);
   await expect(page.getByText('This code has expired')).toBeVisible();
   await expect(button(page, 'Share')).toBeHidden();
+  await expect(page.getByText('Give this code')).toBeHidden();
   await audit(page, 'pairing-expired');
 
   await page.addInitScript(() => {
@@ -117,6 +120,16 @@ test('an expired code and blocked storage hold together', async ({ server, openP
   await page.reload();
   await expect(button(page, 'Try again')).toBeVisible();
   await audit(page, 'storage-blocked');
+});
+
+test('Sign-in holds together on a server that was restored from a backup', async ({ server, openPhone }) => {
+  const notice = { takenAt: '2027-01-05T12:00:00.000Z', restoredAt: new Date(server.now()).toISOString() };
+  writeFileSync(`${server.dataDir}/restored.json`, JSON.stringify(notice));
+  await server.restart();
+  const page = await openPhone();
+  await button(page, 'Continue').click();
+  await expect(page.getByText('restored from a backup made Jan 5')).toBeVisible();
+  await audit(page, 'sign-in-restored');
 });
 
 test('Settings and what it opens hold together', async ({ people, openPhone }) => {

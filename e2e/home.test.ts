@@ -253,6 +253,7 @@ test('behind a proxy that drops Upgrade, the notice names it', async ({ people, 
   });
   await expect(page.getByText('a proxy is blocking its WebSocket upgrade')).toBeVisible();
   await expect(page.getByText("You're offline")).toBeHidden();
+  await audit(page, 'home-proxy');
 });
 
 test('the button has its full size from the moment that Home is drawn', async ({ people, openPhone }) => {

@@ -70,6 +70,7 @@ test('a PIN locks the other tabs and a reload, and the tabs share one count of g
     for (const digit of '1221') await button(page, digit).click();
   }
   await expect(heading(page, 'The lock is on')).toBeVisible();
+  await audit(page, 'lock-on');
 
   await expect(heading(other, 'Enter your PIN')).toBeVisible();
   expect(await other.locator('body').innerText()).not.toContain('Ben');

@@ -55,7 +55,7 @@ function CurrentCode({ fetched }: { fetched: PairingCodeReply }): ReactElement {
         <Notice icon="time-outline" tone="amber" message={t('pairing.mine.renewed', { expiredCode })} />
       ) : (
         <Text tone="quiet" centered>
-          {t('pairing.mine.message')}
+          {t(expired ? 'pairing.mine.makeNew' : 'pairing.mine.message')}
         </Text>
       )}
       <View style={styles.ticket}>

@@ -42,7 +42,7 @@ test.each([
   ['Today counts. The next day starts at 3:00 PM today.', '13T09:00', { youToday: true, partnerToday: true }],
   ['Your turn. Tap by 3:00 PM tomorrow to make it 16.', '12T18:00', { partnerToday: true }],
   ['1 h 30 min left. Your turn. Tap by 3:00 PM today to make it 16.', '13T13:30', { partnerToday: true }],
-  ['It’s safe. Their tap by 3:00 PM today makes it 16.', '13T14:50', { youToday: true }],
+  ["It's safe. Their tap by 3:00 PM today makes it 16.", '13T14:50', { youToday: true }],
   ['A tap from either of you by 3:00 PM today keeps it.', '13T09:00', {}],
   ['10 min left. A tap from either of you keeps it.', '13T14:50', {}],
   ['Mended by a late tap. A tap from either of you by 3:00 PM today keeps it.', '13T09:00', { mended: true }],

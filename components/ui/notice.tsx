@@ -25,7 +25,7 @@ export function Notice({ icon, tone, message, action, onDismiss }: Props): React
   return (
     <View style={[styles.strip, { backgroundColor: faintTint(colors[tone]), borderColor: tint(colors[tone]) }]}>
       <Icon name={icon} tone={tone} size={18} />
-      <Text role="status" variant="hint" style={styles.message}>
+      <Text role="status" variant="hint" style={[styles.message, !action && !onDismiss && styles.alone]}>
         {message}
       </Text>
       {action && <Button variant="plain" tone={tone} {...action} />}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   dismiss: { marginLeft: -SPACE.sm },
-  message: { flex: 1, paddingVertical: SPACE.xs },
+  message: { flex: 1, paddingVertical: SPACE.sm },
+  alone: { paddingRight: SPACE.xs },
 });

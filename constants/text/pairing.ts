@@ -8,6 +8,7 @@ export const pairing = {
     message: 'Give this code to your partner. Your space opens as soon as they join.',
     expiresIn: 'Expires in {{time}}',
     expired: 'This code has expired',
+    makeNew: 'Make a new code to give to your partner.',
     renewed: 'Your code {{expiredCode}} has expired. Give your partner this new one.',
     share: 'Share',
     copy: 'Copy',
