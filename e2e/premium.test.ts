@@ -147,8 +147,11 @@ test('a chosen pack plays for taps until premium ends, which also brings back th
 
 test('on a slow link, the ad opens Premium without waiting for the plans', async ({ people, openPhone }) => {
   const page = await openPhone(people.ana, { prepare: (context) => context.route('**/billing/plans', () => {}) });
+  const abandoned: string[] = [];
+  page.on('requestfailed', (request) => abandoned.push(request.url()));
   await adSlot(page).click();
   await expect(heading(page, 'Premium')).toBeVisible();
+  expect(abandoned.join()).not.toContain('/billing/plans');
 });
 
 test.describe('with test billing off', () => {
