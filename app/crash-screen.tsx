@@ -1,4 +1,3 @@
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,12 @@ import { Button } from '@/components/ui/button';
 import { Intro, Panel } from '@/components/ui/panel';
 import { Screen } from '@/components/ui/screen';
 import { restartApp } from '@/services/installed-app/worker';
+import { hideSplash } from '@/services/splash/splash';
 
 /** In place of screens that could not be drawn. The store lives on, so the outbox and alerts do too. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
-  useEffect(() => void hideSplashScreen(), []);
+  useEffect(() => void hideSplash(), []);
   return (
     <Screen>
       <Panel>

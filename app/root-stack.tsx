@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LockableScreen } from '@/components/lock/lockable-screen';
@@ -9,6 +8,7 @@ import { useInvitedCode } from '@/hooks/account/use-invited-code';
 import { usePhaseToasts } from '@/hooks/account/use-phase-toasts';
 import { useHiddenInSwitcher } from '@/hooks/privacy/use-hidden-in-switcher';
 import { TOUCH_WATCHER } from '@/services/device/double-tap';
+import { hideSplash } from '@/services/splash/splash';
 import { useAppSelector } from '@/store/hooks';
 import { selectCouple } from '@/store/account/session';
 import { selectSignedOutBy } from '@/store/account/sign-in';
@@ -52,8 +52,8 @@ function Screens(): ReactElement | null {
   const invitedCode = useInvitedCode(phase);
   useHiddenInSwitcher();
 
-  useEffect(() => {
-    if (phase !== 'starting') hideSplashScreen();
+  useLayoutEffect(() => {
+    if (phase !== 'starting') hideSplash();
   }, [phase]);
 
   if (phase === 'starting') return null;

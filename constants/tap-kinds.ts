@@ -2,6 +2,9 @@ import type { TapKind } from '@/contract/records';
 
 import { HEART, type Tone } from './theme';
 
+/** A press this long opens the kinds, and sends nothing. */
+export const HOLD_MS = 600;
+
 /** From the light corner of a disc to its dark one. White text keeps a contrast of 4.5 from the middle on. */
 type Gradient = readonly [string, string, string];
 

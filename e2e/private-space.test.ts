@@ -4,7 +4,7 @@ import { signIn } from '@/test/support/person';
 
 import { audit } from './support/audit';
 import { expect, test } from './support/fixtures';
-import { alert, button, field, heading, openTab, row, tapButton } from './support/steps';
+import { alert, button, choosePin, field, heading, openTab, row, tapButton } from './support/steps';
 
 const TOUCH_PHONE = { viewport: { width: 360, height: 780 }, hasTouch: true };
 
@@ -62,14 +62,7 @@ test('a PIN locks the other tabs and a reload, and the tabs share one count of g
   await other.goto(page.url());
   await expect(tapButton(other)).toBeVisible();
   await page.bringToFront();
-  await openTab(page, 'Settings');
-  await row(page, 'App lock').click();
-  await button(page, 'Choose a PIN').press('Enter');
-  for (const title of ['Choose a PIN', 'Enter it once more']) {
-    await expect(heading(page, title)).toBeVisible();
-    for (const digit of '1221') await button(page, digit).click();
-  }
-  await expect(heading(page, 'The lock is on')).toBeVisible();
+  await choosePin(page, '1221');
   await audit(page, 'lock-on');
 
   await expect(heading(other, 'Enter your PIN')).toBeVisible();

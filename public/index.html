@@ -38,6 +38,27 @@
       #root:empty {
         background: url('/icons/192.png') center / 96px no-repeat;
       }
+      #splash-button {
+        position: fixed;
+        z-index: 1;
+        left: 50%;
+        translate: -50%;
+        aspect-ratio: 1;
+        display: grid;
+        place-items: center;
+        padding: 0;
+        border: 0;
+        border-radius: 50%;
+      }
+      #splash-button svg {
+        width: 44%;
+      }
+      #splash-button[aria-hidden] {
+        opacity: 0;
+      }
+      #splash-button ~ #root {
+        background: none;
+      }
     </style>
   </head>
   <body>

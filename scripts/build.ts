@@ -40,7 +40,7 @@ const PARTS = {
   },
   web: {
     build: buildWeb,
-    inputs: ['index.ts', ...APP_FOLDERS, 'assets', 'public', 'scripts/web'],
+    inputs: ['index.web.ts', ...APP_FOLDERS, 'assets', 'public', 'scripts/web'],
   },
 };
 

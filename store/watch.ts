@@ -24,6 +24,14 @@ export function watch<Value>(
   };
 }
 
+/** With no timer, since a sleeping phone runs none. */
+export function until(store: AppStore, holds: (state: RootState) => boolean): Promise<void> {
+  let stop: Stop;
+  return new Promise<void>((resolve) => {
+    stop = watch(store, holds, (held) => void (held && resolve()));
+  }).then(() => stop());
+}
+
 export function after(delayMs: number, action: () => void): Stop {
   const timer = setTimeout(action, delayMs);
   return () => clearTimeout(timer);

@@ -1,18 +1,21 @@
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 
 import { HeartDisc } from '@/components/heart-disc';
 import { Eased, useReducedMotion } from '@/components/ui/motion';
+import { HOLD_MS } from '@/constants/tap-kinds';
 import { RADIUS } from '@/constants/theme';
 import { TAP_KINDS, type TapKind } from '@/contract/records';
 import { usePassingTap } from '@/hooks/home/use-passing-tap';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
 import { isPressMeantFor } from '@/services/device/double-tap';
+import { offerOnSplash } from '@/services/splash/splash';
+import { useAppSelector } from '@/store/hooks';
+import { selectLockSet } from '@/store/privacy/lock';
 
 import { BUTTON_SIZE, TapFace, TapHalo } from './tap-face';
 
-const HOLD_MS = 600;
 const RELEASE_MS = 180;
 /** react-native-web otherwise waits 50 ms before it reports a press. */
 const NO_PRESS_DELAY = { delayPressIn: 0 };
@@ -25,7 +28,10 @@ export function TapButton({ resting, onTap, onHold }: Props): ReactElement {
   const name = usePartnerName();
   const still = useReducedMotion();
   const passingTap = usePassingTap();
+  const lockSet = useAppSelector(selectLockSet);
   const held = useRef(false);
+  const frame = useRef<View>(null);
+  useEffect(() => (lockSet || !frame.current ? undefined : offerOnSplash?.(frame.current)), [lockSet]);
 
   function hold(): void {
     held.current = true;
@@ -43,7 +49,7 @@ export function TapButton({ resting, onTap, onHold }: Props): ReactElement {
   }
 
   return (
-    <View style={[styles.button, resting && styles.resting]}>
+    <View ref={frame} style={[styles.button, resting && styles.resting]}>
       <TapHalo tap={passingTap} />
       <Pressable
         role="button"

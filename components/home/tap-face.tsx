@@ -6,7 +6,7 @@ import { Path, Svg } from 'react-native-svg';
 import { KindGlyph } from '@/components/kinds/kind-glyph';
 import { Motion } from '@/components/ui/motion';
 import { Text } from '@/components/ui/text';
-import { HEART_PATH } from '@/constants/mark';
+import { HEART_BOX, HEART_PATH } from '@/constants/mark';
 import { TAP_KIND_LOOK } from '@/constants/tap-kinds';
 import { HEART, RADIUS, faintTint } from '@/constants/theme';
 import { usePartnerName } from '@/hooks/space/use-partner-name';
@@ -76,7 +76,7 @@ export function TapFace({ tap }: { tap: PassingTap | null }): ReactElement {
         </Motion>
       ) : (
         <View style={{ width: `${glyphPercent}%`, height: `${glyphPercent}%` }}>
-          <Svg width="100%" height="100%" viewBox="30 30 40 40">
+          <Svg width="100%" height="100%" viewBox={HEART_BOX}>
             <Path d={HEART_PATH} fill={HEART.glyph} />
           </Svg>
         </View>

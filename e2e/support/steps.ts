@@ -35,3 +35,14 @@ export async function enterPairingCode(page: Page, code: string) {
   await field(page, "Partner's code").fill(code);
   await button(page, 'Join').click();
 }
+
+export async function choosePin(page: Page, pin: string) {
+  await openTab(page, 'Settings');
+  await row(page, 'App lock').click();
+  await button(page, 'Choose a PIN').press('Enter');
+  for (const title of ['Choose a PIN', 'Enter it once more']) {
+    await expect(heading(page, title)).toBeVisible();
+    for (const digit of pin) await button(page, digit).click();
+  }
+  await expect(heading(page, 'The lock is on')).toBeVisible();
+}

@@ -10,7 +10,7 @@ const WEB_APP: RsbuildConfig = {
   logLevel: 'warn',
   html: { template: 'public/index.html' },
   source: {
-    entry: { index: './index.ts' },
+    entry: { index: './index.web.ts' },
     // Expo's packages come with their JSX.
     include: [/node_modules[\\/]expo(-[a-z-]+)?[\\/]/],
     // To them, `__DEV__` means that Metro is there to connect to.
@@ -24,7 +24,9 @@ const WEB_APP: RsbuildConfig = {
     distPath: { js: 'assets', jsAsync: 'assets', font: 'assets', image: 'assets', media: 'assets' },
     dataUriLimit: 0,
   },
-  splitChunks: { chunks: 'initial', name: 'libraries' },
+  splitChunks: false,
+  // The page asks for them at once, though the entry runs them in turn.
+  performance: { preload: { type: 'async-chunks', include: /\b(store|first-screens)\.\w+\.js$/ } },
   tools: {
     swc: { jsc: { parser: { jsx: true } } },
     rspack(config, { rspack: { BannerPlugin, Compilation } }) {

@@ -6,25 +6,16 @@ import type { Services } from '@/services/create-services';
 import { onFrontChange } from '@/services/device/presence';
 
 import type { AppStore, RootState } from '..';
-import { selectLockSet, selectLockStatus } from '../privacy/lock';
+import { selectLockSet } from '../privacy/lock';
 import { selectOnline } from '../space/connection';
-import { selectQueuedCount, sendTap } from '../space/taps';
-import { type Stop, watch } from '../watch';
+import { tapOnceStarted } from '../space/tap-once-started';
+import { selectQueuedCount } from '../space/taps';
+import { type Stop, until, watch } from '../watch';
 import { followReminders } from './follow-reminders';
 import { readAlertSettings, selectAlertsWanted } from './notifications';
 
-/** With no timer, since a sleeping phone runs none. */
-function until(store: AppStore, holds: (state: RootState) => boolean): Promise<void> {
-  let stop: Stop;
-  return new Promise<void>((resolve) => {
-    stop = watch(store, holds, (held) => void (held && resolve()));
-  }).then(() => stop());
-}
-
 async function tapBack(store: AppStore, kind: TapKind): Promise<void> {
-  // The press may be what started the app.
-  await until(store, (state) => selectAlertsWanted(state) !== null && selectLockStatus(state) !== 'unknown');
-  if (selectLockSet(store.getState()) || !store.dispatch(sendTap(kind))) return;
+  if (!(await tapOnceStarted(store, kind))) return;
   await until(store, (state) => selectQueuedCount(state) > 0);
   await until(store, (state) => selectQueuedCount(state) === 0);
 }

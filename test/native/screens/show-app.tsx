@@ -7,7 +7,7 @@ import { cleanUp } from '../clean-up';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-/** Mounts the whole app, as index.ts does. */
+/** Mounts the whole app, as app/launch.ts does. */
 export async function showApp({ store }: App) {
   // The real server's frames arrive when they will, outside any act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
