@@ -1,6 +1,12 @@
 import { addDays, startOfDay } from './days';
 import type { Memory, Message, Milestone, Status, Tap, TimelineEvent } from './records';
 
+/** The timeline's order. `at` is an instant, as a number or in ISO form. */
+export function newestFirst<At extends number | string>(one: { at: At; id: string }, other: typeof one): number {
+  if (one.at !== other.at) return one.at < other.at ? 1 : -1;
+  return one.id === other.id ? 0 : one.id < other.id ? 1 : -1;
+}
+
 export function tapEvent(tap: Tap): TimelineEvent {
   return { id: tap.id, type: 'tap', actorId: tap.senderId, at: tap.sentAt, tap };
 }

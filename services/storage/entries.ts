@@ -1,4 +1,5 @@
 import type { Day } from '@/contract/days';
+import { newestFirst } from '@/contract/events';
 import type { EventType, TimelineEvent } from '@/contract/records';
 import type { Change } from '@/contract/replies';
 
@@ -14,10 +15,6 @@ export type StoredEntry = { key: string; event?: TimelineEvent };
 /** Sorts as the server's timeline does. A bare instant sorts before every entry at that instant. */
 export function placeOf({ at, id }: Pick<TimelineEvent, 'at' | 'id'>): string {
   return `${at} ${id}`;
-}
-
-export function newestFirst(one: TimelineEvent, other: TimelineEvent): number {
-  return (one.at === other.at ? one.id < other.id : one.at < other.at) ? 1 : -1;
 }
 
 /** One person's entries of one type. */

@@ -1,3 +1,4 @@
+import { newestFirst } from '@/contract/events';
 import type { TimelineEvent } from '@/contract/records';
 
 import { type Entry, toEntry } from './entry';
@@ -5,7 +6,7 @@ import type { EntryScope, Page } from './gateway';
 import { topOf } from './reader';
 import type { Replica } from './replica';
 import { type Problem, toProblem } from '../api/problem';
-import { type StoredEntry, newestFirst, placeOf } from '../storage/entries';
+import { type StoredEntry, placeOf } from '../storage/entries';
 
 export type WindowState = { entries: Entry[]; loaded: boolean; hasOlder: boolean; error?: Problem };
 

@@ -1,8 +1,7 @@
-import { memoryEvent, messageEvent, statusEvent, tapEvent } from '@/contract/events';
+import { memoryEvent, messageEvent, newestFirst, statusEvent, tapEvent } from '@/contract/events';
 import type { EventType, TimelineEvent } from '@/contract/records';
 
 import { type Write, isRefused, timeOf } from './write';
-import { newestFirst } from '../storage/entries';
 
 /** A write that the server has yet to take, or won't. `reason` is in the server's words. */
 export type Pending = { clientId: string; state: 'queued' | 'refused'; reason?: string };

@@ -1,3 +1,4 @@
+import { newestFirst } from '@couples/contract/events';
 import type { TimelineEvent } from '@couples/contract/records';
 
 import { inStep } from '../limits/pace';
@@ -10,10 +11,6 @@ type Place = Pick<TimelineEvent, 'at' | 'id'>;
 export type Stretch = { cursor: string | undefined; oldest: Place };
 
 export const STRETCH_ENTRIES = 50;
-
-function isOlder(one: Place, other: Place): boolean {
-  return one.at === other.at ? one.id < other.id : one.at < other.at;
-}
 
 /** The timeline in its own order, newest first. */
 export async function* readStretches(
@@ -32,8 +29,8 @@ export async function* readStretches(
 export async function rereadStretch(space: Space, { cursor, oldest }: Stretch): Promise<TimelineEvent[]> {
   const found: TimelineEvent[] = [];
   for await (const { stretch, events } of readStretches(space, cursor)) {
-    found.push(...events.filter((event) => !isOlder(event, oldest)));
-    if (!isOlder(oldest, stretch.oldest)) break;
+    found.push(...events.filter((event) => newestFirst(event, oldest) <= 0));
+    if (newestFirst(oldest, stretch.oldest) <= 0) break;
   }
   return found.reverse();
 }

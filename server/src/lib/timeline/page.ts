@@ -1,4 +1,5 @@
 import { addDays, daySpanAt, startOfDay, type DaySpan } from '@couples/contract/days';
+import { newestFirst } from '@couples/contract/events';
 import { EVENT_TYPES, type EventType } from '@couples/contract/records';
 import type { TimelinePage } from '@couples/contract/replies';
 import type { TimelineQuery } from '@couples/contract/requests';
@@ -21,10 +22,6 @@ const DEFAULT_PAGE = 50;
 /** Before and after any day that can be asked for. */
 const EARLIEST = Date.UTC(1899, 0);
 const LATEST = Date.UTC(3001, 0);
-
-function newestFirst(one: Position, other: Position): number {
-  return other.at - one.at || (other.id > one.id ? 1 : other.id < one.id ? -1 : 0);
-}
 
 const SOURCES: Record<EventType, Source> = {
   tap: async (space, window) => (await findTapsIn(space, window)).map(tapEntry),
