@@ -14,7 +14,7 @@ import { FormField } from '@/components/ui/text-field';
 import { emailSchema, passwordSchema } from '@/contract/text';
 import { useSubmit } from '@/hooks/forms/use-submit';
 import { useRelativeDates } from '@/hooks/time/use-relative-dates';
-import { CAN_CHOOSE_SERVER } from '@/services/api/server-address';
+import { CAN_CHOOSE_SERVER } from '@/services/device/this-device';
 import { usePasswordSignInMutation, useRequestCodeMutation, useServerConfigQuery } from '@/store/account/account-api';
 import { selectInvitedCode } from '@/store/account/invitation';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

@@ -6,8 +6,6 @@ import { serverConfigSchema } from '@/contract/replies';
 import { peek } from './http';
 import type { Problem } from './problem';
 
-export { CAN_CHOOSE_SERVER } from '../device/this-device';
-
 const LINK_IN_TEXT = /https?:\/\/[^\s<>"'“”‘’]+/i;
 const ORIGIN = /^(?:(https?):\/\/)?([\p{L}\p{N}-]+(?:\.[\p{L}\p{N}-]+)*|\[[\da-f:]+\])\.?(:\d{1,5})?(?:[/?#]\S*)?$/u;
 
