@@ -28,7 +28,7 @@ const WEB_APP: RsbuildConfig = {
   // The page asks for them at once, though the entry runs them in turn.
   performance: { preload: { type: 'async-chunks', include: /\b(store|first-screens)\.\w+\.js$/ } },
   tools: {
-    swc: { jsc: { parser: { jsx: true } } },
+    swc: { detectSyntax: 'auto', jsc: { parser: { jsx: true } } },
     rspack(config, { rspack: { BannerPlugin, Compilation } }) {
       // Expo names it in code that only a server runs.
       config.node = { __filename: false };
