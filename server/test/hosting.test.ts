@@ -31,6 +31,15 @@ test.each([
   expectOneLine(await (await unstartedServer()).run([], { env }), pattern),
 );
 
+test("an invitation and a screen's address give the app's page at once, with no redirect", async () => {
+  const { url } = await ownServer();
+  for (const address of ['/', '/join', '/app/timeline?from=mail']) {
+    const reply = await fetch(url + address, { redirect: 'manual' });
+    expect([reply.status, reply.headers.get('Cache-Control')], address).toEqual([200, 'no-cache']);
+    expect(await reply.text()).toContain('<div id="root">');
+  }
+});
+
 test('a taken port gives one clear line', async () => {
   const { env } = await ownServer();
   expectOneLine(await (await unstartedServer()).run([], { env: { PORT: env.PORT } }), /^Port \d+ is already in use/);

@@ -6,7 +6,7 @@ import expressStaticGzip from 'express-static-gzip';
 export function webApp(webDir: string): RequestHandler[] {
   return [
     (request, _response, next) => {
-      if (APP_PAGE.test(request.path)) request.url = '/';
+      if (APP_PAGE.test(request.path)) request.url = '/index.html';
       next();
     },
     expressStaticGzip(webDir, {
