@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { HEART_PATH, RIPPLE_PATHS, RIPPLE_WIDTH } from '../constants/mark';
 import { HEART } from '../constants/theme';
 
-type Icon = { name: string; pixels: number; markScale: number; markColor?: string; cornerRadius?: number };
+type Icon = { name: string; pixels: number; markScale: number; markColor?: string; cornerRadius?: number; inFirstLoad?: boolean };
 
 /** An icon without `cornerRadius` has no ground. The adaptive one, also the splash, keeps to Android's safe middle. */
 const ICONS: Icon[] = [
@@ -13,7 +13,7 @@ const ICONS: Icon[] = [
   { name: 'assets/images/adaptive-icon', pixels: 1024, markScale: 0.62, markColor: HEART.gradient[1] },
   { name: 'public/icons/favicon', pixels: 64, markScale: 1, cornerRadius: 24 },
   { name: 'assets/images/notification-icon', pixels: 96, markScale: 1.08 },
-  { name: 'public/icons/192', pixels: 192, markScale: 0.9, cornerRadius: 24 },
+  { name: 'public/icons/192', pixels: 192, markScale: 0.9, cornerRadius: 24, inFirstLoad: true },
   { name: 'public/icons/512', pixels: 512, markScale: 0.9, cornerRadius: 24 },
   { name: 'public/icons/maskable', pixels: 512, markScale: 0.75, cornerRadius: 0 },
   { name: 'public/icons/apple', pixels: 180, markScale: 0.9, cornerRadius: 0 },
@@ -37,5 +37,5 @@ for (const icon of ICONS) {
   const image = sharp(Buffer.from(drawing(icon)));
   // The App Store refuses an icon with an alpha channel.
   if (icon.cornerRadius === 0) image.removeAlpha();
-  void image.png({ compressionLevel: 9 }).toFile(path.join(__dirname, '..', `${icon.name}.png`));
+  void image.png({ compressionLevel: 9, palette: icon.inFirstLoad }).toFile(path.join(__dirname, '..', `${icon.name}.png`));
 }
