@@ -5,7 +5,7 @@ import { reportError } from '@/services/crash-reports';
 import type { Services } from '@/services/create-services';
 import { onFrontChange } from '@/services/device/presence';
 
-import type { AppStore, RootState } from '..';
+import type { AppStore } from '..';
 import { selectLockSet } from '../privacy/lock';
 import { selectOnline } from '../space/connection';
 import { tapOnceStarted } from '../space/tap-once-started';
