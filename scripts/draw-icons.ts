@@ -5,7 +5,14 @@ import sharp from 'sharp';
 import { HEART_PATH, RIPPLE_PATHS, RIPPLE_WIDTH } from '../constants/mark';
 import { HEART } from '../constants/theme';
 
-type Icon = { name: string; pixels: number; markScale: number; markColor?: string; cornerRadius?: number; inFirstLoad?: boolean };
+type Icon = {
+  name: string;
+  pixels: number;
+  markScale: number;
+  markColor?: string;
+  cornerRadius?: number;
+  inFirstLoad?: boolean;
+};
 
 /** An icon without `cornerRadius` has no ground. The adaptive one, also the splash, keeps to Android's safe middle. */
 const ICONS: Icon[] = [
@@ -37,5 +44,7 @@ for (const icon of ICONS) {
   const image = sharp(Buffer.from(drawing(icon)));
   // The App Store refuses an icon with an alpha channel.
   if (icon.cornerRadius === 0) image.removeAlpha();
-  void image.png({ compressionLevel: 9, palette: icon.inFirstLoad }).toFile(path.join(__dirname, '..', `${icon.name}.png`));
+  void image
+    .png({ compressionLevel: 9, palette: icon.inFirstLoad })
+    .toFile(path.join(__dirname, '..', `${icon.name}.png`));
 }
