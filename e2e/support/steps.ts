@@ -11,7 +11,8 @@ export const row = (page: Page, label: string) =>
 /** An inline error, a toast or an arrival banner. */
 export const alert = (page: Page, text: string | RegExp) => page.getByRole('alert').filter({ hasText: text });
 
-export const tapButton = (page: Page) => button(page, 'Send a tap');
+/** Home's own, and not the one on the splash. */
+export const tapButton = (page: Page) => page.locator('#root').locator(button(page, 'Send a tap'));
 export const tapState = (page: Page) => page.getByTestId('tap-state');
 export const streakOf = (page: Page, days: number) =>
   page.getByRole('img', { name: `${days} day streak`, exact: true });
@@ -26,7 +27,8 @@ export async function signInWithCode(page: Page, server: TestServer, email: stri
   await button(page, 'Send code').click();
   await expect(field(page, 'Code')).toBeVisible();
   await field(page, 'Code').fill(await server.codeFor(email));
-  await button(page, 'Sign in').click();
+  // A click would make the next one, on a control that comes in its place, half of a double tap.
+  await button(page, 'Sign in').press('Enter');
   await expect(field(page, 'Code')).toBeHidden();
 }
 
