@@ -151,8 +151,8 @@ test('a long history is out of reach at once, and is cleared in steps that go on
   );
   await server.query(`INSERT INTO Tap (id, coupleId, seq, senderId, clientId, kind, sentAt) VALUES ${taps.join()}`);
 
-  a.call('DELETE', '/me').catch(() => {});
-  await until(async () => (await b.me()).couple === null);
+  await a.ok('DELETE', '/me');
+  expect((await b.me()).couple).toBeNull();
   expect(await eventsOf(b, `coupleId=${coupleId}`)).toEqual([]);
   expect((await b.call('GET', `/photos/${photoId}`)).status).toBe(403);
   expect((await b.me()).pastCouples).toMatchObject([{ partnerName: null }]);
@@ -160,6 +160,7 @@ test('a long history is out of reach at once, and is cleared in steps that go on
   expect(await tablesNaming(server, a.id)).toContain('Tap');
 
   await server.start();
+  expect(await tablesNaming(server, a.id), 'the start waits for no long clearing').toContain('Tap');
   await until(async () => (await tablesNaming(server, a.id)).length === 0);
   expect(photoFiles(server)).toEqual([]);
 });

@@ -8,6 +8,8 @@ import { recountStreaks } from './space/recount';
 import { destroyExpiredSpaces, eraseLeftovers, sweepUnusedPhotos, writeDueMilestones } from './space/upkeep';
 
 const INTERVAL_MS = 5000;
+/** Long work pauses in time for the next round, so that it delays no other job. */
+const ROUND_MS = 4500;
 
 /** Each finds its work in the database and claims it in a transaction, so among several servers it is done once. */
 const JOBS = {
@@ -21,9 +23,9 @@ const JOBS = {
   eraseLeftovers,
 };
 
-async function runJobs(resources: Resources): Promise<void> {
+async function runJobs(resources: Resources, hasTime?: () => boolean): Promise<void> {
   for (const [job, run] of Object.entries(JOBS))
-    await run(resources).catch((error: unknown) => log.error({ error, job }, 'A scheduled job failed'));
+    await run(resources, hasTime).catch((error: unknown) => log.error({ error, job }, 'A scheduled job failed'));
 }
 
 /** Catches up on what fell due while the server was off, then keeps up. Returns how to stop. */
@@ -31,10 +33,13 @@ export async function startScheduler(resources: Resources): Promise<() => Promis
   await recountStreaks(resources);
   await runJobs(resources);
   let round: Promise<void> | undefined;
+  let stopping = false;
   const timer = setInterval(() => {
-    round ??= runJobs(resources).finally(() => (round = undefined));
+    const endsAt = performance.now() + ROUND_MS;
+    round ??= runJobs(resources, () => !stopping && performance.now() < endsAt).finally(() => (round = undefined));
   }, INTERVAL_MS);
   return async () => {
+    stopping = true;
     clearInterval(timer);
     await round;
   };

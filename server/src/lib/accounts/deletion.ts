@@ -11,9 +11,6 @@ import { findUserByEmail, hashMailbox } from './mailbox';
 import { closeSockets, deleteSessions } from './sessions';
 import { redeemCode } from './sign-in-codes';
 
-/** Enough for an account with a short history to be gone without trace by the reply. */
-const STEPS_BEFORE_REPLY = 20;
-
 /** The row itself goes with its last membership. Until then it holds no address, key or way in. */
 async function blankAccount({ orm }: Queries, id: string): Promise<void> {
   await orm.savedStatus.deleteMany({ where: { userId: id } });
@@ -40,7 +37,8 @@ export async function deleteAccount(resources: Resources, userId: string, { keep
   });
   closeSockets(resources, revoked);
   broadcasts.changed(formerPartnerIds);
-  await eraseLeftovers(resources, STEPS_BEFORE_REPLY).catch((error: unknown) =>
+  // An account with a short history is gone without trace by the reply.
+  await eraseLeftovers(resources).catch((error: unknown) =>
     log.warn({ error }, "Couldn't clear a deleted account yet"),
   );
   await db.eraseJournal();

@@ -42,20 +42,20 @@ export async function leaveEverySpace(queries: Queries, userId: string): Promise
   return partners.map((partner) => partner.userId);
 }
 
-/** Deletes some of these photos and queues their files. Says whether there were any. */
-export async function deleteSomePhotos({ orm, sql }: Queries, where: PhotoWhereInput): Promise<boolean> {
+/** Deletes some of these photos and queues their files. Says how many it found. */
+export async function deleteSomePhotos({ orm, sql }: Queries, where: PhotoWhereInput): Promise<number> {
   const idsOf = async (filter: PhotoWhereInput): Promise<string[]> =>
     (await orm.photo.findMany({ where: filter, select: { id: true }, take: PHOTOS_A_STEP })).map(({ id }) => id);
   const ids = await idsOf(where);
-  if (ids.length === 0) return false;
+  if (ids.length === 0) return 0;
   // The condition is checked again, since a memory may have taken a photo meanwhile.
   await orm.photo.deleteMany({ where: { ...where, id: { in: ids } } });
   const spared = await idsOf({ id: { in: ids } });
   for (const id of ids) if (!spared.includes(id)) await queueFileRemoval(sql, id);
-  return true;
+  return ids.length;
 }
 
-async function deleteSomeRows({ sql }: Queries, { coupleId, userId }: Member): Promise<boolean> {
+async function deleteSomeRows({ sql }: Queries, { coupleId, userId }: Member): Promise<number> {
   for (const [table, owner, name] of GROWING_TABLES) {
     const ofMember = `coupleId = ? AND ${owner} = ?`;
     const rows = await sql.rows<{ name: string }>(
@@ -72,25 +72,26 @@ async function deleteSomeRows({ sql }: Queries, { coupleId, userId }: Member): P
         userId,
         ...names,
       ]);
-    return true;
+    return rows.length;
   }
-  return false;
+  return 0;
 }
 
-/** Clears a little of what a member has left behind, at last the member, and the couple after its last. False when there is nothing to clear. */
-export async function eraseStep(queries: Queries): Promise<boolean> {
+/** Clears some rows that a member has left behind, at last the member, and the couple after its last. Says how many. */
+export async function eraseStep(queries: Queries): Promise<number> {
   const { orm, sql } = queries;
   const [member] = await sql.rows<Member>(
     'SELECT coupleId, userId FROM Membership WHERE leftAt > 0 ORDER BY leftAt DESC LIMIT 1',
   );
-  if (!member) return false;
+  if (!member) return 0;
   const { coupleId, userId } = member;
   // If two servers clear the two members at once, the second must see that the first has gone.
   await sql.rows(`SELECT id FROM Couple WHERE id = ? ${sql.dialect.lockRows}`, [coupleId]);
-  if ((await deleteSomePhotos(queries, { coupleId, ownerId: userId })) || (await deleteSomeRows(queries, member)))
-    return true;
+  const erased =
+    (await deleteSomePhotos(queries, { coupleId, ownerId: userId })) || (await deleteSomeRows(queries, member));
+  if (erased > 0) return erased;
   await orm.membership.deleteMany({ where: member });
   await orm.couple.deleteMany({ where: { id: coupleId, members: { none: {} } } });
   await orm.user.deleteMany({ where: { id: userId, deletedAt: { not: null }, memberships: { none: {} } } });
-  return true;
+  return 1;
 }

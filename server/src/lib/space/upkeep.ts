@@ -9,6 +9,7 @@ import { catchUpMilestones } from './lifecycle';
 
 /** Long enough for someone to finish writing the memory that an upload was for. */
 const UNUSED_PHOTO_LIFETIME_MS = DAY_MS;
+const SHORT_HISTORY_ROWS = 50;
 
 async function couplesDue({ db }: Resources, column: 'nextMilestoneAt' | 'deleteAt'): Promise<string[]> {
   const rows = await db.read.sql.rows<{ id: string }>(`SELECT id FROM Couple WHERE ${column} <= ?`, [Date.now()]);
@@ -28,17 +29,18 @@ export async function destroyExpiredSpaces(resources: Resources): Promise<void> 
     broadcasts.changed(await db.write((queries) => destroySpace(queries, coupleId)));
 }
 
-/** Clears what deleted accounts and destroyed spaces left. What these steps don't reach waits for the next round. */
-export async function eraseLeftovers(resources: Resources, steps = 200): Promise<void> {
+/** Clears what deleted accounts and destroyed spaces left: a short history whole, and a long one while there is time. */
+export async function eraseLeftovers(resources: Resources, hasTime?: () => boolean): Promise<void> {
   const { db } = resources;
+  let rows = 0;
   const step = async (): Promise<boolean> => {
     const erased = await db.write(eraseStep);
-    if (erased) await removeDueFiles(resources);
-    return erased;
+    if (erased > 0) await removeDueFiles(resources);
+    rows += erased;
+    return erased > 0;
   };
-  let taken = 0;
-  while (taken < steps && (await inStep(step))) taken += 1;
-  if (taken > 0) await db.eraseJournal();
+  while (await inStep(step)) if (rows >= SHORT_HISTORY_ROWS && !hasTime?.()) break;
+  if (rows > 0) await db.eraseJournal();
 }
 
 export async function sweepUnusedPhotos({ db }: Resources): Promise<void> {
