@@ -4,10 +4,17 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/support/chromium';
 
+/** Every window would load two pages for its address bar. The switch replaces Playwright's, so it repeats what matters. */
+const FEATURES_OFF = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  'AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: Math.max(2, availableParallelism() - 1),
+  workers: Math.max(2, availableParallelism()),
   forbidOnly: !!process.env.CI,
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -20,6 +27,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [`--disable-features=${FEATURES_OFF.join()}`] },
   },
 });

@@ -8,6 +8,9 @@ export default defineConfig(browserTests, {
   use: {
     serviceWorkers: 'allow',
     // Caddy's own authority is put in no trust store. `check` is given it, and does verify the certificate.
-    launchOptions: { ...browserTests.use?.launchOptions, args: ['--ignore-certificate-errors'] },
+    launchOptions: {
+      ...browserTests.use?.launchOptions,
+      args: [...browserTests.use!.launchOptions!.args!, '--ignore-certificate-errors'],
+    },
   },
 });

@@ -41,9 +41,14 @@ export function drive({ store, stop }: App) {
   };
 }
 
-export async function serverForTest(options?: ServerOptions) {
-  const server = await startServer(options);
-  cleanUp(() => server.remove());
+/** A server with no options serves the file's next test too, unless its clock was moved. */
+const spareServers: TestServer[] = [];
+afterAll(() => Promise.all(spareServers.map((server) => server.remove())));
+
+export async function serverForTest(options: ServerOptions = {}) {
+  const isPlain = Object.keys(options).length === 0;
+  const server = (isPlain && spareServers.pop()) || (await startServer(options));
+  cleanUp(() => (isPlain && server.isRunning && server.isOnTime ? spareServers.push(server) : server.remove()));
   const proxy = await FaultyProxy.start(server);
   cleanUp(() => proxy.stop());
   return { server, proxy };

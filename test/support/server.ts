@@ -11,6 +11,8 @@ import { until } from './wait';
 
 export const CLI = path.resolve(process.env.DIST_DIR ?? 'dist', 'server/cli.mjs');
 const CLOCK = path.resolve('test/support/movable-clock.cjs');
+/** Optimising Prisma's query compiler takes a second of CPU, which a server that lives for seconds never wins back. */
+const SKIP_WASM_OPTIMISER = '--liftoff-only';
 
 export type ServerOptions = {
   env?: Record<string, string>;
@@ -43,13 +45,17 @@ export class TestServer {
     return this.process?.exitCode === null && this.process.signalCode === null;
   }
 
+  get isOnTime() {
+    return this.offsetMs === 0;
+  }
+
   now() {
     return Date.now() + this.offsetMs;
   }
 
   async start() {
     const printedBefore = this.output.length;
-    this.process = spawn(process.execPath, ['--require', CLOCK, this.cli], {
+    this.process = spawn(process.execPath, [SKIP_WASM_OPTIMISER, '--require', CLOCK, this.cli], {
       cwd: this.folder,
       env: { PATH: process.env.PATH, CLOCK_OFFSET_MS: String(this.offsetMs), ...this.env },
       stdio: ['ignore', 'pipe', 'pipe', 'ipc'],
