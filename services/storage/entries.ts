@@ -109,10 +109,11 @@ export async function readEvents(
 ): Promise<TimelineEvent[]> {
   const order = { descending: true, limit };
   if (!type) return eventsOf(await entries.list('place', places, order));
-  const lanes = lanesOf(type, members).map((lane) => entries.list('lane', within(lane, places), order));
-  return eventsOf((await Promise.all(lanes)).flat())
-    .sort(newestFirst)
-    .slice(0, limit);
+  const events: TimelineEvent[] = [];
+  // In turn, because Chromium reads ahead only for a cursor that no other interrupts.
+  for (const lane of lanesOf(type, members))
+    events.push(...eventsOf(await entries.list('lane', within(lane, places), order)));
+  return events.sort(newestFirst).slice(0, limit);
 }
 
 /** One person's newest entries of one type. */
