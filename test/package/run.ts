@@ -37,7 +37,7 @@ for (const source of named.length > 0 ? named : Object.keys(SOURCES)) {
     context.after(() => server.remove());
     const read = async (route) => (await call(server, 'GET', route)).body;
     const scripts = await Promise.all((await read('/')).match(/\/assets\/[\w.-]+\.js/g).map(read));
-    assert.match(scripts.join(), /A space for just the two of you/);
+    assert.match(scripts.join(), /Your story starts with a first tap/);
 
     const { a, b } = await newCouple(server);
     const partner = await b.connect();
